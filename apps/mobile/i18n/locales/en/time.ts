@@ -1,0 +1,16 @@
+export const time = {
+  now: "now",
+  minutes: "{{count}}m",
+  hours: "{{count}}h",
+  days: "{{count}}d",
+  justNow: "just now",
+  minutesAgo_one: "a minute ago",
+  minutesAgo_other: "{{count}} minutes ago",
+  hoursAgo_one: "an hour ago",
+  hoursAgo_other: "{{count}} hours ago",
+  daysAgo_one: "a day ago",
+  daysAgo_other: "{{count}} days ago",
+  range: "{{start}} – {{end}}",
+  until: "Until {{end}}",
+  present: "present",
+} as const;
