@@ -1,5 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next needs for `_one` and `_other` keys.
-import "intl-pluralrules";
+import "@formatjs/intl-pluralrules/polyfill-force.js";
+import "@formatjs/intl-pluralrules/locale-data/en.js";
 
 import { createInstance, type i18n } from "i18next";
 import { initReactI18next } from "react-i18next";

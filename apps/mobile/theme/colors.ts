@@ -1,7 +1,8 @@
 import type { Theme, Tone } from "./tokens";
 
 /** The colours that text and icons can take. A tone stands for its foreground. */
-export type ColorName = "default" | "secondary" | "onPrimary" | "accent" | "onAccent" | "like" | Tone;
+export type ColorName =
+  "default" | "secondary" | "onPrimary" | "accent" | "onAccent" | "like" | Tone;
 
 export function resolveColor(theme: Theme, name: ColorName): string {
   switch (name) {

@@ -100,6 +100,13 @@ export const darkTheme: Theme = {
 };
 
 /** Fills behind the white initials of a company that has no logo. */
-export const logoColors = ["#0E7490", "#1E3A8A", "#B45309", "#047857", "#6D28D9", "#9F1239"] as const;
+export const logoColors = [
+  "#0E7490",
+  "#1E3A8A",
+  "#B45309",
+  "#047857",
+  "#6D28D9",
+  "#9F1239",
+] as const;
 
 export const illustrationColors = { sky: "#5B21B6", sun: "#FDE68A" } as const;

@@ -8,7 +8,12 @@ import { useTheme } from "../../theme/useTheme";
 type IconProps = { icon: LucideIcon; size?: number; color?: ColorName; isFilled?: boolean };
 
 /** A decorative icon. The control or text beside it carries the label. */
-export function Icon({ icon: Glyph, size = 20, color = "default", isFilled }: IconProps): ReactElement {
+export function Icon({
+  icon: Glyph,
+  size = 20,
+  color = "default",
+  isFilled,
+}: IconProps): ReactElement {
   const resolvedColor = resolveColor(useTheme(), color);
   return (
     <View aria-hidden>

@@ -2,7 +2,12 @@ import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import { type ColorName, resolveColor } from "../../theme/colors";
-import { fontFamilies, type FontWeight, type TextVariant, typography } from "../../theme/typography";
+import {
+  fontFamilies,
+  type FontWeight,
+  type TextVariant,
+  typography,
+} from "../../theme/typography";
 import { useTheme } from "../../theme/useTheme";
 
 export type TextProps = NativeTextProps & {
@@ -12,7 +17,14 @@ export type TextProps = NativeTextProps & {
   align?: "left" | "center" | "right";
 };
 
-export function Text({ variant = "body", color = "default", weight, align, style, ...textProps }: TextProps): ReactElement {
+export function Text({
+  variant = "body",
+  color = "default",
+  weight,
+  align,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
   const theme = useTheme();
   return (
     <NativeText

@@ -37,7 +37,9 @@ export function ToastHost(): ReactElement {
   const toast = <Toast config={toastConfig} topOffset={insets.top + sizes.header + spacing.sm} />;
   // iOS presents modal screens above the root view, so the toast needs a window-level overlay.
   return Platform.OS === "ios" ? (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{toast}</FullWindowOverlay>
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {toast}
+    </FullWindowOverlay>
   ) : (
     toast
   );

@@ -1,0 +1,76 @@
+import type { LucideIcon } from "lucide-react-native";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Info from "lucide-react-native/icons/info";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { radius, sizes, spacing, type Tone } from "../../theme/tokens";
+import { useTheme } from "../../theme/useTheme";
+import { Icon } from "./Icon";
+import { Column, Row } from "./Stack";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+const TONE_ICONS: Partial<Record<Tone, LucideIcon>> = {
+  success: CircleCheck,
+  warning: TriangleAlert,
+  error: CircleAlert,
+};
+
+type BannerProps = {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: { label: string; onPress: () => void };
+};
+
+export function Banner({ message, title, tone = "info", icon, action }: BannerProps): ReactElement {
+  const { tones } = useTheme();
+  return (
+    <Row
+      role={tone === "error" ? "alert" : "status"}
+      gap="md"
+      style={[styles.banner, { backgroundColor: tones[tone].background }]}
+    >
+      <Icon icon={icon ?? TONE_ICONS[tone] ?? Info} color={tone} />
+      <Column fill style={styles.text}>
+        {title !== undefined && (
+          <Text variant="label" weight="semibold" color={tone}>
+            {title}
+          </Text>
+        )}
+        <Text variant="caption" color={tone}>
+          {message}
+        </Text>
+      </Column>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Text
+            variant="label"
+            weight="semibold"
+            color={tone}
+            align="center"
+            style={styles.actionLabel}
+          >
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.md, borderRadius: radius.lg },
+  text: { gap: 2, paddingVertical: spacing.md },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: "30%",
+    justifyContent: "center",
+  },
+  actionLabel: { textDecorationLine: "underline" },
+});

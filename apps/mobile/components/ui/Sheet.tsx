@@ -1,0 +1,90 @@
+import X from "lucide-react-native/icons/x";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, Platform, ScrollView, StyleSheet } from "react-native";
+
+import { spacing } from "../../theme/tokens";
+import { BottomSheetPanel } from "./BottomSheetPanel";
+import { DialogPanel } from "./DialogPanel";
+import { IconButton } from "./IconButton";
+import { Column, Row } from "./Stack";
+import { Text } from "./Text";
+
+export type SheetProps = {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  children: ReactNode;
+  /** Buttons that stay visible under the scrolling content, stacked. */
+  footer?: ReactNode;
+  /** For content that scrolls by itself: the sheet takes a fixed height and adds no scroll view. */
+  isFullHeight?: boolean;
+};
+
+/**
+ * A bottom sheet on a phone and a dialog on a wide window. `Modal` supplies Android back, Escape
+ * and the focus trap, and keeps the caller's React context, which a portal would lose.
+ */
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  children,
+  footer,
+  isFullHeight = false,
+}: SheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (!isOpen) return null;
+
+  const Panel = Platform.OS === "web" ? DialogPanel : BottomSheetPanel;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={Platform.OS === "web" ? title : undefined}
+      onRequestClose={onClose}
+    >
+      <Panel isFullHeight={isFullHeight} onClose={onClose}>
+        <Row gap="sm" style={styles.header}>
+          <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton
+            icon={X}
+            iconSize={20}
+            color="secondary"
+            label={t("common.close")}
+            onPress={onClose}
+          />
+        </Row>
+        {isFullHeight ? (
+          <Column fill gap="sm" style={styles.fixedContent}>
+            {children}
+          </Column>
+        ) : (
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer ? (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        ) : null}
+      </Panel>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.xs },
+  title: { flex: 1 },
+  fixedContent: { paddingHorizontal: spacing.lg },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  footer: { padding: spacing.lg, paddingTop: spacing.xs },
+});

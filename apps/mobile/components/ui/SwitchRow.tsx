@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import { Platform, Switch } from "react-native";
+
+import { useTheme } from "../../theme/useTheme";
+import { ListRow, type ListRowProps } from "./ListRow";
+
+type ToggleProps = {
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+};
+
+/** The platform's switch in the theme's colours. `label` is read by screen readers. */
+export function Toggle({ label, value, onChange, isDisabled }: ToggleProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Switch
+      aria-label={label}
+      value={value}
+      onValueChange={onChange}
+      disabled={isDisabled}
+      trackColor={{ false: colors.borderStrong, true: colors.primary }}
+      thumbColor={colors.onPrimary}
+      {...(Platform.OS === "web" && { activeThumbColor: colors.onPrimary })}
+    />
+  );
+}
+
+type SwitchRowProps = Pick<ListRowProps, "title" | "subtitle" | "icon" | "tone"> &
+  Omit<ToggleProps, "label">;
+
+export function SwitchRow({
+  value,
+  onChange,
+  isDisabled,
+  ...rowProps
+}: SwitchRowProps): ReactElement {
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Toggle label={rowProps.title} value={value} onChange={onChange} isDisabled={isDisabled} />
+      }
+    />
+  );
+}

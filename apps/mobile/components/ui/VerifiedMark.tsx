@@ -1,0 +1,15 @@
+import BadgeCheck from "lucide-react-native/icons/badge-check";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Icon } from "./Icon";
+
+export function VerifiedMark({ size = 15 }: { size?: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="img" aria-label={t("common.verified")}>
+      <Icon icon={BadgeCheck} size={size} color="info" />
+    </View>
+  );
+}
