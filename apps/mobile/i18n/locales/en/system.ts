@@ -1,1 +1,25 @@
-export const system = {} as const;
+export const system = {
+  linkCopied: "Link copied",
+  fileSaved: "Saved {{name}}",
+  notificationChannel: "Messages and activity",
+  sessionExpired: "You’ve been signed out. Sign in again to carry on.",
+  errors: {
+    timeout: "Crewgrid is taking too long to answer. Check your connection and try again.",
+    unreachable: "Can’t reach Crewgrid. Check your connection and try again.",
+    unavailable: "Crewgrid is temporarily unavailable. Try again in a moment.",
+    unexpected: "Something went wrong. Try again.",
+    unreadableImage: "That file couldn’t be read as a photo. Choose a JPEG or PNG.",
+    missingAttachment: "{{name}} is no longer on this device. Remove it and add it again.",
+  },
+  notFound: {
+    header: "Not found",
+    title: "There’s no such page",
+    message: "This link doesn’t lead anywhere in Crewgrid. It may be mistyped or out of date.",
+    action: "Go to Home",
+  },
+  crash: {
+    title: "Something went wrong",
+    message: "Crewgrid couldn’t show this screen. Your drafts are safe.",
+    action: "Try again",
+  },
+} as const;

@@ -1,0 +1,61 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import NetInfo from "@react-native-community/netinfo";
+import { createURL } from "expo-linking";
+import * as SecureStore from "expo-secure-store";
+import { Platform, Share } from "react-native";
+
+import type { PlatformServices } from "../PlatformServices";
+import { createPickerService } from "../shared/createPickerService";
+import { createSentryReporter } from "../shared/createSentryReporter";
+import { getConfiguredApiUrl, removeTrailingSlash } from "../shared/environment";
+import { attachments } from "./attachments";
+import { createPushService } from "./createPushService";
+import { DatePicker } from "./DatePicker";
+import { files } from "./files";
+import { HtmlPreview } from "./HtmlPreview";
+import { pdfRenderer } from "./pdfRenderer";
+
+function createLinkUrl(path: string): string {
+  const appUrl = process.env.EXPO_PUBLIC_APP_URL;
+  return appUrl ? removeTrailingSlash(appUrl) + path : createURL(path);
+}
+
+async function shareLink(url: string): Promise<"shared"> {
+  await Share.share(Platform.OS === "ios" ? { url } : { message: url });
+  return "shared";
+}
+
+export function createPhoneServices({
+  apiUrl = getConfiguredApiUrl(),
+  crashReporter = createSentryReporter(),
+  push = createPushService(),
+}: Partial<Pick<PlatformServices, "apiUrl" | "crashReporter" | "push">> = {}): PlatformServices {
+  // A rig's Wi-Fi stays connected while its uplink is down, so "online" means that the server answers.
+  NetInfo.configure({ reachabilityUrl: `${apiUrl}/health/live`, useNativeReachability: false });
+
+  return {
+    apiUrl,
+    httpAdapter: "xhr",
+    createWebSocket: (url) => new WebSocket(url),
+    // `isInternetReachable` is null until the first reachability request settles.
+    subscribeToConnectivity: (listener) =>
+      NetInfo.addEventListener((state) => listener(state.isInternetReachable !== false)),
+    storage: AsyncStorage,
+    tokenStore: {
+      getItem: SecureStore.getItemAsync,
+      setItem: SecureStore.setItemAsync,
+      removeItem: SecureStore.deleteItemAsync,
+    },
+    files,
+    attachments,
+    pickers: createPickerService(files),
+    pdfRenderer,
+    createLinkUrl,
+    shareLink,
+    push,
+    browser: null,
+    crashReporter,
+    DatePicker,
+    HtmlPreview,
+  };
+}

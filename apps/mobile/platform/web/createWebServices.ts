@@ -1,0 +1,60 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { setStringAsync } from "expo-clipboard";
+
+import type { CrashReporter, PlatformServices, Unsubscribe } from "../PlatformServices";
+import { createPickerService } from "../shared/createPickerService";
+import { getConfiguredApiUrl, getSentryDsn, removeTrailingSlash } from "../shared/environment";
+import { attachments } from "./attachments";
+import { browser } from "./browser";
+import { DatePicker } from "./DatePicker";
+import { files } from "./files";
+import { HtmlPreview } from "./HtmlPreview";
+import { pdfRenderer } from "./pdfRenderer";
+
+function subscribeToConnectivity(listener: (isOnline: boolean) => void): Unsubscribe {
+  const reportState = (): void => listener(navigator.onLine);
+  const controller = new AbortController();
+  window.addEventListener("online", reportState, { signal: controller.signal });
+  window.addEventListener("offline", reportState, { signal: controller.signal });
+  reportState();
+  return () => controller.abort();
+}
+
+/** Sentry is a separate chunk, so that it does not delay the first screen on a slow link. */
+function createLazySentryReporter(): CrashReporter {
+  const reporter = getSentryDsn()
+    ? import("../shared/createSentryReporter").then((module) => module.createSentryReporter())
+    : null;
+  return { reportError: (error) => void reporter?.then(({ reportError }) => reportError(error)) };
+}
+
+async function copyLink(url: string): Promise<"copied"> {
+  await setStringAsync(url);
+  return "copied";
+}
+
+export function createWebServices({
+  apiUrl = getConfiguredApiUrl(),
+  crashReporter = createLazySentryReporter(),
+}: Partial<Pick<PlatformServices, "apiUrl" | "crashReporter">> = {}): PlatformServices {
+  return {
+    // `apiUrl` may be a path on the page's own origin, which saves a CORS preflight per request.
+    apiUrl: removeTrailingSlash(new URL(apiUrl, location.origin).href),
+    httpAdapter: "xhr",
+    createWebSocket: (url) => new WebSocket(url),
+    subscribeToConnectivity,
+    storage: AsyncStorage,
+    tokenStore: AsyncStorage,
+    files,
+    attachments,
+    pickers: createPickerService(files),
+    pdfRenderer,
+    createLinkUrl: (path) => location.origin + path,
+    shareLink: copyLink,
+    push: null,
+    browser,
+    crashReporter,
+    DatePicker,
+    HtmlPreview,
+  };
+}
