@@ -1,0 +1,96 @@
+//! A fictional industry, created through the real API with the clock set back.
+
+mod applications;
+mod chat;
+mod companies;
+mod forum;
+mod jobs;
+mod members;
+mod moderation;
+mod network;
+mod pictures;
+mod posts;
+mod profiles;
+mod projects;
+
+use std::{collections::BTreeMap, net::Ipv4Addr, path::Path};
+
+use anyhow::Result;
+use chrono::{TimeDelta, Utc};
+use crewgrid_api::config::Config;
+use crewgrid_dev::{fakes::Fakes, instance::ServerInstance, members::SignedInMember};
+
+/// The role and handle of each test login.
+pub const LOGINS: [(&str, &str); 4] = [
+    ("Member", "member"),
+    ("Free company admin", "free-admin"),
+    ("Premium company admin", "premium-admin"),
+    ("Moderator", "moderator"),
+];
+
+pub fn format_email(handle: &str) -> String {
+    format!("{handle}@crewgrid.test")
+}
+
+pub async fn seed_database(config: &Config, media_directory: &Path) -> Result<()> {
+    let fakes = Fakes::default();
+    let config = Config {
+        bind_address: (Ipv4Addr::LOCALHOST, 0).into(),
+        database: config
+            .database
+            .clone()
+            .options([("synchronous_commit", "off")]),
+        ..config.clone()
+    };
+    let instance = ServerInstance::start(config, fakes.create_gateways(media_directory)?).await?;
+    let mut demo = Demo {
+        instance,
+        fakes,
+        members: BTreeMap::new(),
+        record_ids: BTreeMap::new(),
+    };
+
+    members::seed_members(&mut demo).await?;
+    companies::seed_companies(&mut demo).await?;
+    profiles::seed_profiles(&mut demo).await?;
+    network::seed_network(&mut demo).await?;
+    jobs::seed_jobs(&mut demo).await?;
+    applications::seed_applications(&mut demo).await?;
+    projects::seed_projects(&mut demo).await?;
+    posts::seed_posts(&mut demo).await?;
+    forum::seed_forum(&mut demo).await?;
+    chat::seed_chat(&mut demo).await?;
+    moderation::seed_moderation(&mut demo).await?;
+
+    // The mail and push for these past events are not delivered.
+    let pool = &demo.instance.state.pool;
+    sqlx::query(
+        "SELECT FROM graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))",
+    )
+    .execute(pool)
+    .await?;
+    sqlx::query("ANALYZE").execute(pool).await?;
+    Ok(())
+}
+
+struct Demo {
+    instance: ServerInstance,
+    fakes: Fakes,
+    /// By handle, as in `data/members.toml`.
+    members: BTreeMap<String, SignedInMember>,
+    /// Ids that later steps need, by company name, job title or project title.
+    record_ids: BTreeMap<String, String>,
+}
+
+impl Demo {
+    fn get_member(&self, handle: &str) -> &SignedInMember {
+        self.members
+            .get(handle)
+            .unwrap_or_else(|| panic!("no demo member has the handle {handle}"))
+    }
+
+    /// Makes the following requests happen `age` before the real time.
+    fn set_clock_back(&self, age: TimeDelta) {
+        self.fakes.clock.set_time(Utc::now() - age);
+    }
+}

@@ -1,0 +1,28 @@
+CREATE TYPE message_privacy AS ENUM ('everyone', 'connections');
+
+-- A user has a profile once onboarding is finished.
+CREATE TABLE profiles (
+    user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+    name text NOT NULL,
+    headline text NOT NULL,
+    photo_id uuid REFERENCES media ON DELETE SET NULL,
+    country text NOT NULL,
+    member_type member_type NOT NULL,
+    categories category[] NOT NULL,
+    message_privacy message_privacy NOT NULL DEFAULT 'everyone',
+    city text,
+    phone text,
+    available_from date,
+    hidden boolean NOT NULL DEFAULT false
+);
+
+CREATE INDEX profiles_by_photo ON profiles (photo_id) WHERE photo_id IS NOT NULL;
+
+CREATE TYPE member_summary AS (user_id uuid, name text, headline text, photo_id uuid);
+
+-- Returns null for the unmatched side of an outer join, which stands for a deleted member.
+CREATE FUNCTION summarize_member(profile profiles) RETURNS member_summary
+LANGUAGE sql IMMUTABLE AS $$
+    SELECT CASE WHEN profile.user_id IS NOT NULL
+        THEN (profile.user_id, profile.name, profile.headline, profile.photo_id)::member_summary END
+$$;

@@ -1,0 +1,54 @@
+CREATE TABLE blocks (
+    blocker_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    blocked_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    created_at timestamptz NOT NULL,
+    PRIMARY KEY (blocker_id, blocked_id),
+    CONSTRAINT blocks_distinct_members CHECK (blocker_id <> blocked_id)
+);
+
+CREATE INDEX blocks_by_blocked ON blocks (blocked_id, blocker_id);
+
+CREATE TABLE suspensions (
+    user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+    reason text NOT NULL,
+    created_at timestamptz NOT NULL
+);
+
+-- The members who block member_id or are blocked by member_id.
+CREATE FUNCTION list_blocked_member_ids(member_id uuid) RETURNS TABLE (user_id uuid)
+LANGUAGE sql STABLE AS $$
+    SELECT blocked_id FROM blocks WHERE blocker_id = member_id
+    UNION ALL
+    SELECT blocker_id FROM blocks WHERE blocked_id = member_id
+$$;
+
+-- The visibility rule for every kind of content: one row if viewer_id may see it, none otherwise.
+-- author_id is null for content without an author. The function returns a set, to be joined
+-- laterally, because PostgreSQL does not inline a scalar function that contains a subquery.
+CREATE FUNCTION check_visibility(viewer_id uuid, author_id uuid, hidden boolean)
+RETURNS SETOF boolean LANGUAGE sql STABLE AS $$
+    SELECT true WHERE CASE
+        WHEN author_id = viewer_id THEN true
+        WHEN hidden OR EXISTS (SELECT FROM suspensions WHERE user_id = author_id)
+            THEN EXISTS (SELECT FROM users WHERE id = viewer_id AND role = 'moderator')
+        WHEN author_id IN (SELECT user_id FROM list_blocked_member_ids(viewer_id)) THEN false
+        ELSE true
+    END
+$$;
+
+CREATE FUNCTION list_visible_profiles(viewer_id uuid) RETURNS SETOF profiles
+LANGUAGE sql STABLE AS $$
+    SELECT profiles.* FROM profiles, check_visibility(viewer_id, user_id, hidden)
+$$;
+
+-- Counters leave out a suspended member's rows. Ending the suspension before the account's rows
+-- cascade lets the counter triggers subtract each of them exactly once.
+CREATE FUNCTION delete_suspension() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    DELETE FROM suspensions WHERE user_id = OLD.id;
+    RETURN OLD;
+END
+$$;
+
+CREATE TRIGGER users_delete_suspension BEFORE DELETE ON users
+FOR EACH ROW EXECUTE FUNCTION delete_suspension();

@@ -1,0 +1,107 @@
+CREATE TABLE posts (
+    id uuid PRIMARY KEY,
+    author_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    created_at timestamptz NOT NULL,
+    category category NOT NULL,
+    like_count integer NOT NULL DEFAULT 0,
+    comment_count integer NOT NULL DEFAULT 0,
+    -- Lets a list skip the post_images lookup for a text-only post.
+    has_images boolean NOT NULL,
+    hidden boolean NOT NULL DEFAULT false,
+    project_id uuid REFERENCES projects ON DELETE SET NULL,
+    edited_at timestamptz,
+    text text NOT NULL
+) WITH (fillfactor = 90);
+
+CREATE INDEX posts_by_time ON posts (created_at, id);
+CREATE INDEX posts_by_author ON posts (author_id, created_at, id);
+CREATE INDEX posts_by_category ON posts (category, created_at, id);
+CREATE INDEX posts_by_project ON posts (project_id, created_at, id) WHERE project_id IS NOT NULL;
+
+CREATE TABLE post_images (
+    post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,
+    position integer NOT NULL,
+    media_id uuid NOT NULL REFERENCES media ON DELETE CASCADE,
+    PRIMARY KEY (post_id, position)
+);
+
+CREATE INDEX post_images_by_media ON post_images (media_id);
+
+CREATE TABLE likes (
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,
+    created_at timestamptz NOT NULL,
+    PRIMARY KEY (user_id, post_id)
+);
+
+CREATE INDEX likes_by_post ON likes (post_id);
+
+CREATE TABLE comments (
+    id uuid PRIMARY KEY,
+    post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,
+    author_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    text text NOT NULL,
+    hidden boolean NOT NULL DEFAULT false,
+    created_at timestamptz NOT NULL,
+    edited_at timestamptz
+);
+
+CREATE INDEX comments_by_post ON comments (post_id, created_at, id);
+CREATE INDEX comments_by_author ON comments (author_id);
+
+CREATE FUNCTION list_visible_posts(viewer_id uuid) RETURNS SETOF posts LANGUAGE sql STABLE AS $$
+    SELECT posts.* FROM posts, check_visibility(viewer_id, author_id, hidden)
+$$;
+
+CREATE FUNCTION list_visible_comments(viewer_id uuid) RETURNS SETOF comments
+LANGUAGE sql STABLE AS $$
+    SELECT comments.*
+    FROM comments
+    JOIN list_visible_posts(viewer_id) AS post ON post.id = comments.post_id,
+    check_visibility(viewer_id, comments.author_id, comments.hidden)
+$$;
+
+CREATE FUNCTION list_feed_author_ids(viewer_id uuid) RETURNS TABLE (user_id uuid)
+LANGUAGE sql STABLE AS $$
+    SELECT viewer_id UNION ALL SELECT followee_id FROM member_follows WHERE follower_id = viewer_id
+$$;
+
+CREATE TYPE linked_project AS (id uuid, title text);
+
+CREATE TYPE post_view AS (
+    id uuid, author_id uuid, author member_summary, text text, image_ids uuid[], images image[],
+    category category, project_id uuid, project linked_project, like_count integer,
+    comment_count integer, liked boolean, hidden boolean, created_at timestamptz,
+    edited_at timestamptz
+);
+
+-- A post with everything that its card shows to viewer_id.
+CREATE FUNCTION build_post_view(viewer_id uuid, post posts)
+RETURNS TABLE (post_id uuid, post_view post_view) LANGUAGE sql STABLE AS $$
+    SELECT post.id, (
+        post.id,
+        post.author_id,
+        (SELECT summarize_member(profiles) FROM profiles WHERE user_id = post.author_id),
+        post.text,
+        CASE WHEN NOT post.has_images THEN '{}' ELSE ARRAY(
+            SELECT media_id FROM post_images WHERE post_id = post.id ORDER BY position
+        ) END,
+        CASE WHEN NOT post.has_images THEN '{}' ELSE ARRAY(
+            SELECT (SELECT describe_image(media) FROM media WHERE id = media_id)
+            FROM post_images WHERE post_id = post.id ORDER BY position
+        ) END,
+        post.category,
+        post.project_id,
+        CASE WHEN post.project_id IS NOT NULL THEN (
+            SELECT (id, title)::linked_project
+            FROM list_visible_projects(viewer_id) WHERE id = post.project_id
+        ) END,
+        post.like_count,
+        post.comment_count,
+        post.like_count > 0
+            AND EXISTS (SELECT FROM likes WHERE user_id = viewer_id AND post_id = post.id),
+        post.hidden,
+        post.created_at,
+        post.edited_at
+    )::post_view
+$$;

@@ -1,0 +1,12 @@
+-- Every reference to an upload. Clean-up deletes the uploads that are not listed here.
+CREATE VIEW media_references (media_id) AS
+SELECT photo_id FROM profiles
+UNION ALL SELECT logo_id FROM companies
+UNION ALL SELECT banner_id FROM companies
+UNION ALL SELECT media_id FROM post_images;
+
+-- The private uploads of other members that viewer_id may download.
+CREATE FUNCTION list_shared_media_ids(viewer_id uuid) RETURNS TABLE (media_id uuid)
+LANGUAGE sql STABLE AS $$
+    SELECT media_id FROM post_images JOIN list_visible_posts(viewer_id) AS post ON post.id = post_id
+$$;

@@ -1,0 +1,46 @@
+//! Background work in a PostgreSQL queue. A task is a type that implements `TaskHandler`.
+//!
+//! The queue logs the payload of a failed task, so a payload holds only ids.
+
+use std::time::Duration;
+
+use graphile_worker::{JobSpec, TaskHandler, WorkerContext, WorkerOptions, WorkerUtils};
+use sqlx::PgConnection;
+
+use crate::state::AppState;
+
+const QUEUE_SCHEMA: &str = "graphile_worker";
+const CONCURRENT_TASK_COUNT: usize = 4;
+const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(15);
+/// After this long without a heartbeat, another worker takes over a killed worker's tasks.
+const HEARTBEAT_TIMEOUT: Duration = Duration::from_secs(90);
+
+/// Enqueues `task` on `connection`, so that it commits or rolls back with the caller's transaction.
+pub async fn enqueue_task(
+    state: &AppState,
+    connection: &mut PgConnection,
+    task: impl TaskHandler,
+) -> anyhow::Result<()> {
+    WorkerUtils::new(state.pool.clone(), QUEUE_SCHEMA)
+        .with_executor(connection)
+        .add_job(task, JobSpec::default())
+        .await?;
+    Ok(())
+}
+
+pub fn get_state(context: &WorkerContext) -> &AppState {
+    context
+        .get_ext()
+        .expect("create_worker_options registers AppState")
+}
+
+pub fn create_worker_options(state: &AppState) -> WorkerOptions {
+    WorkerOptions::default()
+        .pg_pool(state.pool.clone())
+        .concurrency(CONCURRENT_TASK_COUNT)
+        .heartbeat_interval(HEARTBEAT_INTERVAL)
+        .sweep_threshold(HEARTBEAT_TIMEOUT)
+        .listen_os_shutdown_signals(false)
+        .shutdown_signal(state.shutdown.clone().cancelled_owned())
+        .add_extension(state.clone())
+}
