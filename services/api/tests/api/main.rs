@@ -1,0 +1,25 @@
+//! API tests: each starts the real server on a database of its own.
+
+mod accounts;
+mod applications;
+mod auth;
+mod blocks;
+mod certifications;
+mod chat;
+mod companies;
+mod connections;
+mod feedback;
+mod follows;
+mod forum;
+mod http;
+mod jobs;
+mod media;
+mod moderation;
+mod news;
+mod notifications;
+mod plans;
+mod posts;
+mod profiles;
+mod projects;
+mod search;
+mod support;

@@ -1,0 +1,4 @@
+mod access;
+mod cleanup;
+mod cvs;
+mod images;

@@ -1,0 +1,5 @@
+mod comments;
+mod feed;
+mod likes;
+mod visibility;
+mod writing;
