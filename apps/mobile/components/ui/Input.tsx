@@ -1,5 +1,12 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from "react";
-import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from "react-native";
+import {
+  Platform,
+  type StyleProp,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from "react-native";
 
 import { createThemedStyles } from "../../theme/createThemedStyles";
 import { fontFamilies } from "../../theme/typography";
@@ -83,5 +90,11 @@ export const useInputStyles = createThemedStyles(({ colors, tones, spacing, radi
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  multiline: { paddingVertical: spacing.md, lineHeight: 22, verticalAlign: "top" },
+  multiline: {
+    paddingVertical: spacing.md,
+    lineHeight: 22,
+    verticalAlign: "top",
+    // A textarea grows with its text only on request; a phone's input always does.
+    ...(Platform.OS === "web" && { fieldSizing: "content" }),
+  },
 }));

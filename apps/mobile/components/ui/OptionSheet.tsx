@@ -37,7 +37,10 @@ function SearchableOptions<Value extends string>({
   );
 }
 
-type OptionSheetProps<Value extends string> = Pick<SheetProps, "isOpen" | "onClose" | "title"> & {
+export type OptionSheetProps<Value extends string> = Pick<
+  SheetProps,
+  "isOpen" | "onClose" | "title"
+> & {
   options: readonly Option<Value>[];
   value?: Value | null;
   onSelect: (value: Value) => void;

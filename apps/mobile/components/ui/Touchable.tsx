@@ -1,13 +1,17 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type Ref, useState } from "react";
 import {
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  type View,
   type ViewStyle,
 } from "react-native";
 
-type TouchableProps = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
+type TouchableProps = Omit<PressableProps, "style"> & {
+  ref?: Ref<View>;
+  style?: StyleProp<ViewStyle>;
+};
 
 /** The base of every control: a button by default, with hover and press feedback. */
 export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {

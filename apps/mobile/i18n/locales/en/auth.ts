@@ -1,1 +1,75 @@
-export const auth = {} as const;
+export const auth = {
+  email: "Email",
+  emailPlaceholder: "name@example.com",
+  password: "Password",
+  newPassword: "New password",
+  passwordHint: "At least {{minLength}} characters.",
+  createAccount: "Create account",
+  emailLink: "Email me a sign-in link",
+  welcome: {
+    title: "Welcome",
+    heading: "The network for people in <accent>energy</accent>",
+    summary: "Find your old crew, keep your certificates current and land the next job.",
+  },
+  signUp: {
+    title: "Create your account",
+    summary: "Crewgrid is free. Use an address that you’ll keep when you change jobs.",
+    agreement:
+      "By creating an account, you accept the <terms>terms</terms>, the <privacy>privacy policy</privacy> and the <rules>community rules</rules>.",
+    signInInstead: "I already have an account",
+  },
+  signIn: {
+    title: "Sign in",
+    heading: "Welcome back",
+    summary: "Sign in to catch up with your crew.",
+    forgotPassword: "Forgot your password?",
+    expired: "You were signed out. Sign in again to carry on; your drafts are safe.",
+  },
+  code: {
+    label: "Code",
+    title: "Check your email",
+    hint: "8 letters and digits. Nothing yet? Look in your spam folder.",
+    resend: "Send a new email",
+    resent: "We sent a new email. Only its code works now.",
+  },
+  magicLink: {
+    title: "Sign in by email",
+    summary: "We’ll send a link and a code, so you don’t need a password.",
+    send: "Send sign-in link",
+    sent: "We sent a link to {{email}}. Open it within 15 minutes, or type its code here.",
+    confirmTitle: "Finish signing in",
+    confirmMessage: "This link works once, so use it where you want to be signed in.",
+    confirmSwitchMessage:
+      "You’re signed in as {{email}}. If this link is for another address, you’ll switch to that account.",
+    confirm: "Sign in to Crewgrid",
+    openApp: "Open in the app",
+    invalidTitle: "This link no longer works",
+    invalidMessage: "A sign-in link works once, for 15 minutes. Ask for a new one.",
+    requestNew: "Get a new link",
+    goHome: "Go to Home",
+  },
+  revokedPassword: {
+    title: "Set a new password",
+    summary:
+      "Your address is now confirmed. In case someone else signed up with it, we removed the earlier password and signed out other devices.",
+    save: "Save password",
+    skip: "Not now",
+  },
+  resetPassword: {
+    title: "Reset your password",
+    summary: "We’ll email you a code, so that you can choose a new one.",
+    send: "Send code",
+    sent: "We sent a code to {{email}}. Type it here and choose a new password.",
+    save: "Save and sign in",
+  },
+  confirmEmail: {
+    title: "Confirm your email",
+    summary:
+      "We’ll send a code to {{email}}. You need a confirmed address to create a company page.",
+    send: "Send code",
+    hasCode: "I already have a code",
+    sent: "Type the code that we sent to {{email}}.",
+    confirm: "Confirm email",
+    confirmed: "Your email is confirmed",
+  },
+} as const;

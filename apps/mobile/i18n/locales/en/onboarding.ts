@@ -1,1 +1,26 @@
-export const onboarding = {} as const;
+export const onboarding = {
+  progress: "{{step}} of {{stepCount}}",
+  progressLabel: "Step {{step}} of {{stepCount}}",
+  signOut: "Use another account",
+  details: {
+    title: "Tell us who you are",
+    summary: "This is how colleagues and recruiters will find you.",
+    name: "Full name",
+    nameRequired: "Enter your name.",
+    headline: "Headline",
+    headlinePlaceholder: "E&I Technician, offshore wind",
+    headlineRequired: "Say what you do, or what you study.",
+    memberType: "I’m a",
+  },
+  categories: {
+    title: "Where do you work in energy?",
+    summary: "Pick up to five. They shape your feed.",
+    continueWithCount: "Continue with {{count}}",
+  },
+  photo: {
+    title: "Put a face to your name",
+    summary: "A photo helps your old crew recognise you. You can also add one later.",
+    label: "Profile photo",
+    finish: "Finish",
+  },
+} as const;

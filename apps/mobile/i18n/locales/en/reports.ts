@@ -1,1 +1,29 @@
-export const reports = {} as const;
+export const reports = {
+  titles: {
+    post: "Report post",
+    comment: "Report comment",
+    thread: "Report thread",
+    reply: "Report reply",
+    project: "Report project",
+    job: "Report job",
+    company: "Report company",
+    profile: "Report profile",
+    message: "Report message",
+  },
+  summary: "A moderator will review it. The author won’t know who reported it.",
+  reasonLabel: "Reason",
+  reasons: {
+    spam: "Spam or advertising",
+    fakeJob: "Fake job or recruitment scam",
+    harassment: "Harassment or hate",
+    impersonation: "Impersonation or false information",
+    unsafe: "Unsafe or confidential content",
+    other: "Something else",
+  },
+  reasonRequired: "Choose a reason.",
+  details: "Details",
+  detailsPlaceholder: "What should the moderator know?",
+  detailsRequired: "Tell us what is wrong.",
+  send: "Send report",
+  sent: "Thanks. A moderator will review your report.",
+} as const;

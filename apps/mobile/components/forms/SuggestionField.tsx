@@ -1,0 +1,65 @@
+import { type ReactElement, useState } from "react";
+import { type FieldValues, useController } from "react-hook-form";
+
+import { ListRow } from "../ui/ListRow";
+import { RowGroup } from "../ui/RowGroup";
+import { Column } from "../ui/Stack";
+import { TextField, type TextFieldProps } from "./TextField";
+
+const MAX_SHOWN_SUGGESTIONS = 5;
+
+type Suggestion = { label: string; description?: string };
+
+type SuggestionFieldProps<Values extends FieldValues, Output, Entry> = TextFieldProps<
+  Values,
+  Output
+> & {
+  /** The matches for the field's current text. Choosing one writes its `label` to the field. */
+  suggestions: readonly Entry[];
+  onSelectSuggestion?: (suggestion: Entry) => void;
+};
+
+/** Free text that offers matches while the member types. */
+export function SuggestionField<Values extends FieldValues, Output, Entry extends Suggestion>({
+  suggestions,
+  onSelectSuggestion,
+  onChangeText,
+  ...fieldProps
+}: SuggestionFieldProps<Values, Output, Entry>): ReactElement {
+  const { field } = useController({ control: fieldProps.control, name: fieldProps.name });
+  // Not tied to focus: in a browser the input blurs before the press on a suggestion arrives.
+  const [isListOpen, setIsListOpen] = useState(false);
+
+  function selectSuggestion(suggestion: Entry): void {
+    setIsListOpen(false);
+    field.onChange(suggestion.label);
+    onSelectSuggestion?.(suggestion);
+  }
+
+  return (
+    <Column gap="xs">
+      <TextField
+        autoCorrect={false}
+        {...fieldProps}
+        onChangeText={(text) => {
+          setIsListOpen(text.trim() !== "");
+          onChangeText?.(text);
+        }}
+      />
+      {isListOpen && suggestions.length > 0 && (
+        <RowGroup>
+          {suggestions.slice(0, MAX_SHOWN_SUGGESTIONS).map((suggestion) => (
+            <ListRow
+              key={suggestion.label}
+              title={suggestion.label}
+              subtitle={suggestion.description}
+              numberOfLines={2}
+              hasChevron={false}
+              onPress={() => selectSuggestion(suggestion)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </Column>
+  );
+}

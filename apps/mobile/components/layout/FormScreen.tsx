@@ -1,0 +1,80 @@
+import { type ReactElement, type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { spacing } from "../../theme/tokens";
+import { useIsWideWindow } from "../../theme/useIsWideWindow";
+import { SubmitButton } from "../forms/SubmitButton";
+import type { ButtonProps } from "../ui/Button";
+import { ContentColumn } from "./ContentColumn";
+import { OfflineBar } from "./OfflineBar";
+import { Screen } from "./Screen";
+import { ScreenFooter } from "./ScreenFooter";
+import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
+
+export type FormScreenProps = ScreenHeaderProps & {
+  submitLabel: string;
+  onSubmit: () => void;
+  isSubmitting?: boolean;
+  isSubmitDisabled?: boolean;
+  submitVariant?: ButtonProps["variant"];
+  /** False for a step that sends nothing, and so works offline. */
+  requiresConnection?: boolean;
+  /** Shown above the submit button, for example `UploadProgress`. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+/** Scrolling fields over a submit button that stays above the keyboard and is disabled offline. */
+export function FormScreen({
+  submitLabel,
+  onSubmit,
+  isSubmitting,
+  isSubmitDisabled,
+  submitVariant,
+  requiresConnection,
+  footer,
+  children,
+  ...headerProps
+}: FormScreenProps): ReactElement {
+  const isWideWindow = useIsWideWindow();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <Screen title={headerProps.title} surface="card">
+      <ScreenHeader backButton="close" {...headerProps} />
+      <OfflineBar />
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.xl}
+        keyboardShouldPersistTaps="handled"
+        style={isWideWindow ? styles.fittedScroller : styles.scroller}
+      >
+        <ContentColumn style={styles.fields}>{children}</ContentColumn>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      >
+        <ScreenFooter hasBorder={!isWideWindow}>
+          {footer}
+          <SubmitButton
+            label={submitLabel}
+            variant={submitVariant}
+            isLoading={isSubmitting}
+            isDisabled={isSubmitDisabled}
+            requiresConnection={requiresConnection}
+            onPress={onSubmit}
+          />
+        </ScreenFooter>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flex: 1 },
+  // On a tall desktop window, the button follows a short form instead of sitting far below it.
+  fittedScroller: { flexGrow: 0 },
+  fields: { gap: spacing.lg, padding: spacing.lg, paddingBottom: spacing.xl },
+});
