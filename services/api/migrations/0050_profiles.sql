@@ -1,5 +1,11 @@
 CREATE TYPE message_privacy AS ENUM ('everyone', 'connections');
 
+CREATE TYPE language_level AS ENUM (
+    'elementary', 'limited_working', 'professional_working', 'full_professional', 'native'
+);
+
+CREATE TYPE spoken_language AS (name text, level language_level);
+
 -- A user has a profile once onboarding is finished.
 CREATE TABLE profiles (
     user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
@@ -13,7 +19,10 @@ CREATE TABLE profiles (
     city text,
     phone text,
     available_from date,
-    hidden boolean NOT NULL DEFAULT false
+    hidden boolean NOT NULL DEFAULT false,
+    languages spoken_language[] NOT NULL DEFAULT '{}',
+    hobbies text[] NOT NULL DEFAULT '{}',
+    career_goals text NOT NULL DEFAULT ''
 );
 
 CREATE INDEX profiles_by_photo ON profiles (photo_id) WHERE photo_id IS NOT NULL;
