@@ -2,6 +2,9 @@ CREATE TABLE companies (
     id uuid PRIMARY KEY,
     name text NOT NULL,
     about text NOT NULL,
+    website text,
+    country text,
+    category category,
     logo_id uuid REFERENCES media ON DELETE SET NULL,
     banner_id uuid REFERENCES media ON DELETE SET NULL,
     brand_color text,
@@ -35,4 +38,18 @@ $$;
 CREATE FUNCTION list_visible_companies(viewer_id uuid) RETURNS SETOF companies
 LANGUAGE sql STABLE AS $$
     SELECT companies.* FROM companies, check_company_visibility(viewer_id, id, hidden)
+$$;
+
+CREATE FUNCTION is_company_premium(company companies, at_time timestamptz) RETURNS boolean
+LANGUAGE sql IMMUTABLE AS $$
+    SELECT coalesce(company.plan_expires_at > at_time, false)
+$$;
+
+CREATE TYPE company_summary AS (id uuid, name text, logo_id uuid, verified boolean);
+
+-- Returns null for the unmatched side of an outer join.
+CREATE FUNCTION summarize_company(company companies) RETURNS company_summary
+LANGUAGE sql IMMUTABLE AS $$
+    SELECT CASE WHEN company.id IS NOT NULL
+        THEN (company.id, company.name, company.logo_id, company.verified)::company_summary END
 $$;
