@@ -42,7 +42,7 @@ CREATE INDEX jobs_by_company ON jobs (company_id);
 -- The rows of one position are one requirement, which any of their certifications meets.
 CREATE TABLE job_requirements (
     job_id uuid NOT NULL REFERENCES jobs ON DELETE CASCADE,
-    position integer NOT NULL,
+    position integer NOT NULL CHECK (position BETWEEN 0 AND 30),
     catalogue_id text NOT NULL CONSTRAINT job_requirements_in_catalogue
         REFERENCES catalogue_certifications ON UPDATE CASCADE,
     PRIMARY KEY (job_id, position, catalogue_id)
@@ -82,4 +82,17 @@ LANGUAGE sql STABLE AS $$
     -- The first condition lets the planner use the partial indexes.
     SELECT * FROM list_visible_jobs(viewer_id) AS job
     WHERE job.status = 'open' AND get_job_status(job, now) <> 'closed'
+$$;
+
+CREATE TYPE job_summary AS (
+    id uuid, company_id uuid, title text, country text, location text, status job_status,
+    start_date date
+);
+
+CREATE FUNCTION summarize_job(job jobs, now timestamptz) RETURNS job_summary
+LANGUAGE sql STABLE AS $$
+    SELECT (
+        job.id, job.company_id, job.title, job.country, job.location, get_job_status(job, now),
+        job.start_date
+    )::job_summary
 $$;
