@@ -20,3 +20,14 @@ LANGUAGE sql STABLE AS $$
     UNION ALL
     SELECT requester_id FROM connections WHERE addressee_id = member_id AND status = 'accepted'
 $$;
+
+-- Separate from connections, so that neither a block nor a request in the other direction, which
+-- delete or reuse the pair's row, ends a cooldown.
+CREATE TABLE connection_cooldowns (
+    requester_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    addressee_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    retry_at timestamptz NOT NULL,
+    PRIMARY KEY (requester_id, addressee_id)
+);
+
+CREATE INDEX connection_cooldowns_by_addressee ON connection_cooldowns (addressee_id);

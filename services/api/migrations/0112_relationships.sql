@@ -1,0 +1,97 @@
+-- The row of a pair of members, whichever of them made the request.
+CREATE FUNCTION find_connection(first_id uuid, second_id uuid) RETURNS SETOF connections
+LANGUAGE sql STABLE AS $$
+    SELECT * FROM connections
+    WHERE least(requester_id, addressee_id) = least(first_id, second_id)
+      AND greatest(requester_id, addressee_id) = greatest(first_id, second_id)
+$$;
+
+-- The messaging rule: one row if sender_id may message recipient_id, none otherwise.
+CREATE FUNCTION check_can_message(sender_id uuid, recipient_id uuid) RETURNS SETOF boolean
+LANGUAGE sql STABLE AS $$
+    SELECT true FROM profiles AS recipient
+    WHERE recipient.user_id = recipient_id AND CASE
+        WHEN sender_id = recipient_id THEN false
+        WHEN EXISTS (SELECT FROM suspensions WHERE user_id IN (sender_id, recipient_id)) THEN false
+        WHEN recipient_id IN (SELECT user_id FROM list_blocked_member_ids(sender_id)) THEN false
+        WHEN recipient.message_privacy = 'everyone' THEN true
+        ELSE EXISTS (SELECT FROM find_connection(sender_id, recipient_id) WHERE status = 'accepted')
+    END
+$$;
+
+CREATE TYPE connection_state AS ENUM ('none', 'outgoing', 'incoming', 'connected');
+
+CREATE TYPE relationship AS (
+    following boolean, connection_state connection_state, connection_id uuid,
+    retry_at timestamptz, can_message boolean
+);
+
+-- Returns one row: how viewer_id is related to member_id.
+CREATE FUNCTION describe_relationship(viewer_id uuid, member_id uuid, now timestamptz)
+RETURNS TABLE (related_id uuid, relationship relationship) LANGUAGE sql STABLE AS $$
+    SELECT member_id, (
+        (
+            SELECT true FROM member_follows WHERE follower_id = viewer_id AND followee_id = member_id
+        ) IS NOT NULL,
+        CASE
+            WHEN pair.id IS NULL THEN 'none'::connection_state
+            WHEN pair.status = 'accepted' THEN 'connected'
+            WHEN pair.requester_id = viewer_id THEN 'outgoing'
+            ELSE 'incoming'
+        END,
+        pair.id,
+        (
+            SELECT retry_at FROM connection_cooldowns
+            WHERE requester_id = viewer_id AND addressee_id = member_id AND retry_at > now
+        ),
+        (SELECT true FROM check_can_message(viewer_id, member_id)) IS NOT NULL
+    )::relationship
+    FROM (SELECT) AS single_row
+    LEFT JOIN find_connection(viewer_id, member_id) AS pair ON pair.status IN ('pending', 'accepted')
+$$;
+
+CREATE TYPE network_member AS (
+    user_id uuid, name text, headline text, photo_id uuid, relationship relationship
+);
+
+-- A member as a row of a people list shows them to viewer_id.
+CREATE FUNCTION build_network_member(viewer_id uuid, profile profiles, now timestamptz)
+RETURNS TABLE (member_id uuid, network_member network_member) LANGUAGE sql STABLE AS $$
+    SELECT profile.user_id, (
+        profile.user_id,
+        profile.name,
+        profile.headline,
+        profile.photo_id,
+        (SELECT relationship FROM describe_relationship(viewer_id, profile.user_id, now))
+    )::network_member
+$$;
+
+CREATE FUNCTION list_mutual_connections(viewer_id uuid, member_id uuid) RETURNS SETOF profiles
+LANGUAGE sql STABLE AS $$
+    SELECT * FROM list_visible_profiles(viewer_id)
+    WHERE viewer_id <> member_id AND user_id = ANY (ARRAY(
+        SELECT user_id FROM list_connected_member_ids(viewer_id)
+        INTERSECT
+        SELECT user_id FROM list_connected_member_ids(member_id)
+    ))
+$$;
+
+CREATE TYPE mutual_connections AS (count integer, members member_summary[]);
+
+-- Returns one row: what the profile of member_id shows viewer_id of that member's network.
+CREATE FUNCTION describe_network(viewer_id uuid, member_id uuid, now timestamptz)
+RETURNS TABLE (
+    connection_count integer, follower_count integer, following_count integer,
+    relationship relationship, mutual_connections mutual_connections
+) LANGUAGE sql STABLE AS $$
+    SELECT connection_count, follower_count, following_count,
+        (SELECT relationship FROM describe_relationship(viewer_id, member_id, now)),
+        (
+            SELECT (
+                count(*),
+                coalesce((array_agg(summarize_member(mutual) ORDER BY name, user_id))[:3], '{}')
+            )::mutual_connections
+            FROM list_mutual_connections(viewer_id, member_id) AS mutual
+        )
+    FROM network_counts WHERE user_id = member_id
+$$;
