@@ -1,6 +1,7 @@
 -- Every reference to an upload. Clean-up deletes the uploads that are not listed here.
 CREATE VIEW media_references (media_id) AS
 SELECT photo_id FROM profiles
+UNION ALL SELECT image_id FROM messages
 UNION ALL SELECT logo_id FROM companies
 UNION ALL SELECT banner_id FROM companies
 UNION ALL SELECT cv_id FROM applications
@@ -9,6 +10,8 @@ UNION ALL SELECT media_id FROM post_images;
 -- The private uploads of other members that viewer_id may download.
 CREATE FUNCTION list_shared_media_ids(viewer_id uuid) RETURNS TABLE (media_id uuid)
 LANGUAGE sql STABLE AS $$
+    SELECT image_id FROM list_visible_messages(viewer_id)
+    UNION ALL
     SELECT cv_id FROM list_received_applications(viewer_id)
     JOIN jobs ON jobs.id = job_id JOIN companies ON companies.id = jobs.company_id
     WHERE is_application_shared(withdrawn_at, companies.hidden)

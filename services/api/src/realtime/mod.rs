@@ -13,6 +13,9 @@ pub enum Event {
         user_id: Uuid,
         access_token_id: Uuid,
     },
+    NotificationsChanged {
+        user_id: Uuid,
+    },
 }
 
 pub struct Realtime {
