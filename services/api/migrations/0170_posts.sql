@@ -34,7 +34,7 @@ CREATE TABLE likes (
     PRIMARY KEY (user_id, post_id)
 );
 
-CREATE INDEX likes_by_post ON likes (post_id);
+CREATE INDEX likes_by_post ON likes (post_id, created_at);
 
 CREATE TABLE comments (
     id uuid PRIMARY KEY,

@@ -11,10 +11,9 @@ DECLARE
 BEGIN
     CASE notification.subject ->> 'type'
     WHEN 'connection' THEN
-        SELECT notification.actor_id INTO link_id FROM connections
-        WHERE least(requester_id, addressee_id) = least(viewer_id, notification.actor_id)
-          AND greatest(requester_id, addressee_id) = greatest(viewer_id, notification.actor_id)
-          AND status IN ('pending', 'accepted');
+        SELECT notification.actor_id INTO link_id
+        FROM find_connection(viewer_id, notification.actor_id)
+        WHERE status IN ('pending', 'accepted');
     WHEN 'follow' THEN
         SELECT follower_id INTO link_id FROM member_follows
         WHERE follower_id = notification.actor_id AND followee_id = viewer_id;

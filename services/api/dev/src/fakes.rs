@@ -4,7 +4,7 @@ use anyhow::anyhow;
 use async_trait::async_trait;
 use chrono::{DateTime, SubsecRound, TimeDelta, Utc};
 use crewgrid_api::gateways::{
-    Clock, Gateways, Mail, Mailer, PushGateway, PushMessage, PushRegistration, open_media_store,
+    Clock, Gateways, Mail, Mailer, PushGateway, PushMessage, open_media_store,
 };
 use parking_lot::Mutex;
 use url::Url;
@@ -92,15 +92,10 @@ impl Mailer for ConsoleMailer {
 
 #[derive(Default)]
 pub struct FakePushGateway {
-    registrations: Mutex<Vec<PushRegistration>>,
     messages: Mutex<Vec<PushMessage>>,
 }
 
 impl FakePushGateway {
-    pub fn list_registrations(&self) -> Vec<PushRegistration> {
-        self.registrations.lock().clone()
-    }
-
     pub fn list_messages(&self, user_id: Uuid) -> Vec<PushMessage> {
         self.messages
             .lock()
@@ -113,11 +108,6 @@ impl FakePushGateway {
 
 #[async_trait]
 impl PushGateway for FakePushGateway {
-    async fn register(&self, registration: PushRegistration) -> anyhow::Result<()> {
-        self.registrations.lock().push(registration);
-        Ok(())
-    }
-
     async fn send(&self, message: PushMessage) -> anyhow::Result<()> {
         self.messages.lock().push(message);
         Ok(())

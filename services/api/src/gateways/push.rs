@@ -2,7 +2,7 @@ use std::time::Duration;
 
 use async_trait::async_trait;
 use serde::{Deserialize, Serialize};
-use sqlx::PgPool;
+use sqlx::{PgConnection, PgPool};
 use url::Url;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -39,11 +39,31 @@ pub struct PushMessage {
 
 #[async_trait]
 pub trait PushGateway: Send + Sync {
-    async fn register(&self, registration: PushRegistration) -> anyhow::Result<()>;
+    /// Stores the device in `push_tokens`. No push is enqueued for a user without a row there.
+    async fn register(
+        &self,
+        connection: &mut PgConnection,
+        registration: PushRegistration,
+    ) -> anyhow::Result<()> {
+        sqlx::query!(
+            "WITH replaced AS (DELETE FROM push_tokens WHERE access_token_id = $4 AND token <> $1)
+             INSERT INTO push_tokens (token, platform, user_id, access_token_id)
+             VALUES ($1, $2, $3, $4)
+             ON CONFLICT (token) DO UPDATE SET platform = $2, user_id = $3, access_token_id = $4",
+            registration.token,
+            registration.platform as PushPlatform,
+            registration.user_id,
+            registration.access_token_id,
+        )
+        .execute(connection)
+        .await?;
+        Ok(())
+    }
+
     async fn send(&self, message: PushMessage) -> anyhow::Result<()>;
 }
 
-/// Stores device tokens, and posts each message with its user's devices to a webhook.
+/// Posts each message with its user's devices to a webhook.
 pub struct WebhookPushGateway {
     pool: PgPool,
     http_client: reqwest::Client,
@@ -78,22 +98,6 @@ impl WebhookPushGateway {
 
 #[async_trait]
 impl PushGateway for WebhookPushGateway {
-    async fn register(&self, registration: PushRegistration) -> anyhow::Result<()> {
-        sqlx::query!(
-            "WITH replaced AS (DELETE FROM push_tokens WHERE access_token_id = $4 AND token <> $1)
-             INSERT INTO push_tokens (token, platform, user_id, access_token_id)
-             VALUES ($1, $2, $3, $4)
-             ON CONFLICT (token) DO UPDATE SET platform = $2, user_id = $3, access_token_id = $4",
-            registration.token,
-            registration.platform as PushPlatform,
-            registration.user_id,
-            registration.access_token_id,
-        )
-        .execute(&self.pool)
-        .await?;
-        Ok(())
-    }
-
     async fn send(&self, message: PushMessage) -> anyhow::Result<()> {
         let Some(webhook_url) = &self.webhook_url else {
             return Ok(());

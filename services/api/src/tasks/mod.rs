@@ -28,6 +28,21 @@ pub async fn enqueue_task(
     Ok(())
 }
 
+/// Like [`enqueue_task`], in one round trip for all of `tasks` and in none if there are none.
+pub async fn enqueue_tasks<Task: TaskHandler + Clone>(
+    state: &AppState,
+    connection: &mut PgConnection,
+    tasks: Vec<Task>,
+) -> anyhow::Result<()> {
+    let spec = JobSpec::default();
+    let jobs: Vec<_> = tasks.into_iter().map(|task| (task, &spec)).collect();
+    WorkerUtils::new(state.pool.clone(), QUEUE_SCHEMA)
+        .with_executor(connection)
+        .add_jobs(&jobs)
+        .await?;
+    Ok(())
+}
+
 pub fn get_state(context: &WorkerContext) -> &AppState {
     context
         .get_ext()

@@ -2,7 +2,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::{event::NotificationEvent, queries, tasks::DeliverNotification};
-use crate::{realtime::Event, state::AppState, tasks::enqueue_task};
+use crate::{realtime::Event, state::AppState, tasks::enqueue_tasks};
 
 /// Notifications that a transaction has stored.
 #[must_use = "call publish after the transaction commits"]
@@ -42,15 +42,17 @@ pub async fn create_notifications(
     )
     .await?;
 
+    let mut tasks = Vec::new();
     for notification in &notifications {
         for &channel in &notification.channels {
-            let task = DeliverNotification {
+            tasks.push(DeliverNotification {
                 notification_id: notification.id,
                 channel,
-            };
-            enqueue_task(state, connection, task).await?;
+            });
         }
     }
+    enqueue_tasks(state, connection, tasks).await?;
+
     Ok(CreatedNotifications {
         recipient_ids: notifications
             .iter()

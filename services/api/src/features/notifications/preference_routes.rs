@@ -48,6 +48,10 @@ pub async fn register_push_token(
         token: body.token,
         platform: body.platform,
     };
-    state.push_gateway.register(registration).await?;
+    let mut connection = state.pool.acquire().await?;
+    state
+        .push_gateway
+        .register(&mut connection, registration)
+        .await?;
     Ok(HttpResponse::NoContent().finish())
 }

@@ -7,6 +7,7 @@ use super::{
     types::{Comment, CommentContent},
 };
 use crate::{
+    features::notifications::{NotificationEvent, create_notifications},
     http::{
         ApiError, ApiResult, IdempotencyKey, Member, Page, PageQuery, TimeCursor, ValidJson,
         ValidQuery,
@@ -65,7 +66,17 @@ pub async fn create_comment(
     .await?;
     let comment =
         comment_queries::get_visible_comment(&mut transaction, member.id, comment_id).await?;
+    let event = NotificationEvent::PostCommented { comment_id };
+    let notifications = create_notifications(
+        &state,
+        &mut transaction,
+        &[post.author_id],
+        Some(member.id),
+        event,
+    )
+    .await?;
     transaction.commit().await?;
+    notifications.publish(&state);
 
     Ok(HttpResponse::Created().json(comment))
 }

@@ -8,7 +8,10 @@ use super::{
     types::{LikeState, Post, PostContent, UpdatePostRequest},
 };
 use crate::{
-    features::media::{self, MediaPurpose},
+    features::{
+        media::{self, MediaPurpose},
+        notifications::{CreatedNotifications, NotificationEvent, create_notifications},
+    },
     http::{ApiError, ApiResult, IdempotencyKey, Member, ValidJson},
     state::AppState,
 };
@@ -97,8 +100,20 @@ pub async fn like_post(
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     let post = queries::get_visible_post(&mut transaction, member.id, *id).await?;
-    queries::insert_like(&mut transaction, post.id, member.id, state.clock.now()).await?;
+    let mut notifications = CreatedNotifications::default();
+    if queries::insert_like(&mut transaction, post.id, member.id, state.clock.now()).await? {
+        let event = NotificationEvent::PostLiked { post_id: post.id };
+        notifications = create_notifications(
+            &state,
+            &mut transaction,
+            &[post.author_id],
+            Some(member.id),
+            event,
+        )
+        .await?;
+    }
     transaction.commit().await?;
+    notifications.publish(&state);
 
     let like_count = post.like_count + i32::from(!post.liked);
     Ok(HttpResponse::Ok().json(LikeState {
