@@ -58,12 +58,14 @@ async fn merge_feed_sources(
     sqlx::query_scalar!(
         r#"WITH category_posts AS (
                SELECT source_post.*
-               FROM profiles, unnest(categories) AS feed_category, LATERAL (
+               FROM unnest((SELECT categories FROM profiles WHERE user_id = $1)) AS feed_category,
+               LATERAL (
+                   -- With an equality on category, the planner would scan posts_by_time.
                    SELECT created_at, id FROM list_visible_posts($1)
-                   WHERE category = feed_category AND (created_at, id) < ($2, $3)
-                   ORDER BY created_at DESC, id DESC LIMIT $4
+                   WHERE category >= feed_category
+                     AND (category, created_at, id) < (feed_category, $2, $3)
+                   ORDER BY category DESC, created_at DESC, id DESC LIMIT $4
                ) AS source_post
-               WHERE user_id = $1
                ORDER BY created_at DESC, id DESC LIMIT $4
            ), author_posts AS (
                SELECT source_post.*
