@@ -1,5 +1,6 @@
 import { type ReactElement, type Ref, useState } from "react";
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -13,6 +14,17 @@ type TouchableProps = Omit<PressableProps, "style"> & {
   style?: StyleProp<ViewStyle>;
 };
 
+type KeyEvent = { key: string; preventDefault: () => void; currentTarget: { click: () => void } };
+
+/** react-native-web presses only a button on Space, but users of these roles expect it too. */
+const SPACE_KEY_ROLES: TouchableProps["role"][] = ["checkbox", "radio", "tab"];
+
+function pressOnSpace(event: KeyEvent): void {
+  if (event.key !== " ") return;
+  event.preventDefault();
+  event.currentTarget.click();
+}
+
 /** The base of every control: a button by default, with hover and press feedback. */
 export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
   const [isHovered, setIsHovered] = useState(false);
@@ -21,6 +33,8 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactEl
       role="button"
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
+      {...(Platform.OS === "web" &&
+        SPACE_KEY_ROLES.includes(pressableProps.role) && { onKeyDown: pressOnSpace })}
       {...pressableProps}
       style={({ pressed }) => [style, isHovered && styles.hovered, pressed && styles.pressed]}
     />
