@@ -1,0 +1,67 @@
+import type { LinkedProject } from "@crewgrid/api-client";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import FolderKanban from "lucide-react-native/icons/folder-kanban";
+import X from "lucide-react-native/icons/x";
+import { type ReactElement, useState } from "react";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import type { PostControl } from "../../hooks/posts/usePostForm";
+import { useCurrentUser } from "../../hooks/useCurrentUser";
+import { spacing } from "../../theme/tokens";
+import { CATEGORY_OPTIONS } from "../../utils/categories";
+import { FieldError } from "../forms/Field";
+import { Avatar } from "../media/Avatar";
+import { Chip } from "../ui/Chip";
+import { OptionSheet } from "../ui/OptionSheet";
+import { Column, Row } from "../ui/Stack";
+
+type ComposerOptionsProps = { control: PostControl; project?: LinkedProject | null };
+
+/** The author's avatar beside the post's category and linked project. */
+export function ComposerOptions({ control, project }: ComposerOptionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { profile } = useCurrentUser();
+  const category = useController({ control, name: "category" });
+  const projectId = useController({ control, name: "projectId" });
+  const [isChoosingCategory, setIsChoosingCategory] = useState(false);
+  const selectedOption = CATEGORY_OPTIONS.find(({ value }) => value === category.field.value);
+  const categoryName = selectedOption?.label ?? t("forms.chooseCategory");
+  const projectTitle = project?.title ?? t("posts.composer.linkedProject");
+  return (
+    <Column gap="xs">
+      <Row wrap style={{ columnGap: spacing.sm }}>
+        <Avatar member={profile} />
+        <Chip
+          label={categoryName}
+          accessibilityLabel={t("common.labelWithValue", {
+            label: t("forms.category"),
+            value: categoryName,
+          })}
+          icon={selectedOption?.icon}
+          trailingIcon={ChevronDown}
+          onPress={() => setIsChoosingCategory(true)}
+        />
+        {projectId.field.value !== null && (
+          <Chip
+            isSelected
+            label={projectTitle}
+            accessibilityLabel={t("common.removeNamed", { name: projectTitle })}
+            icon={FolderKanban}
+            trailingIcon={X}
+            onPress={() => projectId.field.onChange(null)}
+          />
+        )}
+      </Row>
+      <FieldError message={(category.fieldState.error ?? projectId.fieldState.error)?.message} />
+      <OptionSheet
+        isOpen={isChoosingCategory}
+        onClose={() => setIsChoosingCategory(false)}
+        title={t("forms.category")}
+        options={CATEGORY_OPTIONS}
+        value={category.field.value}
+        onSelect={category.field.onChange}
+      />
+    </Column>
+  );
+}
