@@ -1,0 +1,59 @@
+use chrono::{DateTime, Utc};
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+use crate::http::{ApiError, ApiResult, ErrorCode};
+
+/// A company whose admin is the caller.
+pub struct AdministeredCompany {
+    pub id: Uuid,
+    pub hidden: bool,
+    plan_expires_at: Option<DateTime<Utc>>,
+}
+
+impl AdministeredCompany {
+    /// Returns when the premium plan expires, or 403 `premium_required` if it is not active at
+    /// `now`. `feature_name` starts the user's message, such as "Sponsoring a job".
+    pub fn require_premium(
+        &self,
+        feature_name: &str,
+        now: DateTime<Utc>,
+    ) -> ApiResult<DateTime<Utc>> {
+        self.plan_expires_at
+            .filter(|expires_at| *expires_at > now)
+            .ok_or_else(|| {
+                let message = format!("{feature_name} needs the Premium plan.");
+                ApiError::new(ErrorCode::PremiumRequired, message)
+            })
+    }
+}
+
+/// Returns 404 unless `user_id` may see the company, and 403 unless they are its admin.
+pub async fn require_company_admin(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    company_id: Uuid,
+) -> ApiResult<AdministeredCompany> {
+    let row = sqlx::query!(
+        r#"SELECT hidden AS "hidden!", plan_expires_at,
+                  EXISTS (SELECT FROM company_admins WHERE company_id = $2 AND user_id = $1)
+                      AS "is_admin!"
+           FROM list_visible_companies($1) WHERE id = $2"#,
+        user_id,
+        company_id,
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or_else(|| ApiError::not_found("company"))?;
+
+    if !row.is_admin {
+        return Err(ApiError::forbidden(
+            "Only this company's admins can do this.",
+        ));
+    }
+    Ok(AdministeredCompany {
+        id: company_id,
+        hidden: row.hidden,
+        plan_expires_at: row.plan_expires_at,
+    })
+}
