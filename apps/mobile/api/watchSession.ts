@@ -1,10 +1,8 @@
 import { logout } from "@crewgrid/api-client";
 import { onlineManager, type QueryClient } from "@tanstack/react-query";
 
-import { t } from "../i18n";
 import type { PlatformServices, Unsubscribe } from "../platform/PlatformServices";
 import type { AuthenticationStore } from "../stores/authentication";
-import { showErrorToast } from "../utils/toast";
 import { createApiClient } from "./createApiClient";
 import { getQueryCacheKey } from "./queryPersistence";
 
@@ -34,9 +32,6 @@ export function watchSession(
     if (previousUserId && previousUserId !== state.session?.user.id) {
       queryClient.clear();
       void services.storage.removeItem(getQueryCacheKey(previousUserId));
-    }
-    if (state.hasExpired && !previousState.hasExpired) {
-      showErrorToast(t("system.sessionExpired"));
     }
     if (state.tokensToRevoke.length > previousState.tokensToRevoke.length) {
       revokeQueuedTokens();

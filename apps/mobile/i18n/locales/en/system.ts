@@ -2,7 +2,6 @@ export const system = {
   linkCopied: "Link copied",
   fileSaved: "Saved {{name}}",
   notificationChannel: "Messages and activity",
-  sessionExpired: "You’ve been signed out. Sign in again to carry on.",
   errors: {
     timeout: "Crewgrid is taking too long to answer. Check your connection and try again.",
     unreachable: "Can’t reach Crewgrid. Check your connection and try again.",

@@ -1,0 +1,49 @@
+import { Stack, useIsFocused, useRouter, useSegments } from "expo-router";
+import { useEffect, type ReactElement } from "react";
+
+import { useAuthentication } from "../../hooks/useAuthentication";
+import { useMeQuery } from "../../hooks/useMeQuery";
+import { usePlatform } from "../../hooks/usePlatform";
+
+const MODAL_GROUP = "(modals)";
+
+function useOpenPendingLink(): void {
+  const router = useRouter();
+  const pendingLink = useAuthentication((state) => state.pendingLink);
+  const setPendingLink = useAuthentication((state) => state.setPendingLink);
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (pendingLink && isFocused) {
+      setPendingLink(null);
+      router.navigate(pendingLink);
+    }
+  }, [isFocused, pendingLink, router, setPendingLink]);
+}
+
+function useCloseModalOnEscape(): void {
+  const router = useRouter();
+  const { browser } = usePlatform();
+  const isModalOpen = useSegments().some((segment) => segment === MODAL_GROUP);
+
+  useEffect(
+    () => (isModalOpen ? browser?.subscribeToEscapeKey(router.back) : undefined),
+    [browser, isModalOpen, router],
+  );
+}
+
+/** The stack of signed-in screens. Every route under `(modals)/` is presented as a modal. */
+export function AccountStack(): ReactElement {
+  useMeQuery();
+  useOpenPendingLink();
+  useCloseModalOnEscape();
+
+  return (
+    <Stack
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        presentation: route.name.startsWith(MODAL_GROUP) ? "modal" : undefined,
+      })}
+    />
+  );
+}
