@@ -56,6 +56,9 @@ export type PrintDocument = {
   pageMargin: number;
 };
 
+/** Inter's two weights, as URLs that the HTML of a `PrintDocument` can load. */
+export type DocumentFonts = { regularUrl: string; boldUrl: string };
+
 /** A browser can print a document, but gives the page no access to the resulting PDF. */
 export type PdfRenderer =
   | { output: "file"; renderPdf: (document: PrintDocument) => Promise<LocalFile> }
@@ -104,6 +107,7 @@ export type PlatformServices = {
   attachments: AttachmentStore;
   pickers: PickerService;
   pdfRenderer: PdfRenderer;
+  loadDocumentFonts: () => Promise<DocumentFonts>;
   /** Turns a route path, such as `/jobs/{id}`, into a link that other people can open. */
   createLinkUrl: (path: string) => string;
   shareLink: (url: string) => Promise<"shared" | "copied">;

@@ -13,6 +13,7 @@ import { createPushService } from "./createPushService";
 import { DatePicker } from "./DatePicker";
 import { files } from "./files";
 import { HtmlPreview } from "./HtmlPreview";
+import { loadDocumentFonts } from "./loadDocumentFonts";
 import { pdfRenderer } from "./pdfRenderer";
 
 function createLinkUrl(path: string): string {
@@ -50,6 +51,7 @@ export function createPhoneServices({
     attachments,
     pickers: createPickerService(files),
     pdfRenderer,
+    loadDocumentFonts,
     createLinkUrl,
     shareLink,
     push,

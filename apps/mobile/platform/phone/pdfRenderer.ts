@@ -12,6 +12,8 @@ export const pdfRenderer: PdfRenderer = {
       html,
       width: pageWidth,
       height: pageHeight,
+      // Android would otherwise apply the system's font size setting to the PDF.
+      textZoom: 100,
       // Only iOS reads `margins`. Android takes them from the `@page` rule in `html`.
       margins: { top: pageMargin, right: pageMargin, bottom: pageMargin, left: pageMargin },
     });

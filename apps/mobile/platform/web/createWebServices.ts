@@ -9,6 +9,7 @@ import { browser } from "./browser";
 import { DatePicker } from "./DatePicker";
 import { files } from "./files";
 import { HtmlPreview } from "./HtmlPreview";
+import { loadDocumentFonts } from "./loadDocumentFonts";
 import { pdfRenderer } from "./pdfRenderer";
 
 function subscribeToConnectivity(listener: (isOnline: boolean) => void): Unsubscribe {
@@ -49,6 +50,7 @@ export function createWebServices({
     attachments,
     pickers: createPickerService(files),
     pdfRenderer,
+    loadDocumentFonts,
     createLinkUrl: (path) => location.origin + path,
     shareLink: copyLink,
     push: null,

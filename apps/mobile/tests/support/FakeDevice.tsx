@@ -15,6 +15,7 @@ import type {
 import { createMemoryStore } from "./createMemoryStore";
 import { FakeFileSystem } from "./FakeFileSystem";
 import { FakeNetwork } from "./FakeNetwork";
+import { loadDocumentFonts } from "./loadDocumentFonts";
 import { printWithChromium } from "./pdf";
 
 /** A test picks a date with `fireEvent.changeText(input, "2027-03-01")`. */
@@ -84,6 +85,7 @@ export class FakeDevice {
           });
         },
       },
+      loadDocumentFonts,
       createLinkUrl: (path) => `https://app.crewgrid.test${path}`,
       shareLink: async (url) => {
         this.sharedLinks.push(url);
