@@ -57,7 +57,7 @@ pub fn register_tasks(mut options: WorkerOptions) -> anyhow::Result<WorkerOption
     options = media::register_tasks(options)?;
     options = notifications::register_tasks(options)?;
     options = auth::register_tasks(options)?;
-    options = profiles::register_tasks(options)?;
+    options = certifications::register_tasks(options)?;
     options = plans::register_tasks(options)?;
     options = jobs::register_tasks(options)?;
     options = chat::register_tasks(options)?;

@@ -1,3 +1,17 @@
+//! The certification catalogue, members' certifications and their expiry reminders. The routes
+//! that edit a certification are among the profile's sections.
+
+mod queries;
+mod routes;
+mod rules;
+mod tasks;
+mod types;
+
+pub use queries::{delete_certification, list_all_certifications, upsert_certification};
+pub use tasks::{SendExpiryReminders, register_tasks};
+pub use types::{Certification, CertificationContent};
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure_routes(_config: &mut ServiceConfig) {}
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config.service(routes::list_catalogue_certifications);
+}
