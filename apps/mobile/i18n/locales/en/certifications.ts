@@ -1,1 +1,32 @@
-export const certifications = {} as const;
+export const certifications = {
+  status: { valid: "Valid", expired: "Expired", today: "Today" },
+  daysLeft_one: "1 day",
+  daysLeft_other: "{{count}} days",
+  validUntil: "until {{date}}",
+  issued: "issued {{date}}",
+  expires: "Expires {{date}}",
+  expired: "Expired {{date}}",
+  expiryMissing: "Expiry not stated",
+  private: "Private",
+  selfDeclared: "Self-declared. Crewgrid has not checked these certificates.",
+  picker: { title: "Choose a certificate", open: "Browse the catalogue" },
+  fields: {
+    name: "Certificate",
+    namePlaceholder: "BOSIET, GWO, CompEx or any other",
+    issuer: "Issuer",
+    issueDate: "Issue date",
+    expiryDate: "Expiry date",
+    isPrivate: "Keep private",
+  },
+  hints: {
+    validYears_one: "Usually valid for 1 year. Check the date on your certificate.",
+    validYears_other: "Usually valid for {{count}} years. Check the date on your certificate.",
+    validMonths: "Usually valid for {{count}} months. Check the date on your certificate.",
+    reminders: "We remind you 90, 30 and 7 days before it expires.",
+    isPrivate: "Only you and the companies that you apply to will see it.",
+  },
+  medical: {
+    title: "Medicals are always private",
+  },
+  expiryBeforeIssue: "The expiry date can’t be before the issue date.",
+} as const;

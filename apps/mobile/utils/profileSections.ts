@@ -1,0 +1,38 @@
+import type { Profile } from "@crewgrid/api-client";
+import { z } from "zod";
+
+export const sectionNameSchema = z.enum([
+  "certifications",
+  "experiences",
+  "educations",
+  "trainings",
+  "competencies",
+  "languages",
+  "hobbies",
+  "goals",
+]);
+
+export type SectionName = z.infer<typeof sectionNameSchema>;
+
+/** As text, which is what pickers and message keys take. */
+export const COMPETENCY_LEVELS = ["1", "2", "3", "4", "5"] as const;
+
+export const NEW_ENTRY_ID = "new";
+
+/** `entryId` is a record's id, or the index of a language or hobby. */
+export function getEditorPath(
+  sectionName: SectionName,
+  entryId: string | number = NEW_ENTRY_ID,
+): `/profile/${SectionName}/${string}` {
+  return `/profile/${sectionName}/${entryId}`;
+}
+
+export function hasCareerHistory({ experiences, educations }: Profile): boolean {
+  return experiences.length > 0 || educations.length > 0;
+}
+
+export function hasAnySection(profile: Profile): boolean {
+  const { certifications, trainings, competencies, languages, hobbies, careerGoals } = profile;
+  const otherSections = [certifications, trainings, competencies, languages, hobbies, careerGoals];
+  return hasCareerHistory(profile) || otherSections.some((section) => section.length > 0);
+}
