@@ -1,6 +1,8 @@
 import type { Profile } from "@crewgrid/api-client";
 import { z } from "zod";
 
+import { t } from "../i18n";
+
 export const sectionNameSchema = z.enum([
   "certifications",
   "experiences",
@@ -14,8 +16,10 @@ export const sectionNameSchema = z.enum([
 
 export type SectionName = z.infer<typeof sectionNameSchema>;
 
-/** As text, which is what pickers and message keys take. */
-export const COMPETENCY_LEVELS = ["1", "2", "3", "4", "5"] as const;
+/** The names of the levels 1 to 5. */
+export const COMPETENCY_LEVEL_NAMES = (
+  ["beginner", "basic", "competent", "advanced", "expert"] as const
+).map((key) => t(`profiles.competencyLevels.${key}`));
 
 export const NEW_ENTRY_ID = "new";
 

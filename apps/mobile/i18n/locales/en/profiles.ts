@@ -28,8 +28,6 @@ export const profiles = {
   links: {
     import: "Import or export",
     importHint: "LinkedIn archive or JSON Resume",
-    settings: "Settings and privacy",
-    settingsHint: "Account, notifications and feedback",
     moderation: "Moderation",
     moderationHint: "Reports, plan orders and verifications",
   },
@@ -169,7 +167,13 @@ export const profiles = {
   language: { name: "Language" },
   hobby: { name: "Hobby" },
   goals: { placeholder: "The work that you want next, and what you bring to it" },
-  competencyLevels: { 1: "Beginner", 2: "Basic", 3: "Competent", 4: "Advanced", 5: "Expert" },
+  competencyLevels: {
+    beginner: "Beginner",
+    basic: "Basic",
+    competent: "Competent",
+    advanced: "Advanced",
+    expert: "Expert",
+  },
   languageLevels: {
     elementary: "Elementary",
     limited_working: "Limited working",

@@ -1,0 +1,53 @@
+import { router } from "expo-router";
+import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useCurrentUser } from "../../hooks/useCurrentUser";
+import { hasCareerHistory } from "../../utils/profileSections";
+import { RecentPosts } from "../posts/RecentPosts";
+import { ListRow } from "../ui/ListRow";
+import { RowGroup } from "../ui/RowGroup";
+import { CompletenessCard } from "./CompletenessCard";
+import { ImportPrompt } from "./ImportPrompt";
+import { OwnProfileHeader } from "./OwnProfileHeader";
+import { ProfileView } from "./ProfileView";
+import { ProfileSections } from "./sections/ProfileSections";
+
+export function OwnProfile(): ReactElement {
+  const { t } = useTranslation();
+  const { id, role } = useCurrentUser();
+  return (
+    <ProfileView userId={id}>
+      {(profile) => (
+        <>
+          <OwnProfileHeader profile={profile} />
+          {role === "moderator" && (
+            <RowGroup>
+              <ListRow
+                icon={ShieldCheck}
+                tone="info"
+                title={t("profiles.links.moderation")}
+                subtitle={t("profiles.links.moderationHint")}
+                onPress={() => router.push("/moderation")}
+              />
+            </RowGroup>
+          )}
+          {!hasCareerHistory(profile) && <ImportPrompt />}
+          <CompletenessCard profile={profile} />
+          <ProfileSections isOwner profile={profile} />
+          <RowGroup>
+            <ListRow
+              icon={ArrowDownUp}
+              title={t("profiles.links.import")}
+              subtitle={t("profiles.links.importHint")}
+              onPress={() => router.push("/import")}
+            />
+          </RowGroup>
+          <RecentPosts authorId={id} />
+        </>
+      )}
+    </ProfileView>
+  );
+}

@@ -1,0 +1,51 @@
+import {
+  type Certification,
+  type CertificationContent,
+  createCertification,
+  deleteCertification,
+  updateCertification,
+} from "@crewgrid/api-client";
+import { z } from "zod";
+
+import { t } from "../../../i18n";
+import { isEndBeforeStart } from "../../../utils/partialDate";
+import { MAX_NAME_LENGTH, optionalDateSchema, requiredText } from "../../../utils/validation";
+import { createDateSchema, createTextSchema } from "./entryRules";
+import { createRecordStore } from "./entryStores";
+import type { FormOf, SectionDefinition } from "./SectionDefinition";
+
+type Values = Required<CertificationContent>;
+
+export const certificationSection: SectionDefinition<Certification, Values, CertificationContent> =
+  {
+    name: "certifications",
+    store: createRecordStore<Certification, CertificationContent>("certifications", {
+      list: (profile) => profile.certifications,
+      create: createCertification,
+      update: updateCertification,
+      remove: deleteCertification,
+    }),
+    getEntryName: ({ name }) => name,
+    toFormValues: (entry) => ({
+      name: entry?.name ?? "",
+      issuer: entry?.issuer ?? "",
+      issueDate: entry?.issueDate ?? null,
+      expiryDate: entry?.expiryDate ?? null,
+      isPrivate: entry?.isPrivate ?? null,
+    }),
+    createSchema: ({ entry }) =>
+      z
+        .object({
+          name: requiredText(MAX_NAME_LENGTH),
+          issuer: createTextSchema(entry?.issuer),
+          issueDate: createDateSchema(entry?.issueDate),
+          expiryDate: optionalDateSchema,
+          isPrivate: z.boolean().nullable(),
+        })
+        .refine(({ issueDate, expiryDate }) => !isEndBeforeStart(issueDate, expiryDate), {
+          path: ["expiryDate"],
+          error: t("certifications.expiryBeforeIssue"),
+        }),
+  };
+
+export type CertificationForm = FormOf<typeof certificationSection>;

@@ -1,0 +1,57 @@
+import {
+  createEducation,
+  deleteEducation,
+  type Education,
+  type EducationContent,
+  updateEducation,
+} from "@crewgrid/api-client";
+import { z } from "zod";
+
+import { joinDetails } from "../../../utils/text";
+import {
+  MAX_NAME_LENGTH,
+  optionalDateSchema,
+  optionalText,
+  requiredText,
+} from "../../../utils/validation";
+import {
+  checkPeriod,
+  createDateSchema,
+  createTextSchema,
+  type PeriodValues,
+  toPeriodContent,
+  toPeriodValues,
+} from "./entryRules";
+import { createRecordStore } from "./entryStores";
+import type { SectionDefinition } from "./SectionDefinition";
+
+type Values = PeriodValues & Pick<Education, "school" | "degree" | "field">;
+
+export const educationSection: SectionDefinition<Education, Values, EducationContent> = {
+  name: "educations",
+  store: createRecordStore<Education, EducationContent>("educations", {
+    list: (profile) => profile.educations,
+    create: createEducation,
+    update: updateEducation,
+    remove: deleteEducation,
+  }),
+  getEntryName: ({ degree, school }) => joinDetails(degree, school),
+  toFormValues: (entry) => ({
+    school: entry?.school ?? "",
+    degree: entry?.degree ?? "",
+    field: entry?.field ?? "",
+    ...toPeriodValues(entry),
+  }),
+  createSchema: ({ entry }) =>
+    z
+      .object({
+        school: requiredText(MAX_NAME_LENGTH),
+        degree: createTextSchema(entry?.degree),
+        field: optionalText(MAX_NAME_LENGTH),
+        startDate: createDateSchema(entry?.startDate),
+        endDate: optionalDateSchema,
+        isCurrent: z.boolean(),
+      })
+      .superRefine(checkPeriod)
+      .transform(toPeriodContent),
+};

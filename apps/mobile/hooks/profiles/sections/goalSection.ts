@@ -1,0 +1,30 @@
+import { type Client, type Profile, updateProfile } from "@crewgrid/api-client";
+import { z } from "zod";
+
+import { t } from "../../../i18n";
+import { requiredText } from "../../../utils/validation";
+import type { SectionDefinition } from "./SectionDefinition";
+
+export const MAX_CAREER_GOALS_LENGTH = 1000;
+
+async function saveCareerGoals(careerGoals: string, client: Client): Promise<Profile> {
+  const { data } = await updateProfile({ client, body: { careerGoals } });
+  return data;
+}
+
+/** The section has at most one entry, so every entry id refers to it. */
+export const goalSection: SectionDefinition<string, { careerGoals: string }, string> = {
+  name: "goals",
+  store: {
+    findEntry: (profile) => profile.careerGoals || undefined,
+    getEntryKey: () => "text",
+    saveEntry: (careerGoals, _target, { client }) => saveCareerGoals(careerGoals, client),
+    deleteEntry: (_entry, _profile, client) => saveCareerGoals("", client),
+  },
+  getEntryName: () => t("profiles.sections.goals.title"),
+  toFormValues: (careerGoals = "") => ({ careerGoals }),
+  createSchema: () =>
+    z
+      .object({ careerGoals: requiredText(MAX_CAREER_GOALS_LENGTH) })
+      .transform(({ careerGoals }) => careerGoals),
+};

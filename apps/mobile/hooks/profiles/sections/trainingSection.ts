@@ -1,0 +1,41 @@
+import {
+  createTraining,
+  deleteTraining,
+  type Training,
+  type TrainingContent,
+  updateTraining,
+} from "@crewgrid/api-client";
+import { z } from "zod";
+
+import { MAX_NAME_LENGTH, optionalWholeNumber, requiredText } from "../../../utils/validation";
+import { createDateSchema, createTextSchema } from "./entryRules";
+import { createRecordStore } from "./entryStores";
+import type { SectionDefinition } from "./SectionDefinition";
+
+const MAX_HOURS = 100_000;
+
+type Values = Pick<Training, "name" | "provider" | "date"> & { hours: string };
+
+export const trainingSection: SectionDefinition<Training, Values, TrainingContent> = {
+  name: "trainings",
+  store: createRecordStore<Training, TrainingContent>("trainings", {
+    list: (profile) => profile.trainings,
+    create: createTraining,
+    update: updateTraining,
+    remove: deleteTraining,
+  }),
+  getEntryName: ({ name }) => name,
+  toFormValues: (entry) => ({
+    name: entry?.name ?? "",
+    provider: entry?.provider ?? "",
+    hours: String(entry?.hours ?? ""),
+    date: entry?.date ?? null,
+  }),
+  createSchema: ({ entry }) =>
+    z.object({
+      name: requiredText(MAX_NAME_LENGTH),
+      provider: createTextSchema(entry?.provider),
+      hours: optionalWholeNumber(1, MAX_HOURS),
+      date: createDateSchema(entry?.date),
+    }),
+};
