@@ -12,9 +12,15 @@ CREATE TABLE companies (
     -- The plan is premium while this is in the future.
     plan_expires_at timestamptz,
     hidden boolean NOT NULL DEFAULT false,
-    created_at timestamptz NOT NULL
+    created_at timestamptz NOT NULL,
+    search_vector tsvector GENERATED ALWAYS AS (
+        build_organization_vector(name, 'A') || build_search_vector(about, 'C')
+    ) STORED
 );
 
+CREATE INDEX companies_by_search_vector ON companies USING gin (search_vector)
+WITH (fastupdate = off);
+CREATE INDEX companies_verified_first ON companies ((-verified::integer), name, id);
 CREATE INDEX companies_by_logo ON companies (logo_id) WHERE logo_id IS NOT NULL;
 CREATE INDEX companies_by_banner ON companies (banner_id) WHERE banner_id IS NOT NULL;
 
@@ -44,6 +50,8 @@ CREATE FUNCTION is_company_premium(company companies, at_time timestamptz) RETUR
 LANGUAGE sql IMMUTABLE AS $$
     SELECT coalesce(company.plan_expires_at > at_time, false)
 $$;
+
+CREATE TYPE company_plan AS ENUM ('free', 'premium');
 
 CREATE TYPE company_summary AS (id uuid, name text, logo_id uuid, verified boolean);
 

@@ -20,9 +20,19 @@ CREATE TABLE plan_orders (
 CREATE UNIQUE INDEX plan_orders_one_pending ON plan_orders (company_id) WHERE status = 'pending';
 CREATE INDEX plan_orders_by_company ON plan_orders (company_id, order_number);
 
--- One row for each expiry that a company's admins have been reminded of.
-CREATE TABLE plan_expiry_reminders (
-    company_id uuid NOT NULL REFERENCES companies ON DELETE CASCADE,
-    plan_expires_at timestamptz NOT NULL,
-    PRIMARY KEY (company_id, plan_expires_at)
+CREATE TYPE plan_order_view AS (
+    id uuid, company company_summary, reference text, term_months integer, amount integer,
+    currency text, billing_name text, billing_email text, billing_address text,
+    status plan_order_status, rejection_reason text, created_at timestamptz
 );
+
+CREATE FUNCTION build_plan_order_view(plan_order plan_orders)
+RETURNS TABLE (order_id uuid, order_view plan_order_view) LANGUAGE sql STABLE AS $$
+    SELECT plan_order.id, (
+        plan_order.id,
+        (SELECT summarize_company(companies) FROM companies WHERE id = plan_order.company_id),
+        plan_order.reference, plan_order.term_months, plan_order.amount, plan_order.currency,
+        plan_order.billing_name, plan_order.billing_email, plan_order.billing_address,
+        plan_order.status, plan_order.rejection_reason, plan_order.created_at
+    )::plan_order_view
+$$;

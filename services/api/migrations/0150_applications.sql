@@ -37,11 +37,3 @@ CREATE TABLE application_notes (
 
 CREATE INDEX application_notes_by_application ON application_notes (application_id, created_at);
 CREATE INDEX application_notes_by_author ON application_notes (author_id);
-
--- The applicants who await a decision and have not been told that the job closed.
-CREATE FUNCTION list_undecided_applications(target_job_id uuid) RETURNS SETOF applications
-LANGUAGE sql STABLE AS $$
-    SELECT * FROM applications
-    WHERE job_id = target_job_id AND status IN ('submitted', 'reviewed', 'shortlisted')
-      AND withdrawn_at IS NULL AND closure_notified_at IS NULL
-$$;

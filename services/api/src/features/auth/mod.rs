@@ -15,10 +15,11 @@ mod types;
 
 use anyhow::ensure;
 pub use passwords::hash_password;
+pub use queries::list_moderator_ids;
 pub use sessions::{RevokedTokens, issue_access_token, load_user, revoke_access_tokens};
 use sqlx::PgPool;
 pub use tasks::{DeleteExpiredCredentials, register_tasks};
-pub use types::{OwnershipProof, User};
+pub use types::{EmailAddress, OwnershipProof, User};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 

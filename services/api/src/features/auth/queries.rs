@@ -188,3 +188,9 @@ pub async fn delete_idle_access_tokens(
     .await?;
     Ok(())
 }
+
+pub async fn list_moderator_ids(connection: &mut PgConnection) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!("SELECT id FROM users WHERE role = 'moderator'")
+        .fetch_all(connection)
+        .await
+}

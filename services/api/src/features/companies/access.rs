@@ -2,6 +2,7 @@ use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use super::queries::lock_company;
 use crate::http::{ApiError, ApiResult, ErrorCode};
 
 /// A company whose admin is the caller.
@@ -12,6 +13,11 @@ pub struct AdministeredCompany {
 }
 
 impl AdministeredCompany {
+    /// Returns when the premium plan expires, if it is active at `now`.
+    pub fn find_premium_expiry(&self, now: DateTime<Utc>) -> Option<DateTime<Utc>> {
+        self.plan_expires_at.filter(|expires_at| *expires_at > now)
+    }
+
     /// Returns when the premium plan expires, or 403 `premium_required` if it is not active at
     /// `now`. `feature_name` starts the user's message, such as "Sponsoring a job".
     pub fn require_premium(
@@ -19,12 +25,10 @@ impl AdministeredCompany {
         feature_name: &str,
         now: DateTime<Utc>,
     ) -> ApiResult<DateTime<Utc>> {
-        self.plan_expires_at
-            .filter(|expires_at| *expires_at > now)
-            .ok_or_else(|| {
-                let message = format!("{feature_name} needs the Premium plan.");
-                ApiError::new(ErrorCode::PremiumRequired, message)
-            })
+        self.find_premium_expiry(now).ok_or_else(|| {
+            let message = format!("{feature_name} needs the Premium plan.");
+            ApiError::new(ErrorCode::PremiumRequired, message)
+        })
     }
 }
 
@@ -56,4 +60,15 @@ pub async fn require_company_admin(
         hidden: row.hidden,
         plan_expires_at: row.plan_expires_at,
     })
+}
+
+/// As [`require_company_admin`], and locks the company until the caller's transaction ends. The
+/// lock comes first, so that two admins cannot remove each other.
+pub async fn lock_administered_company(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    company_id: Uuid,
+) -> ApiResult<AdministeredCompany> {
+    lock_company(connection, company_id).await?;
+    require_company_admin(connection, user_id, company_id).await
 }
