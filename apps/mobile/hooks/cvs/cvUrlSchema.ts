@@ -1,0 +1,7 @@
+import { z } from "zod";
+
+import { t } from "../../i18n";
+import { requiredChoice } from "../../utils/validation";
+
+/** The value of `CvField`: the media URL of one of the member's saved CVs. */
+export const cvUrlSchema = requiredChoice(z.string(), t("passport.cv.required"));
