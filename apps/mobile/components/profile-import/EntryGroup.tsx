@@ -1,0 +1,61 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { EntrySelection } from "../../hooks/profile-import/useEntrySelection";
+import type { PreviewEntry } from "../../profile-import/buildImportPreview";
+import { Button } from "../ui/Button";
+import { ListRow } from "../ui/ListRow";
+import { OptionRow } from "../ui/OptionRow";
+import { Text } from "../ui/Text";
+import { CollapsedRowGroup } from "./CollapsedRowGroup";
+
+type EntryGroupProps = { title: string; entries: PreviewEntry[]; selection: EntrySelection };
+
+/** The entries of one kind. Those that are not yet on the profile can be ticked. */
+export function EntryGroup({ title, entries, selection }: EntryGroupProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (entries.length === 0) return null;
+
+  const { isSelected, setSelected } = selection;
+  const selectableEntries = entries.filter(({ status }) => status !== "existing");
+  const isAllSelected = selectableEntries.every(isSelected);
+  const toggleLabel = t(`profileImport.preview.${isAllSelected ? "untickAll" : "tickAll"}`);
+
+  const rows = entries.map((entry) =>
+    entry.status === "existing" ? (
+      <ListRow key={entry.id} title={entry.label} titleColor="secondary" subtitle={entry.details}>
+        <Text variant="caption" color="success">
+          {t("profileImport.preview.existing")}
+        </Text>
+      </ListRow>
+    ) : (
+      <OptionRow
+        key={entry.id}
+        role="checkbox"
+        label={entry.label}
+        description={
+          entry.status === "replacing" ? t("profileImport.preview.replacing") : entry.details
+        }
+        isSelected={isSelected(entry)}
+        onPress={() => setSelected([entry], !isSelected(entry))}
+      />
+    ),
+  );
+  return (
+    <CollapsedRowGroup
+      title={title}
+      rows={rows}
+      action={
+        selectableEntries.length > 1 && (
+          <Button
+            variant="text"
+            size="small"
+            label={toggleLabel}
+            accessibilityLabel={t("common.labelWithValue", { label: title, value: toggleLabel })}
+            onPress={() => setSelected(selectableEntries, !isAllSelected)}
+          />
+        )
+      }
+    />
+  );
+}
