@@ -1,1 +1,3 @@
-
+mod catalogue;
+mod privacy;
+mod reminders;
