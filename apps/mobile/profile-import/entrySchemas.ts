@@ -2,14 +2,12 @@ import { z } from "zod";
 
 import { t } from "../i18n";
 import { formatPartialDate, isEndBeforeStart } from "../utils/partialDate";
+import { MAX_CAREER_GOALS_LENGTH, MAX_TRAINING_HOURS } from "../utils/profileSections";
 import { countCodePoints } from "../utils/text";
 import { MAX_DESCRIPTION_LENGTH, MAX_HEADLINE_LENGTH, MAX_NAME_LENGTH } from "../utils/validation";
 import { parseImportedDate } from "./parseImportedDate";
 import { parseLanguageLevel, parseSkillLevel } from "./parseLevels";
 import type { EntryKind } from "./sourceContent";
-
-const MAX_CAREER_GOALS_LENGTH = 1_000;
-const MAX_TRAINING_HOURS = 100_000;
 
 const CONTROL_CHARACTERS = /[^\P{Cc}\n\t]/gu;
 const NO_DATE_PATTERN = /^(|-|n\/a|present|current|now|ongoing)$/i;

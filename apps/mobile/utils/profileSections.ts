@@ -21,6 +21,9 @@ export const COMPETENCY_LEVEL_NAMES = (
   ["beginner", "basic", "competent", "advanced", "expert"] as const
 ).map((key) => t(`profiles.competencyLevels.${key}`));
 
+export const MAX_CAREER_GOALS_LENGTH = 1_000;
+export const MAX_TRAINING_HOURS = 100_000;
+
 export const NEW_ENTRY_ID = "new";
 
 /** `entryId` is a record's id, or the index of a language or hobby. */

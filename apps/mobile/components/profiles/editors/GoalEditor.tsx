@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { goalSection, MAX_CAREER_GOALS_LENGTH } from "../../../hooks/profiles/sections/goalSection";
+import { goalSection } from "../../../hooks/profiles/sections/goalSection";
 import type { FormOf } from "../../../hooks/profiles/sections/SectionDefinition";
+import { MAX_CAREER_GOALS_LENGTH } from "../../../utils/profileSections";
 import { TextField } from "../../forms/TextField";
 import { type EditorProps, SectionEditor } from "./SectionEditor";
 

@@ -2,10 +2,9 @@ import { type Client, type Profile, updateProfile } from "@crewgrid/api-client";
 import { z } from "zod";
 
 import { t } from "../../../i18n";
+import { MAX_CAREER_GOALS_LENGTH } from "../../../utils/profileSections";
 import { requiredText } from "../../../utils/validation";
 import type { SectionDefinition } from "./SectionDefinition";
-
-export const MAX_CAREER_GOALS_LENGTH = 1000;
 
 async function saveCareerGoals(careerGoals: string, client: Client): Promise<Profile> {
   const { data } = await updateProfile({ client, body: { careerGoals } });

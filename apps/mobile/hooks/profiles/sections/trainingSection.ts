@@ -7,12 +7,11 @@ import {
 } from "@crewgrid/api-client";
 import { z } from "zod";
 
+import { MAX_TRAINING_HOURS } from "../../../utils/profileSections";
 import { MAX_NAME_LENGTH, optionalWholeNumber, requiredText } from "../../../utils/validation";
 import { createDateSchema, createTextSchema } from "./entryRules";
 import { createRecordStore } from "./entryStores";
 import type { SectionDefinition } from "./SectionDefinition";
-
-const MAX_HOURS = 100_000;
 
 type Values = Pick<Training, "name" | "provider" | "date"> & { hours: string };
 
@@ -35,7 +34,7 @@ export const trainingSection: SectionDefinition<Training, Values, TrainingConten
     z.object({
       name: requiredText(MAX_NAME_LENGTH),
       provider: createTextSchema(entry?.provider),
-      hours: optionalWholeNumber(1, MAX_HOURS),
+      hours: optionalWholeNumber(1, MAX_TRAINING_HOURS),
       date: createDateSchema(entry?.date),
     }),
 };
