@@ -20,8 +20,9 @@ CREATE TYPE notification_topic AS ENUM (
 CREATE TABLE notification_preferences (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     topic notification_topic NOT NULL,
-    push boolean NOT NULL,
-    mail boolean NOT NULL,
+    -- Null until the member changes it.
+    push boolean,
+    mail boolean,
     PRIMARY KEY (user_id, topic)
 );
 

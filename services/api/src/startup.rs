@@ -43,6 +43,11 @@ pub async fn run_instance(state: AppState, listener: TcpListener) -> anyhow::Res
 }
 
 pub fn create_http_server(state: &AppState, listener: TcpListener) -> std::io::Result<Server> {
+    // Actix keeps a connection whose peer has stopped reading; with this option, which accepted
+    // sockets inherit, the kernel closes it.
+    #[cfg(target_os = "linux")]
+    socket2::SockRef::from(&listener).set_tcp_user_timeout(Some(KEEP_ALIVE_TIMEOUT))?;
+
     let shared_state = state.clone();
     let create_app = move || {
         let config = &shared_state.config;

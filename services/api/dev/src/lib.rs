@@ -8,3 +8,4 @@ pub mod fakes;
 pub mod files;
 pub mod instance;
 pub mod members;
+pub mod socket_client;

@@ -5,7 +5,8 @@
 use std::time::Duration;
 
 use graphile_worker::{JobSpec, TaskHandler, WorkerContext, WorkerOptions, WorkerUtils};
-use sqlx::PgConnection;
+use serde_json::json;
+use sqlx::{PgConnection, types::Json};
 
 use crate::state::AppState;
 
@@ -29,17 +30,26 @@ pub async fn enqueue_task(
 }
 
 /// Like [`enqueue_task`], in one round trip for all of `tasks` and in none if there are none.
-pub async fn enqueue_tasks<Task: TaskHandler + Clone>(
-    state: &AppState,
+pub async fn enqueue_tasks<Task: TaskHandler>(
     connection: &mut PgConnection,
-    tasks: Vec<Task>,
-) -> anyhow::Result<()> {
-    let spec = JobSpec::default();
-    let jobs: Vec<_> = tasks.into_iter().map(|task| (task, &spec)).collect();
-    WorkerUtils::new(state.pool.clone(), QUEUE_SCHEMA)
-        .with_executor(connection)
-        .add_jobs(&jobs)
-        .await?;
+    tasks: &[Task],
+) -> sqlx::Result<()> {
+    if tasks.is_empty() {
+        return Ok(());
+    }
+    let specs: Vec<_> = tasks
+        .iter()
+        .map(|task| json!({ "identifier": Task::IDENTIFIER, "payload": task }))
+        .collect();
+    // Outside a worker, `WorkerUtils::add_jobs` logs a warning for each task; the SQL API does not.
+    sqlx::query(
+        "SELECT FROM graphile_worker.add_jobs(ARRAY(
+             SELECT jsonb_populate_recordset(NULL::graphile_worker.job_spec, $1)
+         ))",
+    )
+    .bind(Json(specs))
+    .execute(connection)
+    .await?;
     Ok(())
 }
 

@@ -51,7 +51,7 @@ pub async fn create_notifications(
             });
         }
     }
-    enqueue_tasks(state, connection, tasks).await?;
+    enqueue_tasks(connection, &tasks).await?;
 
     Ok(CreatedNotifications {
         recipient_ids: notifications

@@ -14,7 +14,6 @@ mod types;
 pub use creation::{CreatedNotifications, create_notifications};
 pub use delivery::{Alert, Channel, send_alert};
 pub use event::{ApplicationOutcome, NotificationEvent, Subject};
-pub use preference_queries::list_enabled_channels;
 pub use queries::count_unread_notifications;
 pub use tasks::{DeleteOldNotifications, register_tasks};
 pub use types::NotificationTopic;

@@ -1,9 +1,8 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::{
-    delivery::Channel,
-    types::{NotificationPreference, NotificationTopic},
+use super::types::{
+    NotificationPreference, NotificationTopic, UpdateNotificationPreferenceRequest,
 };
 
 pub async fn list_preferences(
@@ -25,34 +24,21 @@ pub async fn list_preferences(
 pub async fn upsert_preference(
     connection: &mut PgConnection,
     user_id: Uuid,
-    preference: &NotificationPreference,
+    change: &UpdateNotificationPreferenceRequest,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "INSERT INTO notification_preferences (user_id, topic, push, mail) VALUES ($1, $2, $3, $4)
-         ON CONFLICT (user_id, topic) DO UPDATE SET push = $3, mail = $4",
+        "INSERT INTO notification_preferences AS stored (user_id, topic, push, mail)
+         VALUES ($1, $2, $3, $4)
+         ON CONFLICT (user_id, topic)
+         DO UPDATE SET push = coalesce($3, stored.push), mail = coalesce($4, stored.mail)",
         user_id,
-        preference.topic as NotificationTopic,
-        preference.push,
-        preference.mail,
+        change.topic as NotificationTopic,
+        change.push,
+        change.mail,
     )
     .execute(connection)
     .await?;
     Ok(())
-}
-
-/// Returns the channels on which `user_id` accepts `topic` and can be reached.
-pub async fn list_enabled_channels(
-    connection: &mut PgConnection,
-    user_id: Uuid,
-    topic: NotificationTopic,
-) -> sqlx::Result<Vec<Channel>> {
-    sqlx::query_scalar!(
-        r#"SELECT channel AS "channel!: Channel" FROM list_enabled_channels($1, $2)"#,
-        user_id,
-        topic as NotificationTopic,
-    )
-    .fetch_all(connection)
-    .await
 }
 
 pub async fn get_email(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<String> {

@@ -2,7 +2,9 @@ use actix_web::{HttpResponse, get, patch, put, web};
 
 use super::{
     preference_queries,
-    types::{NotificationPreference, NotificationPreferences, RegisterPushTokenRequest},
+    types::{
+        NotificationPreferences, RegisterPushTokenRequest, UpdateNotificationPreferenceRequest,
+    },
 };
 use crate::{
     gateways::PushRegistration,
@@ -21,17 +23,18 @@ pub async fn list_notification_preferences(
     Ok(HttpResponse::Ok().json(NotificationPreferences { items }))
 }
 
-/// Sets the preference of one topic.
-#[utoipa::path(request_body = NotificationPreference, responses((status = 200, body = NotificationPreference)))]
+/// Changes the preference of one topic, and returns those of all topics.
+#[utoipa::path(request_body = UpdateNotificationPreferenceRequest, responses((status = 200, body = NotificationPreferences)))]
 #[patch("/me/notification-preferences")]
 pub async fn update_notification_preference(
     member: Member,
     state: web::Data<AppState>,
-    preference: ValidJson<NotificationPreference>,
+    change: ValidJson<UpdateNotificationPreferenceRequest>,
 ) -> ApiResult<HttpResponse> {
     let mut connection = state.pool.acquire().await?;
-    preference_queries::upsert_preference(&mut connection, member.id, &preference).await?;
-    Ok(HttpResponse::Ok().json(preference.0))
+    preference_queries::upsert_preference(&mut connection, member.id, &change).await?;
+    let items = preference_queries::list_preferences(&mut connection, member.id).await?;
+    Ok(HttpResponse::Ok().json(NotificationPreferences { items }))
 }
 
 /// Registers the device until this access token is revoked or another one registers it.

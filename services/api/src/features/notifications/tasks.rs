@@ -21,7 +21,7 @@ pub fn register_tasks(options: WorkerOptions) -> anyhow::Result<WorkerOptions> {
 }
 
 /// One task for each channel, so that retrying a mail does not repeat the push.
-#[derive(Clone, Serialize, Deserialize)]
+#[derive(Serialize, Deserialize)]
 pub struct DeliverNotification {
     pub notification_id: Uuid,
     pub channel: Channel,

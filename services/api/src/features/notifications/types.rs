@@ -87,7 +87,15 @@ pub struct MarkNotificationsReadRequest {
     pub until: Option<DateTime<Utc>>,
 }
 
-#[derive(Serialize, Deserialize, Validate, ToSchema)]
+/// An absent channel keeps its value.
+#[derive(Deserialize, Validate, ToSchema)]
+pub struct UpdateNotificationPreferenceRequest {
+    pub topic: NotificationTopic,
+    pub push: Option<bool>,
+    pub mail: Option<bool>,
+}
+
+#[derive(Serialize, ToSchema)]
 pub struct NotificationPreference {
     pub topic: NotificationTopic,
     pub push: bool,

@@ -4,7 +4,7 @@ use chrono::TimeDelta;
 use crewgrid_api::{
     config::Config,
     features::auth,
-    gateways::{Gateways, Mail},
+    gateways::{Gateways, Mail, PushMessage},
     tasks::enqueue_task,
 };
 use crewgrid_dev::{
@@ -117,6 +117,21 @@ impl TestApp {
     pub async fn list_mails(&self, recipient: &str) -> Vec<Mail> {
         self.run_pending_tasks().await.unwrap();
         self.fakes.mailer.list_mails(recipient)
+    }
+
+    /// Runs the pending tasks and returns the pushes to `recipient`, oldest first.
+    pub async fn list_pushes(&self, recipient: &SignedInMember) -> Vec<PushMessage> {
+        self.run_pending_tasks().await.unwrap();
+        self.fakes.push_gateway.list_messages(recipient.id)
+    }
+
+    /// Runs the failed tasks again without waiting for their backoff.
+    pub async fn retry_failed_tasks(&self) {
+        let query = "SELECT FROM graphile_worker.reschedule_jobs(
+            ARRAY(SELECT id FROM graphile_worker.jobs WHERE attempts > 0), run_at := now()
+        )";
+        sqlx::query(query).execute(&self.state.pool).await.unwrap();
+        self.run_pending_tasks().await.unwrap();
     }
 
     /// Returns the code in the latest mail to `recipient`.

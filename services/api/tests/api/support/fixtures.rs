@@ -1,6 +1,9 @@
 //! Records and files that the tests of several features need.
 
-use std::io::Cursor;
+use std::{
+    io::Cursor,
+    time::{Duration, Instant},
+};
 
 use crewgrid_dev::files::create_pdf;
 use futures_util::future::join_all;
@@ -67,6 +70,25 @@ pub async fn insert_suspension(app: &TestApp, member: &SignedInMember) {
         .execute(&app.state.pool)
         .await
         .unwrap();
+}
+
+/// Registers a device for push, and returns its token and platform.
+pub async fn register_device(member: &ApiClient) -> Value {
+    let device = json!({ "token": Uuid::new_v4(), "platform": "android" });
+    member
+        .put("/me/push-token", device.clone())
+        .await
+        .expect_success();
+    device
+}
+
+/// Polls `condition`, and panics if it is still false after 20 seconds.
+pub async fn wait_until(condition: impl AsyncFn() -> bool) {
+    let deadline = Instant::now() + Duration::from_secs(20);
+    while !condition().await {
+        assert!(Instant::now() < deadline, "condition was not met in time");
+        tokio::time::sleep(Duration::from_millis(20)).await;
+    }
 }
 
 /// Sends 20 requests at the same time and returns their responses.
