@@ -37,7 +37,10 @@ CREATE TABLE jobs (
     CONSTRAINT jobs_published_unless_draft CHECK ((status = 'draft') = (published_at IS NULL))
 );
 
-CREATE INDEX jobs_by_company ON jobs (company_id);
+CREATE INDEX jobs_by_company ON jobs (company_id, coalesce(published_at, created_at), id);
+CREATE INDEX jobs_open_by_time ON jobs (published_at, id) WHERE status = 'open';
+CREATE INDEX jobs_open_by_sponsorship ON jobs (sponsored_until, published_at, id)
+WHERE status = 'open' AND sponsored_until IS NOT NULL;
 
 -- The rows of one position are one requirement, which any of their certifications meets.
 CREATE TABLE job_requirements (
@@ -66,6 +69,13 @@ CREATE FUNCTION get_job_status(job jobs, now timestamptz) RETURNS job_status
 LANGUAGE sql STABLE AS $$
     SELECT CASE WHEN job.status = 'open' AND job.closing_date < to_utc_date(now)
         THEN 'closed' ELSE job.status END
+$$;
+
+CREATE FUNCTION is_job_sponsored(job jobs, company companies, at_time timestamptz) RETURNS boolean
+LANGUAGE sql IMMUTABLE AS $$
+    SELECT job.sponsored_until IS NOT NULL
+        AND job.sponsored_from <= at_time AND at_time < job.sponsored_until
+        AND is_company_premium(company, at_time)
 $$;
 
 -- Includes closed jobs. A draft is visible only to the company's admins.

@@ -89,7 +89,8 @@ $$;
 CREATE TYPE accepted_certification AS (id text, name text);
 
 CREATE TYPE requirement_match AS (
-    accepted accepted_certification[], status requirement_status, covered_by text[], expires_on date
+    accepted accepted_certification[], status requirement_status, covered_by text[], expires_on date,
+    certification_id uuid
 );
 
 CREATE TYPE certification_match AS (
@@ -115,7 +116,14 @@ DECLARE
                 SELECT name FROM catalogue_certifications
                 WHERE id = ANY (catalogue_ids) ORDER BY name
             ),
-            expires_on
+            expires_on,
+            (
+                SELECT own.id FROM certifications AS own
+                WHERE user_id = target_member_id AND catalogue_id = ANY (catalogue_ids)
+                  AND own.expires_on IS NOT DISTINCT FROM
+                      CASE WHEN status <> 'expiry_unknown' THEN best_matches.expires_on END
+                LIMIT 1
+            )
         )::requirement_match
         FROM (
             SELECT position, array_agg((id, name)::accepted_certification ORDER BY name) AS accepted
@@ -131,4 +139,10 @@ BEGIN
         requirements
     )::certification_match;
 END
+$$;
+
+CREATE FUNCTION holds_all_requirements(target_job_id uuid, target_member_id uuid, now timestamptz)
+RETURNS boolean LANGUAGE sql STABLE AS $$
+    SELECT held_count = cardinality(requirements)
+    FROM build_certification_match(target_job_id, target_member_id, now)
 $$;

@@ -2,6 +2,7 @@
 
 use serde::Serialize;
 use utoipa::ToSchema;
+use uuid::Uuid;
 
 use crate::domain::CalendarDate;
 
@@ -29,6 +30,9 @@ pub struct RequirementMatch {
     /// The earliest expiry among `coveredBy`.
     #[schema(required)]
     pub expires_on: Option<CalendarDate>,
+    /// The profile entry that decides `status`. Null if the requirement is missing.
+    #[schema(required)]
+    pub certification_id: Option<Uuid>,
 }
 
 /// An entry of the certification catalogue.
