@@ -38,11 +38,12 @@ RETURN collapse_conjunctions(trim(regexp_replace(
 )));
 
 -- Also removes a leading "the" and legal suffixes. Returns null for a name that is no organisation.
+-- Normalisation can lengthen text, so the result is truncated to fit a lexeme or an index entry.
 CREATE FUNCTION normalize_organization_name(name text) RETURNS text
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
 RETURN nullif(
     regexp_replace(
-        normalize_search_text(name),
+        left(normalize_search_text(name), 200),
         '^((self ?employed|freelancer?) ?)+$|^the |( ('
             || 'a s|ab|ag|aps|as|asa|berhad|bhd|bv|co|company|corp|corporation|fze|gmbh|inc|'
             || 'incorporated|jsc|kg|limited|llc|llp|lp|ltd|ltda|nv|oy|oyj|pjsc|plc|pte|pty|pvt|'

@@ -6,6 +6,7 @@ CREATE TABLE member_follows (
     CONSTRAINT member_follows_distinct_members CHECK (follower_id <> followee_id)
 );
 
+CREATE INDEX member_follows_by_follower ON member_follows (follower_id, created_at, followee_id);
 CREATE INDEX member_follows_by_followee ON member_follows (followee_id, created_at, follower_id);
 
 CREATE TABLE company_follows (

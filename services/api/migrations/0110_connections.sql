@@ -11,8 +11,8 @@ CREATE TABLE connections (
 
 CREATE UNIQUE INDEX connections_one_per_pair
 ON connections (least(requester_id, addressee_id), greatest(requester_id, addressee_id));
-CREATE INDEX connections_by_requester ON connections (requester_id, status, addressee_id);
-CREATE INDEX connections_by_addressee ON connections (addressee_id, status, requester_id);
+CREATE INDEX connections_by_requester ON connections (requester_id, status, updated_at, addressee_id);
+CREATE INDEX connections_by_addressee ON connections (addressee_id, status, updated_at, requester_id);
 
 CREATE FUNCTION list_connected_member_ids(member_id uuid) RETURNS TABLE (user_id uuid)
 LANGUAGE sql STABLE AS $$

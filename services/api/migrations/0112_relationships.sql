@@ -54,16 +54,15 @@ CREATE TYPE network_member AS (
     user_id uuid, name text, headline text, photo_id uuid, relationship relationship
 );
 
--- A member as a row of a people list shows them to viewer_id.
-CREATE FUNCTION build_network_member(viewer_id uuid, profile profiles, now timestamptz)
-RETURNS TABLE (member_id uuid, network_member network_member) LANGUAGE sql STABLE AS $$
-    SELECT profile.user_id, (
-        profile.user_id,
-        profile.name,
-        profile.headline,
-        profile.photo_id,
-        (SELECT relationship FROM describe_relationship(viewer_id, profile.user_id, now))
-    )::network_member
+-- One row if viewer_id may see member_id. OFFSET 0 makes it one lookup for each row of the list that
+-- joins it, so that a sorted list stops at its limit.
+CREATE FUNCTION find_network_member(viewer_id uuid, member_id uuid, now timestamptz)
+RETURNS TABLE (network_member network_member, country text) LANGUAGE sql STABLE AS $$
+    SELECT (
+        user_id, name, headline, photo_id,
+        (SELECT relationship FROM describe_relationship(viewer_id, user_id, now))
+    )::network_member, country
+    FROM list_visible_profiles(viewer_id) WHERE user_id = member_id OFFSET 0
 $$;
 
 CREATE FUNCTION list_mutual_connections(viewer_id uuid, member_id uuid) RETURNS SETOF profiles
@@ -95,3 +94,13 @@ RETURNS TABLE (
         )
     FROM network_counts WHERE user_id = member_id
 $$;
+
+CREATE TYPE connection_direction AS ENUM ('incoming', 'outgoing');
+
+-- Each connection twice, once as each of its members sees it.
+CREATE VIEW member_connections AS
+SELECT *, requester_id AS owner_id, addressee_id AS member_id,
+    'outgoing'::connection_direction AS direction
+FROM connections
+UNION ALL
+SELECT *, addressee_id, requester_id, 'incoming'::connection_direction FROM connections;

@@ -1,0 +1,111 @@
+use chrono::{DateTime, Utc};
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+use super::types::{
+    OrganizationFilter, PeopleFilter, PersonResult, SearchCursor, Suggestion, TraitKind,
+};
+use crate::domain::{Category, CountryCode, MemberType};
+
+const SUGGESTION_COUNT: i32 = 20;
+const MAX_ORGANIZATION_COUNT: i64 = 10;
+
+pub async fn search_people(
+    connection: &mut PgConnection,
+    viewer_id: Uuid,
+    filter: &PeopleFilter,
+    after: SearchCursor,
+    row_limit: i64,
+    now: DateTime<Utc>,
+) -> sqlx::Result<Vec<PersonResult>> {
+    sqlx::query_as!(
+        PersonResult,
+        r#"SELECT network_member AS "member!: _", country AS "country!: _", tier AS "tier!",
+                  ARRAY(
+                      SELECT shared_trait FROM list_shared_traits($1, member_id)
+                      WHERE kind IN ('employer', 'school')
+                  ) AS "reasons!: _"
+           FROM search_members($1, $3, build_member_filter($4, $5, $6, $7, $8), $9, $10, $11),
+               find_network_member($1, member_id, $2)
+           ORDER BY tier, member_id"#,
+        viewer_id,
+        now,
+        omit_blank(filter.q.as_deref()),
+        filter.category as Option<Category>,
+        filter.country.as_ref().map(CountryCode::as_str),
+        filter.member_type as Option<MemberType>,
+        omit_blank(filter.employer.as_deref()),
+        omit_blank(filter.school.as_deref()),
+        after.tier,
+        after.id,
+        row_limit,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+pub async fn search_organizations(
+    connection: &mut PgConnection,
+    viewer_id: Uuid,
+    filter: &OrganizationFilter,
+) -> sqlx::Result<Vec<String>> {
+    let kind = TraitKind::from(filter.kind);
+    let Some(typed_text) = omit_blank(filter.q.as_deref()) else {
+        return list_trait_names(connection, viewer_id, kind).await;
+    };
+    sqlx::query_scalar!(
+        r#"SELECT name AS "name!" FROM search_organizations($1, $2, $3) AS name LIMIT $4"#,
+        viewer_id,
+        kind as TraitKind,
+        typed_text,
+        MAX_ORGANIZATION_COUNT,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+async fn list_trait_names(
+    connection: &mut PgConnection,
+    member_id: Uuid,
+    kind: TraitKind,
+) -> sqlx::Result<Vec<String>> {
+    sqlx::query_scalar!(
+        "SELECT name FROM member_traits WHERE user_id = $1 AND kind = $2
+         ORDER BY lower(periods) DESC NULLS LAST, key LIMIT $3",
+        member_id,
+        kind as TraitKind,
+        MAX_ORGANIZATION_COUNT,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+pub async fn list_suggestions(
+    connection: &mut PgConnection,
+    viewer_id: Uuid,
+    now: DateTime<Utc>,
+) -> sqlx::Result<Vec<Suggestion>> {
+    sqlx::query_as!(
+        Suggestion,
+        r#"SELECT network_member AS "member!: _", score AS "score!",
+                  ARRAY(SELECT shared_trait FROM list_shared_traits($1, member_id)) AS "reasons!: _"
+           FROM score_suggestions($1, $3), find_network_member($1, member_id, $2)
+           ORDER BY score DESC, member_id"#,
+        viewer_id,
+        now,
+        SUGGESTION_COUNT,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+pub async fn count_incoming_requests(connection: &mut PgConnection, viewer_id: Uuid) -> sqlx::Result<i32> {
+    sqlx::query_scalar!(
+        r#"SELECT count(*)::integer AS "count!"
+           FROM connections JOIN list_visible_profiles($1) ON user_id = requester_id
+           WHERE addressee_id = $1 AND status = 'pending'"#,
+        viewer_id,
+    )
+    .fetch_one(connection)
+    .await
+}
