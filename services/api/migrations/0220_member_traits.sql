@@ -8,7 +8,6 @@ CREATE TABLE member_traits (
     key text COLLATE "C" NOT NULL,
     -- As the member wrote it.
     name text NOT NULL,
-    normalized_name text NOT NULL,
     -- When the member was at this employer or school.
     periods datemultirange,
     -- The member's categories, repeated so that a suggestion is scored from one index.
@@ -18,9 +17,6 @@ CREATE TABLE member_traits (
 
 CREATE INDEX member_traits_by_key ON member_traits (kind, key) INCLUDE (category_mask, user_id)
 WHERE kind <> 'category';
-CREATE INDEX member_traits_by_organization_name ON member_traits
-USING gin ((' ' || normalized_name) gin_trgm_ops) WITH (fastupdate = off)
-WHERE kind IN ('employer', 'school');
 
 -- One bit for each category, in the order of the enum.
 CREATE FUNCTION build_category_mask(categories category[]) RETURNS integer

@@ -62,8 +62,8 @@ BEGIN
         SELECT user_id, build_category_mask(categories) AS category_mask
         FROM profiles WHERE user_id = ANY (member_ids)
     )
-    INSERT INTO member_traits (user_id, kind, key, name, normalized_name, periods, category_mask)
-    SELECT user_id, kind, key, name, normalize_search_text(name), periods, category_mask
+    INSERT INTO member_traits (user_id, kind, key, name, periods, category_mask)
+    SELECT user_id, kind, key, name, periods, category_mask
     FROM member, derive_member_traits(user_id);
 
     INSERT INTO member_search_documents (user_id, category_mask, name_words, search_vector)

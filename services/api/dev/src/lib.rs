@@ -8,4 +8,5 @@ pub mod fakes;
 pub mod files;
 pub mod instance;
 pub mod members;
+pub mod network;
 pub mod socket_client;

@@ -23,10 +23,18 @@ pub async fn insert_block(
     Ok(())
 }
 
-pub async fn delete_block(connection: &mut PgConnection, blocker_id: Uuid, blocked_id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM blocks WHERE blocker_id = $1 AND blocked_id = $2", blocker_id, blocked_id)
-        .execute(connection)
-        .await?;
+pub async fn delete_block(
+    connection: &mut PgConnection,
+    blocker_id: Uuid,
+    blocked_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM blocks WHERE blocker_id = $1 AND blocked_id = $2",
+        blocker_id,
+        blocked_id
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }
 

@@ -21,7 +21,10 @@ pub async fn block_member(
 ) -> ApiResult<HttpResponse> {
     let blocked_id = blocked_id.into_inner();
     if blocked_id == member.id {
-        return Err(ApiError::invalid_field("userId", "You cannot block yourself."));
+        return Err(ApiError::invalid_field(
+            "userId",
+            "You cannot block yourself.",
+        ));
     }
 
     let mut transaction = state.pool.begin().await?;
@@ -57,6 +60,9 @@ pub async fn list_blocks(
 ) -> ApiResult<HttpResponse> {
     let before = page.decode_cursor()?.unwrap_or(TimeCursor::NEWEST);
     let mut connection = state.pool.acquire().await?;
-    let blocks = queries::list_blocks(&mut connection, member.id, before, page.get_row_limit()).await?;
-    Ok(HttpResponse::Ok().json(page.build_page(blocks, |block| TimeCursor::new(block.created_at, block.member.user_id))))
+    let blocks =
+        queries::list_blocks(&mut connection, member.id, before, page.get_row_limit()).await?;
+    Ok(HttpResponse::Ok().json(page.build_page(blocks, |block| {
+        TimeCursor::new(block.created_at, block.member.user_id)
+    })))
 }

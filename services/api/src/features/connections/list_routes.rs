@@ -23,8 +23,18 @@ pub async fn list_connections(
 ) -> ApiResult<HttpResponse> {
     let before = page.decode_cursor()?.unwrap_or(TimeCursor::NEWEST);
     let mut connection = state.pool.acquire().await?;
-    let rows = list_queries::list_connections(&mut connection, member.id, &filter, before, page.get_row_limit(), state.clock.now()).await?;
-    Ok(HttpResponse::Ok().json(page.build_page(rows, |row| TimeCursor::new(row.updated_at, row.member.user_id))))
+    let rows = list_queries::list_connections(
+        &mut connection,
+        member.id,
+        &filter,
+        before,
+        page.get_row_limit(),
+        state.clock.now(),
+    )
+    .await?;
+    Ok(HttpResponse::Ok().json(page.build_page(rows, |row| {
+        TimeCursor::new(row.updated_at, row.member.user_id)
+    })))
 }
 
 /// Lists, by name, the members who are connected to both the caller and `userId`.
@@ -39,8 +49,17 @@ pub async fn list_mutual_connections(
     let after = page.decode_cursor()?.unwrap_or_default();
     let mut connection = state.pool.acquire().await?;
     follows::require_visible_member(&mut connection, member.id, *user_id).await?;
-    let members = list_queries::list_mutual_connections(&mut connection, member.id, *user_id, after, page.get_row_limit(), state.clock.now()).await?;
-    Ok(HttpResponse::Ok().json(page.build_page(members, |mutual| (mutual.name.clone(), mutual.user_id))))
+    let members = list_queries::list_mutual_connections(
+        &mut connection,
+        member.id,
+        *user_id,
+        after,
+        page.get_row_limit(),
+        state.clock.now(),
+    )
+    .await?;
+    Ok(HttpResponse::Ok()
+        .json(page.build_page(members, |mutual| (mutual.name.clone(), mutual.user_id))))
 }
 
 /// Lists the member's followers, newest first.
@@ -53,7 +72,14 @@ pub async fn list_followers(
 ) -> ApiResult<HttpResponse> {
     let before = page.decode_cursor()?.unwrap_or(TimeCursor::NEWEST);
     let mut connection = state.pool.acquire().await?;
-    let follows = list_queries::list_followers(&mut connection, member.id, before, page.get_row_limit(), state.clock.now()).await?;
+    let follows = list_queries::list_followers(
+        &mut connection,
+        member.id,
+        before,
+        page.get_row_limit(),
+        state.clock.now(),
+    )
+    .await?;
     Ok(HttpResponse::Ok().json(page.build_page(follows, get_follow_sort_key)))
 }
 
@@ -67,7 +93,14 @@ pub async fn list_followed_members(
 ) -> ApiResult<HttpResponse> {
     let before = page.decode_cursor()?.unwrap_or(TimeCursor::NEWEST);
     let mut connection = state.pool.acquire().await?;
-    let follows = list_queries::list_followed_members(&mut connection, member.id, before, page.get_row_limit(), state.clock.now()).await?;
+    let follows = list_queries::list_followed_members(
+        &mut connection,
+        member.id,
+        before,
+        page.get_row_limit(),
+        state.clock.now(),
+    )
+    .await?;
     Ok(HttpResponse::Ok().json(page.build_page(follows, get_follow_sort_key)))
 }
 

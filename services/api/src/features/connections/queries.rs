@@ -106,9 +106,13 @@ pub async fn delete_connection_between(
     first_id: Uuid,
     second_id: Uuid,
 ) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM connections WHERE id = (SELECT id FROM find_connection($1, $2))", first_id, second_id)
-        .execute(connection)
-        .await?;
+    sqlx::query!(
+        "DELETE FROM connections WHERE id = (SELECT id FROM find_connection($1, $2))",
+        first_id,
+        second_id
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }
 
@@ -130,7 +134,10 @@ pub async fn upsert_cooldown(
 }
 
 /// Ends the cooldowns between the members of `request`, in both directions.
-pub async fn delete_cooldowns(connection: &mut PgConnection, request: &Connection) -> sqlx::Result<()> {
+pub async fn delete_cooldowns(
+    connection: &mut PgConnection,
+    request: &Connection,
+) -> sqlx::Result<()> {
     sqlx::query!(
         "DELETE FROM connection_cooldowns WHERE (requester_id, addressee_id) IN (($1, $2), ($2, $1))",
         request.requester_id,

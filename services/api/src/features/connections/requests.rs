@@ -46,10 +46,19 @@ pub async fn send_request(
     addressee_id: Uuid,
 ) -> ApiResult<CreatedNotifications> {
     let now = state.clock.now();
-    REQUEST_LIMIT.consume(connection, requester_id, 1, now).await?;
+    REQUEST_LIMIT
+        .consume(connection, requester_id, 1, now)
+        .await?;
     queries::upsert_request(connection, request_id, requester_id, addressee_id, now).await?;
     let event = NotificationEvent::ConnectionRequested;
-    Ok(create_notifications(state, connection, &[addressee_id], Some(requester_id), event).await?)
+    Ok(create_notifications(
+        state,
+        connection,
+        &[addressee_id],
+        Some(requester_id),
+        event,
+    )
+    .await?)
 }
 
 /// Moves the pending `request` to `new_status`.
@@ -81,5 +90,12 @@ async fn connect_members(
     follows::insert_follow(connection, requester_id, addressee_id, now).await?;
     follows::insert_follow(connection, addressee_id, requester_id, now).await?;
     let event = NotificationEvent::ConnectionAccepted;
-    Ok(create_notifications(state, connection, &[requester_id], Some(addressee_id), event).await?)
+    Ok(create_notifications(
+        state,
+        connection,
+        &[requester_id],
+        Some(addressee_id),
+        event,
+    )
+    .await?)
 }

@@ -21,27 +21,42 @@ pub async fn request_connection(
     body: ValidJson<ConnectionRequest>,
 ) -> ApiResult<HttpResponse> {
     if body.addressee_id == member.id {
-        return Err(ApiError::invalid_field("addresseeId", "You cannot connect with yourself."));
+        return Err(ApiError::invalid_field(
+            "addresseeId",
+            "You cannot connect with yourself.",
+        ));
     }
     let now = state.clock.now();
     let new_id = idempotency_key.derive_record_id(member.id);
 
     let mut transaction = state.pool.begin().await?;
     follows::lock_member_pair(&mut transaction, member.id, body.addressee_id).await?;
-    if let Some(stored_request) = queries::find_visible_connection(&mut transaction, member.id, new_id, now).await? {
+    if let Some(stored_request) =
+        queries::find_visible_connection(&mut transaction, member.id, new_id, now).await?
+    {
         return Ok(HttpResponse::Created().json(stored_request));
     }
 
-    let addressee = queries::get_network_member(&mut transaction, member.id, body.addressee_id, now).await?;
+    let addressee =
+        queries::get_network_member(&mut transaction, member.id, body.addressee_id, now).await?;
     let status = rules::decide_request_status(&addressee.relationship)?;
     let request_id = addressee.relationship.connection_id.unwrap_or(new_id);
     let notifications = if status == ConnectionStatus::Pending {
-        requests::send_request(&state, &mut transaction, request_id, member.id, addressee.user_id).await?
+        requests::send_request(
+            &state,
+            &mut transaction,
+            request_id,
+            member.id,
+            addressee.user_id,
+        )
+        .await?
     } else {
-        let crossed_request = queries::get_visible_connection(&mut transaction, member.id, request_id, now).await?;
+        let crossed_request =
+            queries::get_visible_connection(&mut transaction, member.id, request_id, now).await?;
         requests::close_request(&state, &mut transaction, &crossed_request, status).await?
     };
-    let request = queries::get_visible_connection(&mut transaction, member.id, request_id, now).await?;
+    let request =
+        queries::get_visible_connection(&mut transaction, member.id, request_id, now).await?;
     transaction.commit().await?;
     notifications.publish(&state);
 
@@ -110,9 +125,12 @@ async fn change_request_status(
 
     let mut notifications = CreatedNotifications::default();
     if request.status == ConnectionStatus::Pending {
-        notifications = requests::close_request(state, &mut transaction, &request, new_status).await?;
+        notifications =
+            requests::close_request(state, &mut transaction, &request, new_status).await?;
     }
-    let updated_request = queries::get_visible_connection(&mut transaction, member_id, request_id, state.clock.now()).await?;
+    let updated_request =
+        queries::get_visible_connection(&mut transaction, member_id, request_id, state.clock.now())
+            .await?;
     transaction.commit().await?;
     notifications.publish(state);
 

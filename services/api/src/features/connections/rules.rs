@@ -15,7 +15,9 @@ pub fn decide_request_status(relationship: &Relationship) -> ApiResult<Connectio
     match (relationship.connection_state, relationship.retry_at) {
         (ConnectionState::Incoming, _) => Ok(ConnectionStatus::Accepted),
         (ConnectionState::Connected, _) => Err(ApiError::conflict("You are already connected.")),
-        (ConnectionState::Outgoing, _) => Err(ApiError::conflict("You have already sent this member a request.")),
+        (ConnectionState::Outgoing, _) => Err(ApiError::conflict(
+            "You have already sent this member a request.",
+        )),
         (ConnectionState::None, Some(retry_at)) => {
             let message = format!(
                 "Your last request was not accepted. Try again after {}.",
@@ -36,13 +38,19 @@ pub fn check_transition(
 ) -> ApiResult<()> {
     let is_withdrawal = new_status == ConnectionStatus::Withdrawn;
     if is_withdrawal && direction == ConnectionDirection::Incoming {
-        return Err(ApiError::forbidden("Only the member who sent this request can withdraw it."));
+        return Err(ApiError::forbidden(
+            "Only the member who sent this request can withdraw it.",
+        ));
     }
     if !is_withdrawal && direction == ConnectionDirection::Outgoing {
-        return Err(ApiError::forbidden("Only the member who received this request can answer it."));
+        return Err(ApiError::forbidden(
+            "Only the member who received this request can answer it.",
+        ));
     }
     if status != ConnectionStatus::Pending && status != new_status {
-        return Err(ApiError::conflict("This request is no longer waiting for an answer."));
+        return Err(ApiError::conflict(
+            "This request is no longer waiting for an answer.",
+        ));
     }
     Ok(())
 }
@@ -83,7 +91,11 @@ mod tests {
 
     #[test]
     fn transition_by_the_wrong_member_is_forbidden() {
-        for (direction, new_status) in [(Outgoing, Accepted), (Outgoing, Declined), (Incoming, Withdrawn)] {
+        for (direction, new_status) in [
+            (Outgoing, Accepted),
+            (Outgoing, Declined),
+            (Incoming, Withdrawn),
+        ] {
             let error = check_transition(Pending, direction, new_status).unwrap_err();
             assert_eq!(error.code, ErrorCode::Forbidden);
         }

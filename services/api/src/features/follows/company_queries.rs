@@ -33,9 +33,13 @@ pub async fn delete_company_follow(
     follower_id: Uuid,
     company_id: Uuid,
 ) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM company_follows WHERE follower_id = $1 AND company_id = $2", follower_id, company_id)
-        .execute(connection)
-        .await?;
+    sqlx::query!(
+        "DELETE FROM company_follows WHERE follower_id = $1 AND company_id = $2",
+        follower_id,
+        company_id
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }
 

@@ -18,7 +18,8 @@ pub async fn follow_company(
     id: web::Path<Uuid>,
 ) -> ApiResult<HttpResponse> {
     let mut connection = state.pool.acquire().await?;
-    company_queries::insert_company_follow(&mut connection, member.id, *id, state.clock.now()).await?;
+    company_queries::insert_company_follow(&mut connection, member.id, *id, state.clock.now())
+        .await?;
     Ok(HttpResponse::Ok().json(FollowState { following: true }))
 }
 
@@ -44,6 +45,16 @@ pub async fn list_followed_companies(
 ) -> ApiResult<HttpResponse> {
     let before = page.decode_cursor()?.unwrap_or(TimeCursor::NEWEST);
     let mut connection = state.pool.acquire().await?;
-    let companies = company_queries::list_followed_companies(&mut connection, member.id, before, page.get_row_limit()).await?;
-    Ok(HttpResponse::Ok().json(page.build_page(companies, |company| TimeCursor::new(company.followed_at, company.id))))
+    let companies = company_queries::list_followed_companies(
+        &mut connection,
+        member.id,
+        before,
+        page.get_row_limit(),
+    )
+    .await?;
+    Ok(
+        HttpResponse::Ok().json(page.build_page(companies, |company| {
+            TimeCursor::new(company.followed_at, company.id)
+        })),
+    )
 }

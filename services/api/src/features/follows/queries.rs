@@ -12,9 +12,12 @@ pub async fn lock_member_pair(
     second_id: Uuid,
 ) -> sqlx::Result<()> {
     let pair_key = format!("{}{}", first_id.min(second_id), first_id.max(second_id));
-    sqlx::query!("SELECT FROM pg_advisory_xact_lock(hashtextextended($1, 0))", pair_key)
-        .execute(connection)
-        .await?;
+    sqlx::query!(
+        "SELECT FROM pg_advisory_xact_lock(hashtextextended($1, 0))",
+        pair_key
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }
 
@@ -24,10 +27,14 @@ pub async fn require_visible_member(
     viewer_id: Uuid,
     member_id: Uuid,
 ) -> ApiResult<()> {
-    sqlx::query!("SELECT user_id FROM list_visible_profiles($1) WHERE user_id = $2", viewer_id, member_id)
-        .fetch_optional(connection)
-        .await?
-        .ok_or_else(|| ApiError::not_found("profile"))?;
+    sqlx::query!(
+        "SELECT user_id FROM list_visible_profiles($1) WHERE user_id = $2",
+        viewer_id,
+        member_id
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or_else(|| ApiError::not_found("profile"))?;
     Ok(())
 }
 
@@ -55,8 +62,12 @@ pub async fn delete_follow(
     follower_id: Uuid,
     followee_id: Uuid,
 ) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM member_follows WHERE follower_id = $1 AND followee_id = $2", follower_id, followee_id)
-        .execute(connection)
-        .await?;
+    sqlx::query!(
+        "DELETE FROM member_follows WHERE follower_id = $1 AND followee_id = $2",
+        follower_id,
+        followee_id
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }

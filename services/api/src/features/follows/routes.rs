@@ -17,7 +17,10 @@ pub async fn follow_member(
 ) -> ApiResult<HttpResponse> {
     let followee_id = followee_id.into_inner();
     if followee_id == member.id {
-        return Err(ApiError::invalid_field("userId", "You cannot follow yourself."));
+        return Err(ApiError::invalid_field(
+            "userId",
+            "You cannot follow yourself.",
+        ));
     }
 
     let mut transaction = state.pool.begin().await?;
@@ -25,7 +28,14 @@ pub async fn follow_member(
     queries::require_visible_member(&mut transaction, member.id, followee_id).await?;
     let mut notifications = CreatedNotifications::default();
     if queries::insert_follow(&mut transaction, member.id, followee_id, state.clock.now()).await? {
-        notifications = create_notifications(&state, &mut transaction, &[followee_id], Some(member.id), NotificationEvent::Followed).await?;
+        notifications = create_notifications(
+            &state,
+            &mut transaction,
+            &[followee_id],
+            Some(member.id),
+            NotificationEvent::Followed,
+        )
+        .await?;
     }
     transaction.commit().await?;
     notifications.publish(&state);

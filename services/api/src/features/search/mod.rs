@@ -9,6 +9,5 @@ use utoipa_actix_web::service_config::ServiceConfig;
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
         .service(routes::search_people)
-        .service(routes::search_organizations)
         .service(routes::list_suggestions);
 }

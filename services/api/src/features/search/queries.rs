@@ -2,13 +2,10 @@ use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::types::{
-    OrganizationFilter, PeopleFilter, PersonResult, SearchCursor, Suggestion, TraitKind,
-};
+use super::types::{PeopleFilter, PersonResult, SearchCursor, Suggestion};
 use crate::domain::{Category, CountryCode, MemberType};
 
 const SUGGESTION_COUNT: i32 = 20;
-const MAX_ORGANIZATION_COUNT: i64 = 10;
 
 pub async fn search_people(
     connection: &mut PgConnection,
@@ -44,42 +41,6 @@ pub async fn search_people(
     .await
 }
 
-pub async fn search_organizations(
-    connection: &mut PgConnection,
-    viewer_id: Uuid,
-    filter: &OrganizationFilter,
-) -> sqlx::Result<Vec<String>> {
-    let kind = TraitKind::from(filter.kind);
-    let Some(typed_text) = omit_blank(filter.q.as_deref()) else {
-        return list_trait_names(connection, viewer_id, kind).await;
-    };
-    sqlx::query_scalar!(
-        r#"SELECT name AS "name!" FROM search_organizations($1, $2, $3) AS name LIMIT $4"#,
-        viewer_id,
-        kind as TraitKind,
-        typed_text,
-        MAX_ORGANIZATION_COUNT,
-    )
-    .fetch_all(connection)
-    .await
-}
-
-async fn list_trait_names(
-    connection: &mut PgConnection,
-    member_id: Uuid,
-    kind: TraitKind,
-) -> sqlx::Result<Vec<String>> {
-    sqlx::query_scalar!(
-        "SELECT name FROM member_traits WHERE user_id = $1 AND kind = $2
-         ORDER BY lower(periods) DESC NULLS LAST, key LIMIT $3",
-        member_id,
-        kind as TraitKind,
-        MAX_ORGANIZATION_COUNT,
-    )
-    .fetch_all(connection)
-    .await
-}
-
 pub async fn list_suggestions(
     connection: &mut PgConnection,
     viewer_id: Uuid,
@@ -99,7 +60,10 @@ pub async fn list_suggestions(
     .await
 }
 
-pub async fn count_incoming_requests(connection: &mut PgConnection, viewer_id: Uuid) -> sqlx::Result<i32> {
+pub async fn count_incoming_requests(
+    connection: &mut PgConnection,
+    viewer_id: Uuid,
+) -> sqlx::Result<i32> {
     sqlx::query_scalar!(
         r#"SELECT count(*)::integer AS "count!"
            FROM connections JOIN list_visible_profiles($1) ON user_id = requester_id
@@ -108,4 +72,8 @@ pub async fn count_incoming_requests(connection: &mut PgConnection, viewer_id: U
     )
     .fetch_one(connection)
     .await
+}
+
+fn omit_blank(text: Option<&str>) -> Option<&str> {
+    text.filter(|text| !text.trim().is_empty())
 }

@@ -2,7 +2,7 @@ use actix_web::{HttpResponse, get, web};
 
 use super::{
     queries,
-    types::{OrganizationFilter, OrganizationNames, PeopleFilter, PersonResult, SearchCursor, Suggestions},
+    types::{PeopleFilter, PersonResult, SearchCursor, Suggestions},
 };
 use crate::{
     http::{ApiResult, Member, Page, PageQuery, ValidQuery},
@@ -20,35 +20,37 @@ pub async fn search_people(
 ) -> ApiResult<HttpResponse> {
     let after = page.decode_cursor()?.unwrap_or_default();
     let mut connection = state.pool.acquire().await?;
-    let people = queries::search_people(&mut connection, member.id, &filter, after, page.get_row_limit(), state.clock.now()).await?;
+    let people = queries::search_people(
+        &mut connection,
+        member.id,
+        &filter,
+        after,
+        page.get_row_limit(),
+        state.clock.now(),
+    )
+    .await?;
     Ok(HttpResponse::Ok().json(page.build_page(people, get_sort_key)))
-}
-
-/// Lists names for the `employer` and `school` filters of people search.
-#[utoipa::path(params(OrganizationFilter), responses((status = 200, body = OrganizationNames)))]
-#[get("/search/organizations")]
-pub async fn search_organizations(
-    member: Member,
-    state: web::Data<AppState>,
-    filter: ValidQuery<OrganizationFilter>,
-) -> ApiResult<HttpResponse> {
-    let mut connection = state.pool.acquire().await?;
-    let items = queries::search_organizations(&mut connection, member.id, &filter).await?;
-    Ok(HttpResponse::Ok().json(OrganizationNames { items }))
 }
 
 /// Lists the 20 members who have most in common with the member and are not connected to them.
 #[utoipa::path(responses((status = 200, body = Suggestions)))]
 #[get("/suggestions")]
-pub async fn list_suggestions(member: Member, state: web::Data<AppState>) -> ApiResult<HttpResponse> {
+pub async fn list_suggestions(
+    member: Member,
+    state: web::Data<AppState>,
+) -> ApiResult<HttpResponse> {
     let mut connection = state.pool.acquire().await?;
     Ok(HttpResponse::Ok().json(Suggestions {
         items: queries::list_suggestions(&mut connection, member.id, state.clock.now()).await?,
         next_cursor: None,
-        incoming_request_count: queries::count_incoming_requests(&mut connection, member.id).await?,
+        incoming_request_count: queries::count_incoming_requests(&mut connection, member.id)
+            .await?,
     }))
 }
 
 fn get_sort_key(person: &PersonResult) -> SearchCursor {
-    SearchCursor { tier: person.tier, id: person.member.user_id }
+    SearchCursor {
+        tier: person.tier,
+        id: person.member.user_id,
+    }
 }

@@ -93,35 +93,3 @@ pub struct Suggestions {
     /// How many connection requests are waiting for the caller's answer.
     pub incoming_request_count: i32,
 }
-
-#[derive(Clone, Copy, Deserialize, ToSchema)]
-#[serde(rename_all = "snake_case")]
-pub enum OrganizationKind {
-    Employer,
-    School,
-}
-
-impl From<OrganizationKind> for TraitKind {
-    fn from(kind: OrganizationKind) -> Self {
-        match kind {
-            OrganizationKind::Employer => Self::Employer,
-            OrganizationKind::School => Self::School,
-        }
-    }
-}
-
-#[derive(Deserialize, Validate, IntoParams)]
-#[into_params(parameter_in = Query)]
-pub struct OrganizationFilter {
-    #[param(inline)]
-    pub kind: OrganizationKind,
-    /// The start of any word of the name. If it is blank, the result is the caller's own.
-    #[validate(length(max = 150))]
-    #[param(max_length = 150)]
-    pub q: Option<String>,
-}
-
-#[derive(Serialize, ToSchema)]
-pub struct OrganizationNames {
-    pub items: Vec<String>,
-}

@@ -1,1 +1,3 @@
-
+mod companies;
+mod counts;
+mod members;
