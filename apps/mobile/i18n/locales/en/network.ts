@@ -1,1 +1,123 @@
-export const network = {} as const;
+export const network = {
+  title: "Connections",
+  findPeople: "Find people",
+  tabs: {
+    requests: "Requests",
+    connections: "Connections",
+    following: "Following",
+    followers: "Followers",
+  },
+  follow: {
+    follow: "Follow",
+    following: "Following",
+    followNamed: "Follow {{name}}",
+    followingNamed: "Following {{name}}",
+  },
+  connect: {
+    labels: { none: "Connect", outgoing: "Pending", incoming: "Accept", connected: "Connected" },
+    namedLabels: {
+      none: "Connect with {{name}}",
+      outgoing: "Pending request to {{name}}",
+      incoming: "Accept {{name}}’s request",
+      connected: "Connected with {{name}}",
+    },
+    decline: "Decline",
+    declineNamed: "Decline {{name}}’s request",
+    incomingNotice: "{{name}} asked to connect with you.",
+    cooldown: "Your last request wasn’t accepted. Try again after {{date}}.",
+    results: {
+      request: "Request sent to {{name}}",
+      accept: "You’re now connected with {{name}}",
+      decline: "Request declined",
+      withdraw: "Request withdrawn",
+      remove: "{{name}} is no longer a connection",
+    },
+    withdraw: {
+      title: "Withdraw your request?",
+      message: "{{name}} will no longer see it. You can send another at any time.",
+      confirm: "Withdraw request",
+    },
+    remove: {
+      title: "Remove this connection?",
+      message:
+        "You and {{name}} will need a new request to connect again, and may not be able to message each other. They won’t be told.",
+      confirm: "Remove connection",
+    },
+  },
+  message: {
+    label: "Message",
+    named: "Message {{name}}",
+    connectionsOnly: "{{name}} accepts messages only from connections.",
+  },
+  requests: {
+    withdraw: "Withdraw",
+    withdrawNamed: "Withdraw your request to {{name}}",
+    incoming: {
+      label: "Received",
+      age: "Received {{age}}",
+      emptyTitle: "No requests waiting",
+      emptyMessage: "When someone asks to connect with you, you can answer here.",
+    },
+    outgoing: {
+      label: "Sent",
+      age: "Sent {{age}}",
+      emptyTitle: "No unanswered requests",
+      emptyMessage: "Requests that you send stay here until they’re answered.",
+    },
+  },
+  connections: {
+    searchPlaceholder: "Search your connections",
+    optionsNamed: "Options for {{name}}",
+    emptyTitle: "Build your crew",
+    emptyMessage: "Connect with the people you’ve worked and studied with.",
+    noMatchTitle: "No connection found",
+    noneToPickTitle: "No connections to choose from",
+    noneToPickMessage: "Connect with someone first, and they’ll appear here.",
+  },
+  following: {
+    people: "People",
+    companies: "Companies",
+    emptyTitle: "You’re not following anyone",
+    emptyMessage: "Follow people to see their posts in your feed, whatever the category.",
+    noCompaniesTitle: "You’re not following any companies",
+    noCompaniesMessage: "Follow a company to hear when it posts a job.",
+    findCompanies: "Find companies",
+  },
+  followers: {
+    emptyTitle: "No followers yet",
+    emptyMessage: "Share what you’re working on, and people in your field will find you.",
+    writePost: "Write a post",
+  },
+  mutual: {
+    title: "Mutual connections",
+    count_one: "{{count}} mutual connection",
+    count_other: "{{count}} mutual connections",
+    namesAndOthers_one: "{{names}} and {{count}} other",
+    namesAndOthers_other: "{{names}} and {{count}} others",
+    emptyTitle: "No mutual connections",
+    emptyMessage: "People who are connected with both of you appear here.",
+  },
+  block: {
+    label: "Block",
+    title: "Block {{name}}?",
+    message:
+      "You’ll stop following each other and lose any connection. Neither of you will see the other’s profile or posts, or be able to send a request or message. They won’t be told.",
+    blocked: "{{name}} is blocked. You can undo this in Settings.",
+  },
+  blockedList: {
+    title: "Blocked members",
+    explanation:
+      "You and these members can’t see or contact each other. Unblocking doesn’t restore a connection or follow.",
+    since: "Blocked on {{date}}",
+    unblock: "Unblock",
+    unblockNamed: "Unblock {{name}}",
+    unblocked: "{{name}} is no longer blocked",
+    emptyTitle: "You haven’t blocked anyone",
+    emptyMessage: "To block someone, open their profile and choose Block from the menu.",
+  },
+  privacy: {
+    title: "Who can message me",
+    everyone: { label: "Everyone", description: "Any member, including recruiters" },
+    connections: { label: "Connections only", description: "Others must connect with you first" },
+  },
+} as const;

@@ -20,7 +20,7 @@ pub async fn search_people(
         r#"SELECT network_member AS "member!: _", country AS "country!: _", tier AS "tier!",
                   ARRAY(
                       SELECT shared_trait FROM list_shared_traits($1, member_id)
-                      WHERE kind IN ('employer', 'school')
+                      WHERE kind IN ('employer', 'school') AND coalesce($7, $8) IS NOT NULL
                   ) AS "reasons!: _"
            FROM search_members($1, $3, build_member_filter($4, $5, $6, $7, $8), $9, $10, $11),
                find_network_member($1, member_id, $2)

@@ -67,7 +67,8 @@ pub struct PersonResult {
     #[serde(flatten)]
     pub member: NetworkMember,
     pub country: CountryCode,
-    /// The employers and schools that this member shares with the caller.
+    /// The employers and schools that this member shares with the caller. Empty unless the search
+    /// has an `employer` or `school` filter.
     pub reasons: Vec<SharedTrait>,
     #[serde(skip)]
     pub tier: i32,

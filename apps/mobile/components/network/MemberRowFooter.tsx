@@ -1,0 +1,16 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../theme/tokens";
+
+const AVATAR_SIZE = 48;
+
+/** Content under a `MemberRow`, from the member's name to the end of the row. */
+export function MemberRowFooter({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.footer}>{children}</View>;
+}
+
+// The negative margin takes back most of the row's bottom padding.
+const styles = StyleSheet.create({
+  footer: { marginTop: -10, marginLeft: AVATAR_SIZE + spacing.md, paddingBottom: spacing.md },
+});

@@ -1,0 +1,62 @@
+import { router } from "expo-router";
+import Sparkles from "lucide-react-native/icons/sparkles";
+import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useSuggestionsQuery } from "../../hooks/search/searchQueries";
+import { EmptyState } from "../states/EmptyState";
+import { ListRow } from "../ui/ListRow";
+import { RowGroup } from "../ui/RowGroup";
+import { SectionHeader } from "../ui/SectionHeader";
+import { PeopleList } from "./PeopleList";
+
+function ConnectionsLink({ requestCount }: { requestCount: number }): ReactElement {
+  const { t } = useTranslation();
+  const hasRequests = requestCount > 0;
+  return (
+    <RowGroup>
+      <ListRow
+        icon={UserRoundPlus}
+        title={t("network.title")}
+        subtitle={
+          hasRequests
+            ? t("search.connections.waiting", { count: requestCount })
+            : t("search.connections.noneWaiting")
+        }
+        onPress={() => router.push(`/connections?tab=${hasRequests ? "requests" : "connections"}`)}
+      />
+    </RowGroup>
+  );
+}
+
+/** The People tab before a search: the way to Connections, and Suggested. */
+export function SuggestionList({ header }: { header: ReactElement }): ReactElement {
+  const { t } = useTranslation();
+  const query = useSuggestionsQuery();
+  return (
+    <PeopleList
+      hasCompactStates
+      query={query}
+      header={
+        <>
+          {header}
+          <ConnectionsLink requestCount={query.data?.incomingRequestCount ?? 0} />
+          <SectionHeader title={t("search.suggestions.title")} />
+        </>
+      }
+      emptyState={
+        <EmptyState
+          isCompact
+          icon={Sparkles}
+          title={t("search.suggestions.emptyTitle")}
+          message={t("search.suggestions.emptyMessage")}
+          action={{
+            label: t("search.suggestions.completeProfile"),
+            onPress: () => router.navigate("/profile"),
+          }}
+        />
+      }
+    />
+  );
+}
