@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { hasAnySection } from "../../utils/profileSections";
+import { MutualConnectionsRow } from "../network/MutualConnectionsRow";
+import { RelationshipActions } from "../network/RelationshipActions";
 import { RecentPosts } from "../posts/RecentPosts";
 import { EmptyState } from "../states/EmptyState";
 import { Card } from "../ui/Card";
@@ -18,7 +20,8 @@ export function MemberProfile({ userId }: { userId: string }): ReactElement {
       {(profile) => (
         <>
           <ProfileHeader profile={profile} isOwner={false}>
-            {null}
+            <MutualConnectionsRow userId={userId} mutualConnections={profile.mutualConnections} />
+            <RelationshipActions member={profile} />
           </ProfileHeader>
           <ProfileSections profile={profile} isOwner={false} />
           {!hasAnySection(profile) && (

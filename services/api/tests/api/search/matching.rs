@@ -91,7 +91,11 @@ async fn search_matches_unfinished_text() {
     let member = create_person(&app, "Callum Reid", "Oil and Gas").await;
 
     for text in ["c", "cal", "c rei", "oil and", "oil and g"] {
-        assert_eq!(search_people(&member, text).await, ["Callum Reid"], "{text}");
+        assert_eq!(
+            search_people(&member, text).await,
+            ["Callum Reid"],
+            "{text}"
+        );
     }
 }
 
