@@ -12,7 +12,9 @@ CREATE TABLE applications (
     -- When the applicant was told that the job closed without a decision.
     closure_notified_at timestamptz,
     cover_note text NOT NULL,
+    -- The included columns let applicant review filter and count without reading the table.
     CONSTRAINT applications_one_per_job UNIQUE (job_id, user_id)
+        INCLUDE (id, created_at, withdrawn_at, closure_notified_at, status)
 );
 
 CREATE INDEX applications_by_user ON applications (user_id, created_at, id);

@@ -19,7 +19,7 @@ pub async fn list_matched_applications(
     let mut applications = sqlx::query_as!(
         MatchedApplication,
         r#"SELECT application_id AS "id!", created_at AS "created_at!",
-                  held_positions AS "held_positions!"
+                  held_bits AS "held_requirements!: _"
            FROM list_applicants($1, $2, $3, $4, $5, $6, $7)"#,
         admin_id,
         job_id,
@@ -27,7 +27,7 @@ pub async fn list_matched_applications(
         filter.status as _,
         filter.country as _,
         filter.available_by as _,
-        &filter.held_requirements.0,
+        filter.held_requirements as _,
     )
     .fetch_all(connection)
     .await?;
@@ -43,7 +43,12 @@ pub async fn load_applicants(
 ) -> sqlx::Result<Vec<Applicant>> {
     let (ids, held_counts): (Vec<Uuid>, Vec<i32>) = applications
         .iter()
-        .map(|application| (application.id, application.held_positions.len() as i32))
+        .map(|application| {
+            (
+                application.id,
+                application.held_requirements.count_requirements() as i32,
+            )
+        })
         .unzip();
     sqlx::query_as!(
         Applicant,
@@ -69,7 +74,7 @@ pub async fn count_applicants(
     let counts = sqlx::query_scalar!(
         r#"WITH groups AS MATERIALIZED (
                SELECT status, withdrawn_at IS NOT NULL AS withdrawn, count(*) AS row_count
-               FROM list_received_applications($1) WHERE job_id = $2 GROUP BY status, withdrawn
+               FROM list_job_applications($1, $2) GROUP BY status, withdrawn
            )
            SELECT jsonb_object_agg(stage, (
                SELECT coalesce(sum(row_count), 0) FROM groups

@@ -40,7 +40,9 @@ pub async fn list_applicants(
     let matching_count = matched.len() as i32;
     let fully_certified_count = matched
         .iter()
-        .filter(|application| application.held_positions.len() == requirement_names.len())
+        .filter(|application| {
+            application.held_requirements.count_requirements() == requirement_names.len()
+        })
         .count() as i32;
 
     let rows = matched

@@ -6,7 +6,7 @@ use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 use validator::Validate;
 
-use super::types::Application;
+use super::{requirement_set::RequirementSet, types::Application};
 use crate::domain::{CalendarDate, CountryCode};
 
 /// A status without its withdrawn applications, or one of two further groups.
@@ -31,23 +31,6 @@ pub enum ApplicantOrder {
     Date,
 }
 
-/// Comma-separated indexes into a job's requirements.
-#[derive(Default, Deserialize)]
-#[serde(try_from = "String")]
-pub struct RequirementIndexes(pub Vec<i32>);
-
-impl TryFrom<String> for RequirementIndexes {
-    type Error = String;
-
-    fn try_from(text: String) -> Result<Self, String> {
-        text.split_terminator(',')
-            .map(str::parse)
-            .collect::<Result<_, _>>()
-            .map(Self)
-            .map_err(|_| format!("heldRequirements must be comma-separated integers, got {text:?}"))
-    }
-}
-
 #[derive(Deserialize, Validate, IntoParams)]
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
@@ -60,7 +43,7 @@ pub struct ApplicantFilter {
     /// Comma-separated indexes into `requirementNames`. An applicant must hold each of them.
     #[serde(default)]
     #[param(value_type = Option<String>, pattern = r"^(\d{1,2}(,\d{1,2})*)?$")]
-    pub held_requirements: RequirementIndexes,
+    pub held_requirements: RequirementSet,
     /// `match`, the default, lists those who hold the most first; `date`, the newest first.
     #[param(inline)]
     pub order: Option<ApplicantOrder>,
@@ -70,7 +53,7 @@ pub struct ApplicantFilter {
 pub struct MatchedApplication {
     pub id: Uuid,
     pub created_at: DateTime<Utc>,
-    pub held_positions: Vec<i32>,
+    pub held_requirements: RequirementSet,
 }
 
 /// The held count, or 0 for the order by date; then the time and id of the application.
@@ -80,7 +63,9 @@ impl ApplicantFilter {
     pub fn get_sort_key(&self, application: &MatchedApplication) -> ApplicantSortKey {
         let held_count = match self.order {
             Some(ApplicantOrder::Date) => 0,
-            Some(ApplicantOrder::Match) | None => application.held_positions.len(),
+            Some(ApplicantOrder::Match) | None => {
+                application.held_requirements.count_requirements()
+            }
         };
         Reverse((held_count, application.created_at, application.id))
     }

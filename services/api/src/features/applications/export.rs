@@ -4,7 +4,9 @@ use std::collections::HashMap;
 
 use chrono::NaiveDate;
 
-use super::{applicant_types::MatchedApplication, types::Application};
+use super::{
+    applicant_types::MatchedApplication, requirement_set::RequirementSet, types::Application,
+};
 use crate::{config::Config, domain::CountryCode, features::jobs::ApplicationStatus};
 
 /// Without it, Excel reads the file in the system's legacy encoding and corrupts accents.
@@ -42,9 +44,9 @@ pub fn write_csv(
     matched_applications: &[MatchedApplication],
     rows: Vec<ExportRow>,
 ) -> anyhow::Result<Vec<u8>> {
-    let held_positions_by_id: HashMap<_, _> = matched_applications
+    let held_requirements_by_id: HashMap<_, _> = matched_applications
         .iter()
-        .map(|application| (application.id, &application.held_positions))
+        .map(|application| (application.id, application.held_requirements))
         .collect();
     let mut columns = APPLICANT_COLUMNS.to_vec();
     columns.push("Certificates held");
@@ -57,11 +59,14 @@ pub fn write_csv(
         .from_writer(Vec::from(BYTE_ORDER_MARK));
     writer.write_record(&columns)?;
     for row in rows {
-        let held_positions = held_positions_by_id[&row.application.id];
+        let held_requirements = held_requirements_by_id[&row.application.id];
         let is_shared = row.application.shared;
         let mut cells = Vec::from(format_applicant_cells(config, row).map(escape_text));
         if is_shared {
-            cells.extend(format_match_cells(held_positions, requirement_names.len()));
+            cells.extend(format_match_cells(
+                held_requirements,
+                requirement_names.len(),
+            ));
         }
         cells.resize(columns.len(), String::new());
         writer.write_record(&cells)?;
@@ -94,10 +99,10 @@ fn format_applicant_cells(config: &Config, row: ExportRow) -> [String; APPLICANT
     ]
 }
 
-fn format_match_cells(held_positions: &[i32], requirement_count: usize) -> Vec<String> {
-    let mut cells = vec![held_positions.len().to_string()];
-    for position in (0..).take(requirement_count) {
-        let is_held = held_positions.contains(&position);
+fn format_match_cells(held_requirements: RequirementSet, requirement_count: usize) -> Vec<String> {
+    let mut cells = vec![held_requirements.count_requirements().to_string()];
+    for index in 0..requirement_count {
+        let is_held = held_requirements.contains(index);
         cells.push(if is_held { "Yes" } else { "No" }.to_owned());
     }
     cells

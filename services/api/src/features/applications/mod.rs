@@ -8,6 +8,7 @@ mod export;
 mod note_queries;
 mod note_routes;
 mod queries;
+mod requirement_set;
 mod review;
 mod routes;
 mod status_queries;

@@ -109,7 +109,11 @@ pub async fn find_applicant_details(
         ApplicantDetails,
         r#"SELECT email, phone, city, country AS "country: _", available_from AS "available_from: _",
                   EXISTS (SELECT FROM check_can_message($1, $2)) AS "can_message!",
-                  build_certification_match($3, $2, $4) AS "certification_match!: _"
+                  build_certification_match($3, $2, $4) AS "certification_match!: _",
+                  ARRAY(
+                      SELECT certification_view FROM list_certification_views($2, true)
+                      ORDER BY (certification_view).name
+                  ) AS "certifications!: _"
            FROM users JOIN profiles ON profiles.user_id = users.id WHERE users.id = $2"#,
         admin_id,
         application.user_id,

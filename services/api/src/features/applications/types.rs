@@ -7,6 +7,7 @@ use validator::Validate;
 use crate::{
     domain::{CalendarDate, CountryCode, MediaUrl, MemberSummary},
     features::{
+        certifications::Certification,
         companies::CompanySummary,
         jobs::{ApplicationStatus, CertificationMatch, JobSummary},
     },
@@ -85,6 +86,8 @@ pub struct ApplicantDetails {
     #[schema(required)]
     pub available_from: Option<CalendarDate>,
     pub certification_match: CertificationMatch,
+    /// Includes medical and private certifications.
+    pub certifications: Vec<Certification>,
 }
 
 #[derive(Serialize, ToSchema)]
