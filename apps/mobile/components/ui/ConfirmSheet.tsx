@@ -9,6 +9,7 @@ type ConfirmSheetProps = Pick<SheetProps, "isOpen" | "onClose" | "title"> & {
   /** Names what is lost. */
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   /** The sheet stays open, so that the caller can close it once the write succeeds. */
   onConfirm: () => void;
   isDestructive?: boolean;
@@ -20,6 +21,7 @@ type ConfirmSheetProps = Pick<SheetProps, "isOpen" | "onClose" | "title"> & {
 export function ConfirmSheet({
   message,
   confirmLabel,
+  cancelLabel,
   onConfirm,
   isDestructive = true,
   isLoading,
@@ -40,7 +42,11 @@ export function ConfirmSheet({
             isDisabled={isDisabled}
             onPress={onConfirm}
           />
-          <Button label={t("common.cancel")} variant="neutral" onPress={sheetProps.onClose} />
+          <Button
+            label={cancelLabel ?? t("common.cancel")}
+            variant="neutral"
+            onPress={sheetProps.onClose}
+          />
         </>
       }
     >

@@ -14,6 +14,8 @@ import { Touchable } from "./Touchable";
 export type ListRowProps = {
   title: string;
   titleColor?: ColorName;
+  /** A small mark after the title. */
+  titleAccessory?: ReactNode;
   subtitle?: string | null;
   /** Truncates the title and the subtitle. */
   numberOfLines?: number;
@@ -38,6 +40,7 @@ export type ListRowProps = {
 export function ListRow({
   title,
   titleColor,
+  titleAccessory,
   subtitle,
   numberOfLines,
   icon,
@@ -56,9 +59,17 @@ export function ListRow({
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <Column fill>
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={numberOfLines}>
-          {title}
-        </Text>
+        <Row gap="xs">
+          <Text
+            variant="bodyStrong"
+            color={titleColor}
+            numberOfLines={numberOfLines}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {titleAccessory}
+        </Row>
         {subtitle ? (
           <Text variant="caption" color="secondary" numberOfLines={numberOfLines}>
             {subtitle}
@@ -98,5 +109,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  title: { flexShrink: 1 },
   disabled: { opacity: 0.5 },
 });
