@@ -13,6 +13,7 @@ export const sizes = {
   header: 52,
   sidebar: 240,
   column: 640,
+  narrowWindow: 360,
   wideWindow: 1024,
 } as const;
 

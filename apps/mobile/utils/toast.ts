@@ -1,11 +1,21 @@
 import { AccessibilityInfo } from "react-native";
-import Toast from "react-native-toast-message";
+import Toast, { type ToastShowParams } from "react-native-toast-message";
 
 const SUCCESS_DURATION_MS = 3_000;
 const ERROR_DURATION_MS = 6_000;
 
+let visibleToast: ToastShowParams | undefined;
+
 function showToast(type: "success" | "error", message: string, durationMs: number): void {
-  Toast.show({ type, text1: message, visibilityTime: durationMs });
+  visibleToast = {
+    type,
+    text1: message,
+    visibilityTime: durationMs,
+    onHide: (): void => {
+      visibleToast = undefined;
+    },
+  };
+  Toast.show(visibleToast);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -15,4 +25,15 @@ export function showSuccessToast(message: string): void {
 
 export function showErrorToast(message: string): void {
   showToast("error", message, ERROR_DURATION_MS);
+}
+
+/**
+ * The effect of a temporary `ToastHost`. Its cleanup shows that host's visible toast again, on the
+ * host that remains, so closing a sheet does not lose the result of its action.
+ */
+export function preserveToastOnUnmount(): () => void {
+  const earlierToast = visibleToast;
+  return () => {
+    if (visibleToast && visibleToast !== earlierToast) Toast.show(visibleToast);
+  };
 }

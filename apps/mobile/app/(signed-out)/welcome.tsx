@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   introduction: { flexGrow: 1, gap: spacing.md, paddingTop: 28 },
   brand: { marginBottom: spacing.lg },
   summary: { fontSize: 16, lineHeight: 24 },
-  actions: { paddingTop: 40, paddingBottom: spacing.md },
+  actions: { paddingTop: spacing.xxl, paddingBottom: spacing.md },
 });

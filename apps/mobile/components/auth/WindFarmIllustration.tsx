@@ -7,6 +7,7 @@ import { useTheme } from "../../theme/useTheme";
 
 const SCENE_WIDTH = 390;
 const SCENE_HEIGHT = 212;
+const SUN_X = 174;
 
 /** A turbine with its hub at the origin and a tower 100 units tall. */
 const TOWER_PATH = "M-2.2 0h4.4l2.6 100h-9.6z";
@@ -42,7 +43,8 @@ export function WindFarmIllustration(): ReactElement {
   const sceneCount = Math.max(1, Math.floor(viewWidth / SCENE_WIDTH));
   const spread = viewWidth / (sceneCount * SCENE_WIDTH);
   const turbines = Array.from({ length: sceneCount }).flatMap((_, sceneIndex) =>
-    TURBINES.map(({ x, height, angle }) => ({
+    // A repeat omits its first turbine, which would overlap the last one before it.
+    TURBINES.slice(sceneIndex === 0 ? 0 : 1).map(({ x, height, angle }) => ({
       x: (x + sceneIndex * SCENE_WIDTH) * spread,
       height,
       angle: angle + sceneIndex * 35,
@@ -69,7 +71,12 @@ export function WindFarmIllustration(): ReactElement {
           </LinearGradient>
         </Defs>
         <Rect width={viewWidth} height={SCENE_HEIGHT} fill={`url(#${gradientId})`} />
-        <Circle cx={viewWidth * 0.445} cy={SCENE_HEIGHT} r={34} fill={illustrationColors.sun} />
+        <Circle
+          cx={(SUN_X + Math.floor(sceneCount / 2) * SCENE_WIDTH) * spread}
+          cy={SCENE_HEIGHT}
+          r={34}
+          fill={illustrationColors.sun}
+        />
         <G fill={colors.navigation}>
           {turbines.map((turbine, index) => (
             <Turbine key={index} {...turbine} />
@@ -81,6 +88,6 @@ export function WindFarmIllustration(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, minHeight: 120, maxHeight: 300 },
+  frame: { flexGrow: 2, minHeight: 92, maxHeight: 300 },
   drawing: { position: "absolute" },
 });

@@ -3,10 +3,11 @@ import Check from "lucide-react-native/icons/check";
 import type { ReactElement } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { useHaptics } from "../../hooks/useHaptics";
 import { createThemedStyles } from "../../theme/createThemedStyles";
+import { useIsNarrowWindow } from "../../theme/useIsNarrowWindow";
 import { CATEGORY_OPTIONS, MAX_CATEGORY_COUNT } from "../../utils/categories";
 import { showErrorToast } from "../../utils/toast";
 import { Icon } from "../ui/Icon";
@@ -15,8 +16,6 @@ import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 import { Field, FieldError, type PresetFieldProps } from "./Field";
 
-/** The window width, at normal text size, under which the longest word no longer fits two columns. */
-const MIN_TWO_COLUMN_WIDTH = 360;
 const CELL_PADDING = 5;
 
 /** One to five categories as a grid of tiles. */
@@ -29,10 +28,9 @@ export function CategoryGridField<Values extends FieldValues, Output>({
   const { t } = useTranslation();
   const styles = useStyles();
   const { playSelection } = useHaptics();
-  const { width, fontScale } = useWindowDimensions();
+  const isSingleColumn = useIsNarrowWindow();
   const { field, fieldState } = useController({ control, name });
   const selectedCategories: Category[] = field.value;
-  const cellWidth = width / fontScale < MIN_TWO_COLUMN_WIDTH ? "100%" : "50%";
 
   function toggleCategory(category: Category): void {
     playSelection();
@@ -54,7 +52,7 @@ export function CategoryGridField<Values extends FieldValues, Output>({
           const isSelected = selectedCategories.includes(option.value);
           const color = isSelected ? "primary" : "default";
           return (
-            <View key={option.value} style={[styles.cell, { width: cellWidth }]}>
+            <View key={option.value} style={[styles.cell, isSingleColumn && styles.fullWidthCell]}>
               <Touchable
                 role="checkbox"
                 aria-checked={isSelected}
@@ -88,10 +86,10 @@ export function CategoryGridField<Values extends FieldValues, Output>({
 
 const useStyles = createThemedStyles(({ colors, tones, spacing, radius }) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -CELL_PADDING },
-  cell: { padding: CELL_PADDING },
+  cell: { width: "50%", minHeight: 76, padding: CELL_PADDING },
+  fullWidthCell: { width: "100%", minHeight: 58 },
   tile: {
     flexGrow: 1,
-    minHeight: 66,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -45,13 +45,14 @@ export function FormScreen({
     <Screen title={headerProps.title} surface="card">
       <ScreenHeader backButton="close" {...headerProps} />
       <OfflineBar />
-      <KeyboardAwareScrollView
-        bottomOffset={footerHeight + spacing.xl}
-        keyboardShouldPersistTaps="handled"
-        style={isWideWindow ? styles.fittedScroller : styles.scroller}
-      >
-        <ContentColumn style={styles.fields}>{children}</ContentColumn>
-      </KeyboardAwareScrollView>
+      <View style={isWideWindow ? styles.fittedScroller : styles.scroller}>
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + spacing.xl}
+          keyboardShouldPersistTaps="handled"
+        >
+          <ContentColumn style={styles.fields}>{children}</ContentColumn>
+        </KeyboardAwareScrollView>
+      </View>
       <KeyboardStickyView
         offset={{ opened: insets.bottom }}
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
@@ -75,6 +76,6 @@ export function FormScreen({
 const styles = StyleSheet.create({
   scroller: { flex: 1 },
   // On a tall desktop window, the button follows a short form instead of sitting far below it.
-  fittedScroller: { flexGrow: 0 },
+  fittedScroller: { flexShrink: 1 },
   fields: { gap: spacing.lg, padding: spacing.lg, paddingBottom: spacing.xl },
 });

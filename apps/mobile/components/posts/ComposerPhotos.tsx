@@ -16,7 +16,7 @@ export function ComposerPhotos({ photos, onChange }: ComposerPhotosProps): React
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Row wrap gap="sm">
+    <Row wrap justify="space-between" style={styles.grid}>
       {photos.map((photo, index) => {
         const label = t("common.images.photo", { position: index + 1, total: photos.length });
         return (
@@ -42,15 +42,15 @@ export function ComposerPhotos({ photos, onChange }: ComposerPhotosProps): React
 }
 
 const useStyles = createThemedStyles(({ colors, spacing, radius }) => ({
+  grid: { rowGap: spacing.sm },
   photo: {
-    flexBasis: "40%",
-    flexGrow: 1,
-    height: 132,
+    width: "49%",
+    aspectRatio: 4 / 3,
     borderRadius: radius.md,
     overflow: "hidden",
     backgroundColor: colors.field,
   },
-  onlyPhoto: { height: 220 },
+  onlyPhoto: { width: "100%", aspectRatio: 3 / 2 },
   removeTarget: { position: "absolute", top: 0, right: 0, padding: spacing.sm },
   removeMark: { padding: 6, borderRadius: radius.pill, backgroundColor: colors.scrim },
 }));

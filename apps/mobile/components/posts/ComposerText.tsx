@@ -15,7 +15,9 @@ export function ComposerText({ control }: { control: PostControl }): ReactElemen
     fieldState,
   } = useController({ control, name: "text" });
   return (
-    <Column gap="xs">
+    <Column gap="sm">
+      {/* Above the text, which has no frame and can be taller than the screen. */}
+      <FieldError message={fieldState.error?.message} />
       <Input
         autoFocus
         multiline
@@ -29,12 +31,11 @@ export function ComposerText({ control }: { control: PostControl }): ReactElemen
         frameStyle={styles.frame}
         style={styles.input}
       />
-      <FieldError message={fieldState.error?.message} />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { paddingLeft: 0, borderWidth: 0, backgroundColor: "transparent" },
-  input: { minHeight: 120, paddingVertical: 0, paddingRight: 0, fontSize: 17, lineHeight: 24 },
+  input: { minHeight: 96, paddingVertical: 0, paddingRight: 0, fontSize: 17, lineHeight: 24 },
 });

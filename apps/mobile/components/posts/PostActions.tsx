@@ -5,16 +5,19 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import Share from "lucide-react-native/icons/share";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useLikeMutation } from "../../hooks/posts/postQueries";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useShareLink } from "../../hooks/useShareLink";
 import { sizes, spacing } from "../../theme/tokens";
+import { useIsNarrowWindow } from "../../theme/useIsNarrowWindow";
+import { CATEGORY_STYLES, getCategoryName } from "../../utils/categories";
 import { formatCount } from "../../utils/counts";
 import { showErrorToast } from "../../utils/toast";
 import { CategoryBadge } from "../categories/CategoryBadge";
 import { Icon } from "../ui/Icon";
+import { IconTile } from "../ui/IconTile";
 import { Row } from "../ui/Stack";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
@@ -46,6 +49,7 @@ export function PostActions({ post, onComment }: PostActionsProps): ReactElement
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const shareLink = useShareLink();
+  const showsCategoryName = !useIsNarrowWindow();
   const likeMutation = useLikeMutation(post.id);
 
   function toggleLike(): void {
@@ -74,7 +78,13 @@ export function PostActions({ post, onComment }: PostActionsProps): ReactElement
         onPress={() => shareLink(`/posts/${post.id}`)}
       />
       <Row fill justify="flex-end">
-        <CategoryBadge category={post.category} />
+        {showsCategoryName ? (
+          <CategoryBadge category={post.category} />
+        ) : (
+          <View accessible role="img" aria-label={getCategoryName(post.category)}>
+            <IconTile size={28} {...CATEGORY_STYLES[post.category]} />
+          </View>
+        )}
       </Row>
     </Row>
   );
@@ -83,6 +93,7 @@ export function PostActions({ post, onComment }: PostActionsProps): ReactElement
 // The negative margins align the icons, not their larger touch targets, with the card's content.
 const styles = StyleSheet.create({
   row: { marginLeft: -spacing.sm, marginVertical: -10 },
+
   action: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

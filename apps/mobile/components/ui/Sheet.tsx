@@ -9,6 +9,7 @@ import { DialogPanel } from "./DialogPanel";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Stack";
 import { Text } from "./Text";
+import { ModalToastHost } from "./ToastHost";
 
 export type SheetProps = {
   isOpen: boolean;
@@ -77,6 +78,7 @@ export function Sheet({
           </Column>
         ) : null}
       </Panel>
+      {Platform.OS !== "ios" && <ModalToastHost />}
     </Modal>
   );
 }
@@ -86,5 +88,5 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   fixedContent: { paddingHorizontal: spacing.lg },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  footer: { padding: spacing.lg, paddingTop: spacing.xs },
+  footer: { padding: spacing.lg, paddingTop: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FullWindowOverlay } from "react-native-screens";
@@ -8,6 +8,7 @@ import Toast, { type ToastConfig } from "react-native-toast-message";
 
 import { createThemedStyles } from "../../theme/createThemedStyles";
 import { sizes, spacing } from "../../theme/tokens";
+import { preserveToastOnUnmount } from "../../utils/toast";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
@@ -34,7 +35,7 @@ const toastConfig: ToastConfig = {
 /** Mounted once, after the root navigator. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  const toast = <Toast config={toastConfig} topOffset={insets.top + sizes.header + spacing.sm} />;
+  const toast = <Toast config={toastConfig} topOffset={insets.top + sizes.header} />;
   // iOS presents modal screens above the root view, so the toast needs a window-level overlay.
   return Platform.OS === "ios" ? (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
@@ -45,13 +46,19 @@ export function ToastHost(): ReactElement {
   );
 }
 
+/** Mounted inside a `Modal`, which covers the root host everywhere but on iOS. */
+export function ModalToastHost(): ReactElement {
+  useEffect(() => preserveToastOnUnmount(), []);
+  return <ToastHost />;
+}
+
 const useStyles = createThemedStyles(({ colors, radius }) => ({
   card: {
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
+    width: "92%",
     maxWidth: 480,
-    marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.lg,

@@ -6,7 +6,7 @@ export const states = {
     savedAt: " · showing what was saved {{age}}",
     noData: " · check your connection",
     writeDisabled: "You’re offline. Reconnect to do this.",
-    formDisabled: "You’re offline. Keep editing, and send this when you reconnect.",
+    formDisabled: "You’re offline. You can send this when you reconnect.",
     emptyTitle: "You’re offline",
     emptyMessage: "This isn’t saved on your device yet. It will load when you reconnect.",
   },
