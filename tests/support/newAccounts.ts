@@ -1,0 +1,32 @@
+import { completeOnboarding, register } from "@crewgrid/api-client";
+
+import { createEmailAddress } from "./authMail";
+import type { TestMember, TestServer } from "./TestServer";
+
+/** Signs up an account that has neither confirmed its address nor finished onboarding. */
+export async function createNewAccount(
+  server: TestServer,
+  email = createEmailAddress(),
+): Promise<TestMember> {
+  const credentials = { email, password: "north sea sunrise" };
+  await register({ client: server.createClient(), body: credentials });
+  return server.signIn(credentials);
+}
+
+export async function createUnconfirmedMember(
+  server: TestServer,
+  email?: string,
+): Promise<TestMember> {
+  const account = await createNewAccount(server, email);
+  await completeOnboarding({
+    client: account.client,
+    body: {
+      name: "Noor Rahman",
+      headline: "HSE Advisor",
+      country: "OM",
+      memberType: "professional",
+      categories: ["upstream"],
+    },
+  });
+  return server.signIn(account);
+}
