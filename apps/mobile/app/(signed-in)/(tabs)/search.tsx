@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { JobSearchResults } from "../../../components/jobs/JobSearchResults";
 import { TabScreen } from "../../../components/layout/TabScreen";
 import { PeopleSearchResults } from "../../../components/search/PeopleSearchResults";
 import { RecentSearches } from "../../../components/search/RecentSearches";
@@ -62,6 +63,14 @@ export default function SearchScreen(): ReactElement {
           header={header}
           onClearText={() => fieldProps.onChangeText("")}
           onClearFilters={search.clearFilters}
+        />
+      )}
+      {section === "jobs" && (
+        <JobSearchResults
+          q={q}
+          category={filters.category}
+          country={filters.country}
+          header={header}
         />
       )}
     </TabScreen>
