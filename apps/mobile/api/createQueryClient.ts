@@ -50,8 +50,12 @@ export function createQueryClient(crashReporter: CrashReporter): QueryClient {
     defaultOptions: {
       // An unused query stays in memory, because the offline cache is a snapshot of this one.
       queries: { gcTime: Infinity, retry: shouldRetryQuery },
-      // A write made offline fails at once; it is never queued for later.
-      mutations: { networkMode: "always", gcTime: 0 },
+      mutations: {
+        // A write made offline fails at once; it is never queued for later.
+        networkMode: "always",
+        // A mutation's variables can include a password.
+        gcTime: 500,
+      },
     },
   });
 }
