@@ -1,4 +1,4 @@
-import { act, cleanup, render, screen, waitFor } from "@testing-library/react-native";
+import { act, cleanupAsync, render, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { getMockContext } from "expo-router/build/testing-library/mock-config";
 import { resolve } from "node:path";
@@ -9,6 +9,8 @@ import { createAuthenticationStore } from "../../stores/authentication";
 import { FakeDevice } from "./FakeDevice";
 
 const routeContext = getMockContext(resolve(__dirname, "../../app"));
+// With a cold cache, compiling a screen on first use would exhaust the timeout of a `findBy` query.
+routeContext.keys().forEach((routeFile) => routeContext(routeFile));
 
 type RenderAppOptions = {
   /** Starts with this member's session already stored on the device. */
@@ -21,6 +23,8 @@ export type TestApp = {
   device: FakeDevice;
   /** Opens `path` in the running app, as a tapped link does. */
   openLink: (path: string) => void;
+  /** Ends the app, as killing its process does. */
+  stop: () => Promise<void>;
   /** Discards everything in memory, and starts the app again on the same device. */
   restart: (path?: string) => Promise<void>;
   /** Waits for the offline cache, whose writes are throttled, to contain `text`. */
@@ -37,10 +41,23 @@ export async function renderApp(
     createAuthenticationStore(services).getState().startSession(member);
   }
 
+  let runIndex = 0;
+
+  async function stopApp(): Promise<void> {
+    runIndex += 1;
+    await cleanupAsync();
+  }
+
   async function startApp(location = "/"): Promise<void> {
     // expo-router's state is global, so only one app can be mounted at a time.
-    cleanup();
-    const App = createApp(services, { context: routeContext, location });
+    await stopApp();
+    const ownRunIndex = runIndex;
+    // An unmounted app's throttled cache write still fires, unlike a killed process's.
+    const setItem = async (key: string, value: string) =>
+      ownRunIndex === runIndex ? device.storage.setItem(key, value) : undefined;
+    const storage = { ...device.storage, setItem };
+
+    const App = createApp({ ...services, storage }, { context: routeContext, location });
     render(<App />);
     await waitFor(() => expect(screen.toJSON()).not.toBeNull());
   }
@@ -49,6 +66,7 @@ export async function renderApp(
   return {
     device,
     openLink: (link) => act(() => router.navigate(link)),
+    stop: stopApp,
     restart: startApp,
     waitUntilStored: (text) =>
       waitFor(() => expect([...device.storage.entries.values()].join()).toContain(text)),

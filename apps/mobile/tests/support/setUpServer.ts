@@ -1,4 +1,4 @@
-import { cleanup } from "@testing-library/react-native";
+import { cleanupAsync } from "@testing-library/react-native";
 
 import type { ServerOptions } from "../../../../tests/support/spawnServer";
 import { TestServer } from "../../../../tests/support/TestServer";
@@ -14,7 +14,7 @@ export function setUpServer(options: ServerOptions = {}): TestServer {
 
 const singleTestServers: TestServer[] = [];
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   await Promise.all(singleTestServers.splice(0).map((server) => server.stop()));
 });
 
