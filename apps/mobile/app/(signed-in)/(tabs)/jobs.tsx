@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { MyApplicationList } from "../../../components/applications/MyApplicationList";
 import { OpenJobList } from "../../../components/jobs/OpenJobList";
 import { SavedJobList } from "../../../components/jobs/SavedJobList";
 import { TabScreen } from "../../../components/layout/TabScreen";
@@ -51,6 +52,7 @@ export default function JobsScreen(): ReactElement {
     >
       {section === "open" && <OpenJobList q={q} onClearText={() => changeText("")} />}
       {section === "saved" && <SavedJobList onBrowse={() => openSection("open")} />}
+      {section === "applications" && <MyApplicationList onFindJobs={() => openSection("open")} />}
     </TabScreen>
   );
 }

@@ -14,6 +14,7 @@ import {
   useDuplicateJobMutation,
   useJobStatusMutation,
 } from "../../../hooks/jobs/jobMutations";
+import { ClosureNoticeSheet } from "../../applications/ClosureNoticeSheet";
 import { ActionSheet, type MenuAction } from "../../ui/ActionMenu";
 import {
   type ConfirmedAction,
@@ -59,6 +60,7 @@ export function ManageJobMenu({
     duplicate: useDuplicateJobMutation(job.id),
     delete: useDeleteJobMutation(job.id, onDeleted),
   };
+  const undecidedCount = mutations.close.data?.data.management?.undecidedApplicantCount ?? 0;
 
   // iOS dismisses whatever a closing sheet presents, so the editor opens after it has unmounted.
   const copyId = mutations.duplicate.data?.data.id;
@@ -95,6 +97,12 @@ export function ManageJobMenu({
       {action && action !== "sponsor" && (
         <JobConfirmSheet {...sheetProps} action={action} mutation={mutations[action]} />
       )}
+      <ClosureNoticeSheet
+        isOpen={undecidedCount > 0}
+        onClose={mutations.close.reset}
+        jobId={job.id}
+        undecidedCount={undecidedCount}
+      />
     </>
   );
 }

@@ -14,7 +14,7 @@ use crate::{
     },
     http::{ApiError, ApiResult, IdempotencyKey, Member, StoredRateLimit, ValidJson},
     state::AppState,
-    tasks::enqueue_task,
+    tasks::enqueue_tasks,
 };
 
 /// Each order mails an address that the member chooses.
@@ -76,16 +76,9 @@ pub async fn create_plan_order(
         ));
     }
 
-    for recipient in [
-        OrderMailRecipient::BillingEmail,
-        OrderMailRecipient::Admin(member.id),
-    ] {
-        let task = SendPlanOrderMail {
-            order_id,
-            recipient,
-        };
-        enqueue_task(&state, &mut transaction, task).await?;
-    }
+    let recipients = [OrderMailRecipient::BillingEmail, OrderMailRecipient::Admin(member.id)];
+    let mail_tasks = recipients.map(|recipient| SendPlanOrderMail { order_id, recipient });
+    enqueue_tasks(&mut transaction, &mail_tasks).await?;
     let moderator_ids = auth::list_moderator_ids(&mut transaction).await?;
     let event = NotificationEvent::PlanOrdered { company_id: *id };
     let notifications =

@@ -1,4 +1,5 @@
 use crewgrid_api::features::companies::set_company_hidden;
+use crewgrid_dev::network::connect_members;
 use serde_json::{Value, json};
 
 use crate::support::*;
@@ -70,15 +71,7 @@ pub async fn update_company(admin: &ApiClient, company_id: &str, changes: Value)
 /// Returns a new member who is connected to `admin` and also administers the company.
 pub async fn add_admin(app: &TestApp, admin: &SignedInMember, company_id: &str) -> SignedInMember {
     let member = app.create_member().await;
-    sqlx::query(
-        "INSERT INTO connections (id, requester_id, addressee_id, status, updated_at)
-         VALUES (gen_random_uuid(), $1, $2, 'accepted', now())",
-    )
-    .bind(admin.id)
-    .bind(member.id)
-    .execute(&app.state.pool)
-    .await
-    .unwrap();
+    connect_members(admin, &member).await;
     let path = format!("/companies/{company_id}/admins/{}", member.id);
     admin.put(path, json!({})).await.expect_success();
     member

@@ -1,0 +1,39 @@
+import type { CompanySummary, JobSummary } from "@crewgrid/api-client";
+import type { ReactElement } from "react";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+
+import { spacing } from "../../theme/tokens";
+import { formatLocation } from "../../utils/countries";
+import { CompanyLogo } from "../media/CompanyLogo";
+import { Column, Row } from "../ui/Stack";
+import { Text } from "../ui/Text";
+import { VerifiedMark } from "../ui/VerifiedMark";
+
+type JobIdentityProps = {
+  job: Pick<JobSummary, "title" | "location" | "country">;
+  company: CompanySummary;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** The job that an application is for, and whether its company is verified. */
+export function JobIdentity({ job, company, style }: JobIdentityProps): ReactElement {
+  return (
+    <Row gap="md" style={style}>
+      <CompanyLogo company={company} />
+      <Column fill>
+        <Text variant="heading">{job.title}</Text>
+        <Row wrap style={styles.details}>
+          <Text variant="caption" color="secondary">
+            {company.name}
+          </Text>
+          {company.verified && <VerifiedMark size={14} />}
+          <Text variant="caption" color="secondary">
+            {`· ${formatLocation(job.location, job.country)}`}
+          </Text>
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ details: { columnGap: spacing.xs } });

@@ -1,0 +1,19 @@
+import type { Application } from "@crewgrid/api-client";
+import type { ReactElement } from "react";
+
+import { OfflineNotice } from "../states/OfflineNotice";
+import { ChangeStatusButton } from "./ChangeStatusButton";
+
+/** The action under one application, for an admin for whom `canChangeStatus` is true. */
+export function StatusFooter({ application }: { application: Application }): ReactElement {
+  return (
+    <>
+      <OfflineNotice />
+      <ChangeStatusButton
+        jobId={application.jobId}
+        applicationIds={[application.id]}
+        currentStatus={application.status}
+      />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { router } from "expo-router";
+import Building2 from "lucide-react-native/icons/building-2";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useCompanySearchQuery } from "../../hooks/companies/companyQueries";
+import { formatCompanyDetails } from "../../utils/companies";
+import { CompanyFollowButton } from "../network/CompanyFollowButton";
+import { RowsSkeleton } from "../skeletons/RowsSkeleton";
+import { EmptyState } from "../states/EmptyState";
+import { PagedList } from "../states/PagedList";
+import { Text } from "../ui/Text";
+import { CompanyRow } from "./CompanyRow";
+
+type CompanySearchResultsProps = { q: string; header?: ReactNode };
+
+export function CompanySearchResults({ q, header }: CompanySearchResultsProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useCompanySearchQuery(q);
+  return (
+    <PagedList
+      query={query}
+      variant="rows"
+      header={header}
+      getKey={(company) => company.id}
+      renderItem={(company) => (
+        <CompanyRow
+          company={company}
+          subtitle={formatCompanyDetails(company)}
+          action={!company.isAdmin && <CompanyFollowButton company={company} />}
+        >
+          <Text variant="caption" color={company.openJobCount > 0 ? "cyan" : "secondary"}>
+            {t("companies.openJobCount", { count: company.openJobCount })}
+          </Text>
+        </CompanyRow>
+      )}
+      skeleton={<RowsSkeleton leading="square" />}
+      emptyState={
+        <EmptyState
+          icon={Building2}
+          title={t("companies.search.emptyTitle")}
+          message={t("companies.search.emptyMessage")}
+          action={{
+            label: t("companies.mine.create"),
+            onPress: () => router.push("/companies/new"),
+          }}
+        />
+      }
+    />
+  );
+}

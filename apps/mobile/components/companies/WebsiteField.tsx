@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import type { FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import type { PresetFieldProps } from "../forms/Field";
+import { TextField } from "../forms/TextField";
+
+export function WebsiteField<Values extends FieldValues, Output>(
+  props: PresetFieldProps<Values, Output>,
+): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={t("companies.website")}
+      placeholder={t("companies.websitePlaceholder")}
+      inputMode="url"
+      autoComplete="url"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}

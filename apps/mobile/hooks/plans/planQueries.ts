@@ -1,0 +1,86 @@
+import {
+  cancelPlanOrder,
+  createPlanOrder,
+  type CreatePlanOrderRequest,
+  getCompanyPlanOptions,
+  type PlanDetails,
+  type PlanOrder,
+} from "@crewgrid/api-client";
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { z } from "zod";
+
+import { emailSchema, MAX_NAME_LENGTH, requiredText } from "../../utils/validation";
+import { useApiClient } from "../useApiClient";
+import { type ApiForm, useApiForm } from "../useApiForm";
+import { useCurrentUser } from "../useCurrentUser";
+import { useInvalidateQueries } from "../useInvalidateQueries";
+
+export const MAX_BILLING_ADDRESS_LENGTH = 500;
+
+const orderSchema = z.object({
+  termMonths: z.number(),
+  billingName: requiredText(MAX_NAME_LENGTH),
+  billingEmail: emailSchema,
+  billingAddress: requiredText(MAX_BILLING_ADDRESS_LENGTH),
+});
+
+export function usePlanQuery(companyId: string): UseQueryResult<PlanDetails> {
+  return useQuery(getCompanyPlanOptions({ client: useApiClient(), path: { id: companyId } }));
+}
+
+/** Returns a function that shows a company's latest order without a round trip. */
+function useCacheLatestOrder(): (order: PlanOrder) => void {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  const invalidateQueries = useInvalidateQueries();
+  return (order) => {
+    const { queryKey } = getCompanyPlanOptions({ client, path: { id: order.company.id } });
+    queryClient.setQueryData(
+      queryKey,
+      (details) =>
+        details && {
+          ...details,
+          orders: [order, ...details.orders.filter(({ id }) => id !== order.id)],
+        },
+    );
+    invalidateQueries("getCompanyConsole");
+  };
+}
+
+export function usePlanOrderForm(
+  { company, orders: [latestOrder] }: PlanDetails,
+  onPlaced: () => void,
+): ApiForm<CreatePlanOrderRequest> {
+  const { email } = useCurrentUser();
+  const cacheLatestOrder = useCacheLatestOrder();
+  return useApiForm({
+    schema: orderSchema,
+    defaultValues: {
+      termMonths: latestOrder?.termMonths ?? 1,
+      billingName: latestOrder?.billingName ?? company.name,
+      billingEmail: latestOrder?.billingEmail ?? email,
+      billingAddress: latestOrder?.billingAddress ?? "",
+    },
+    draftKey: `planOrder:${company.id}`,
+    send: (body, request) => createPlanOrder({ ...request, path: { id: company.id }, body }),
+    onSuccess: ({ data: order }) => {
+      cacheLatestOrder(order);
+      onPlaced();
+    },
+  });
+}
+
+export function useCancelOrderMutation(id: string): UseMutationResult<unknown, Error, void> {
+  const client = useApiClient();
+  const cacheLatestOrder = useCacheLatestOrder();
+  return useMutation({
+    mutationFn: () => cancelPlanOrder({ client, path: { id } }),
+    onSuccess: ({ data: order }) => cacheLatestOrder(order),
+  });
+}
