@@ -1,11 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-<<<<<<< Updated upstream
-import { JobSearchResults } from "../../../components/jobs/JobSearchResults";
-=======
 import { CompanySearchResults } from "../../../components/companies/CompanySearchResults";
->>>>>>> Stashed changes
+import { JobSearchResults } from "../../../components/jobs/JobSearchResults";
 import { TabScreen } from "../../../components/layout/TabScreen";
 import { PeopleSearchResults } from "../../../components/search/PeopleSearchResults";
 import { RecentSearches } from "../../../components/search/RecentSearches";
@@ -69,7 +66,6 @@ export default function SearchScreen(): ReactElement {
           onClearFilters={search.clearFilters}
         />
       )}
-<<<<<<< Updated upstream
       {section === "jobs" && (
         <JobSearchResults
           q={q}
@@ -78,9 +74,7 @@ export default function SearchScreen(): ReactElement {
           header={header}
         />
       )}
-=======
       {section === "companies" && <CompanySearchResults q={q} header={header} />}
->>>>>>> Stashed changes
     </TabScreen>
   );
 }

@@ -76,8 +76,14 @@ pub async fn create_plan_order(
         ));
     }
 
-    let recipients = [OrderMailRecipient::BillingEmail, OrderMailRecipient::Admin(member.id)];
-    let mail_tasks = recipients.map(|recipient| SendPlanOrderMail { order_id, recipient });
+    let recipients = [
+        OrderMailRecipient::BillingEmail,
+        OrderMailRecipient::Admin(member.id),
+    ];
+    let mail_tasks = recipients.map(|recipient| SendPlanOrderMail {
+        order_id,
+        recipient,
+    });
     enqueue_tasks(&mut transaction, &mail_tasks).await?;
     let moderator_ids = auth::list_moderator_ids(&mut transaction).await?;
     let event = NotificationEvent::PlanOrdered { company_id: *id };

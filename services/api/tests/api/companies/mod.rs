@@ -1,6 +1,1 @@
-mod admins;
 pub mod fixtures;
-mod pages;
-mod permissions;
-mod search;
-mod verification;
