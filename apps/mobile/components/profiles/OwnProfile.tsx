@@ -4,8 +4,11 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useMyCompaniesQuery } from "../../hooks/companies/companyQueries";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { hasCareerHistory } from "../../utils/profileSections";
+import { CreateCompanyRow } from "../companies/CreateCompanyRow";
+import { MyCompaniesCard } from "../companies/MyCompaniesCard";
 import { RecentPosts } from "../posts/RecentPosts";
 import { ListRow } from "../ui/ListRow";
 import { RowGroup } from "../ui/RowGroup";
@@ -18,11 +21,15 @@ import { ProfileSections } from "./sections/ProfileSections";
 export function OwnProfile(): ReactElement {
   const { t } = useTranslation();
   const { id, role } = useCurrentUser();
+  // Started here, so that it does not wait for the profile's response.
+  useMyCompaniesQuery();
+
   return (
     <ProfileView userId={id}>
       {(profile) => (
         <>
           <OwnProfileHeader profile={profile} />
+          <MyCompaniesCard />
           {role === "moderator" && (
             <RowGroup>
               <ListRow
@@ -44,6 +51,7 @@ export function OwnProfile(): ReactElement {
               subtitle={t("profiles.links.importHint")}
               onPress={() => router.push("/import")}
             />
+            <CreateCompanyRow />
           </RowGroup>
           <RecentPosts authorId={id} />
         </>
