@@ -1,6 +1,6 @@
 import { createPost } from "@crewgrid/api-client";
 
-import { expect, openApp, test, type TestServer, VIEWPORTS } from "./support";
+import { expect, failRequests, openApp, test, type TestServer, VIEWPORTS } from "./support";
 import { choosePhotos, clickButton } from "./support/pageActions";
 
 test.use({ serverOptions: {} });
@@ -84,4 +84,15 @@ test("the sidebar leads from a pushed screen to another tab", async ({ page, ser
   await page.getByRole("link", { name: "Jobs" }).click();
 
   await expect(page.getByRole("heading", { name: "Jobs", exact: true })).toBeVisible();
+});
+
+test("a failure in a dialog is shown above its backdrop", async ({ page, server }) => {
+  await openApp(page, await createAuthorWithPosts(server, 1));
+  await failRequests(page, /^\/posts\//);
+  await clickButton(page, "Post options");
+  await clickButton(page, "Delete post");
+
+  await clickButton(page, "Delete");
+
+  await expect(page.getByRole("dialog").getByRole("alert")).toContainText("unavailable");
 });

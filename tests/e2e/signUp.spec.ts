@@ -1,5 +1,6 @@
 import { createEmailAddress, waitForMagicLink } from "../support/authMail";
-import { expect, test } from "./support";
+import { createNewAccount } from "../support/newAccounts";
+import { expect, openApp, test } from "./support";
 import {
   choosePhotos,
   clickButton,
@@ -49,4 +50,15 @@ test("a mailed link signs a member in", async ({ page, server }) => {
   await clickButton(page, "Sign in to Crewgrid");
 
   await expect(page.getByRole("tab", { name: "Network" })).toBeVisible();
+});
+
+test("a form scrolls to a missing choice below the fold", async ({ page, server }) => {
+  await page.setViewportSize({ width: 320, height: 340 });
+  await openApp(page, await createNewAccount(server));
+  await fillTextbox(page, "Headline", "Roustabout");
+  await fillTextbox(page, "Full name", "Owen Bevan");
+
+  await clickButton(page, "Continue");
+
+  await expect(page.getByRole("alert").getByText("Choose a country.")).toBeInViewport();
 });

@@ -53,6 +53,7 @@ export function formatPartialDate(partialDate: string): string {
 /** "Mar 2018 – present". An entry with neither date gives an empty string. */
 export function formatDateRange(startDate?: string | null, endDate?: string | null): string {
   const end = endDate ? formatPartialDate(endDate) : t("time.present");
+  if (startDate && startDate === endDate) return end;
   if (startDate) return t("time.range", { start: formatPartialDate(startDate), end });
   return endDate ? t("time.until", { end }) : "";
 }

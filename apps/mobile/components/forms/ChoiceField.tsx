@@ -18,9 +18,12 @@ export function ChoiceField<Values extends FieldValues, Output>({
   options,
   ...labelProps
 }: ChoiceFieldProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <Field {...labelProps} error={fieldState.error?.message}>
+    <Field {...labelProps} focusRef={ref} error={fieldState.error?.message}>
       <Row wrap role="radiogroup" aria-label={labelProps.label} style={{ columnGap: spacing.sm }}>
         {options.map(({ value, label, icon }) => {
           const isSelected = value === field.value;

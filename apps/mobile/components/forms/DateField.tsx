@@ -84,7 +84,10 @@ export function DateField<Values extends FieldValues, Output>({
 }: DateFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const { DatePicker } = usePlatform();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [preferredPrecision, setPreferredPrecision] = useState(precisions[0]);
   // The picker keeps the day that was picked, although a month or a year is all that is stored.
   const [pickedDay, setPickedDay] = useState<string>();
@@ -106,7 +109,7 @@ export function DateField<Values extends FieldValues, Output>({
   }
 
   return (
-    <Field {...labelProps} error={fieldState.error?.message}>
+    <Field {...labelProps} focusRef={ref} error={fieldState.error?.message}>
       <Row gap="sm">
         <Column fill>
           <DatePicker

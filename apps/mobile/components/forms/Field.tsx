@@ -1,8 +1,17 @@
-import type { ReactElement, ReactNode } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useImperativeHandle,
+  useRef,
+} from "react";
 import type { Control, FieldPath, FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { Column, Row } from "../ui/Stack";
+import { ScrollToFieldContext } from "../layout/FormScrollView";
+import { Row } from "../ui/Stack";
 import { Text } from "../ui/Text";
 
 type FieldLabelProps = { label: string; hint?: string; isOptional?: boolean };
@@ -32,6 +41,8 @@ type FieldFrameProps = FieldLabelProps & {
   error?: string;
   /** Shown at the end of the label's line, for example a character count. */
   accessory?: ReactNode;
+  /** `field.ref`, for a control that takes no text: a failed submit then scrolls to the field. */
+  focusRef?: Ref<{ focus: () => void }>;
   children: ReactNode;
 };
 
@@ -42,11 +53,23 @@ export function Field({
   isOptional,
   error,
   accessory,
+  focusRef,
   children,
 }: FieldFrameProps): ReactElement {
   const { t } = useTranslation();
+  const scrollToField = useContext(ScrollToFieldContext);
+  const frameRef = useRef<View>(null);
+
+  useImperativeHandle(focusRef, () => ({
+    focus: (): void => {
+      if (!frameRef.current) return;
+      frameRef.current.focus();
+      scrollToField?.(frameRef.current);
+    },
+  }));
+
   return (
-    <Column style={{ gap: 6 }}>
+    <View ref={frameRef} collapsable={false} tabIndex={-1} style={{ gap: 6 }}>
       <Row gap="sm">
         <Row fill wrap style={{ columnGap: 6 }}>
           <Text variant="label" weight="semibold">
@@ -67,6 +90,6 @@ export function Field({
           {hint}
         </Text>
       ) : null}
-    </Column>
+    </View>
   );
 }

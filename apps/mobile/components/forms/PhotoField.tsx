@@ -27,7 +27,10 @@ export function PhotoField<Values extends FieldValues, Output>({
 }: PhotoFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const { pickImages, isPicking, isPermissionDenied, openSettings } = useImagePicker({
     shouldKeepTransparency: shape === "logo",
   });
@@ -39,7 +42,7 @@ export function PhotoField<Values extends FieldValues, Output>({
   }
 
   return (
-    <Field {...labelProps} error={fieldState.error?.message}>
+    <Field {...labelProps} focusRef={ref} error={fieldState.error?.message}>
       <Row wrap style={styles.row}>
         <Touchable
           aria-label={labelProps.label}

@@ -57,13 +57,16 @@ function DropdownField<Values extends FieldValues, Output>({
   ...labelProps
 }: SelectFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const selectedOption = options.find((option) => option.value === field.value);
   const emptyOptions =
     labelProps.isOptional || !selectedOption ? [{ value: "", label: t("forms.notSet") }] : [];
   return (
-    <Field {...labelProps} error={fieldState.error?.message}>
+    <Field {...labelProps} focusRef={ref} error={fieldState.error?.message}>
       <View>
         <View aria-hidden>
           <FieldBox

@@ -41,9 +41,8 @@ export function SelectField<Values extends FieldValues, Output>({
   }
 
   return (
-    <Field {...labelProps} error={fieldState.error?.message}>
+    <Field {...labelProps} focusRef={ref} error={fieldState.error?.message}>
       <Touchable
-        ref={ref}
         aria-label={
           selectedOption
             ? t("common.labelWithValue", { label, value: selectedOption.label })

@@ -1,13 +1,11 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { spacing } from "../../theme/tokens";
 import { useIsWideWindow } from "../../theme/useIsWideWindow";
 import { SubmitButton } from "../forms/SubmitButton";
 import type { ButtonProps } from "../ui/Button";
-import { ContentColumn } from "./ContentColumn";
+import { FormScrollView } from "./FormScrollView";
 import { OfflineBar } from "./OfflineBar";
 import { Screen } from "./Screen";
 import { ScreenFooter } from "./ScreenFooter";
@@ -45,14 +43,7 @@ export function FormScreen({
     <Screen title={headerProps.title} surface="card">
       <ScreenHeader backButton="close" {...headerProps} />
       <OfflineBar />
-      <View style={isWideWindow ? styles.fittedScroller : styles.scroller}>
-        <KeyboardAwareScrollView
-          bottomOffset={footerHeight + spacing.xl}
-          keyboardShouldPersistTaps="handled"
-        >
-          <ContentColumn style={styles.fields}>{children}</ContentColumn>
-        </KeyboardAwareScrollView>
-      </View>
+      <FormScrollView footerHeight={footerHeight}>{children}</FormScrollView>
       <KeyboardStickyView
         offset={{ opened: insets.bottom }}
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
@@ -72,10 +63,3 @@ export function FormScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { flex: 1 },
-  // On a tall desktop window, the button follows a short form instead of sitting far below it.
-  fittedScroller: { flexShrink: 1 },
-  fields: { gap: spacing.lg, padding: spacing.lg, paddingBottom: spacing.xl },
-});

@@ -1,3 +1,4 @@
+import type { UseMutationResult } from "@tanstack/react-query";
 import Flag from "lucide-react-native/icons/flag";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
@@ -6,10 +7,8 @@ import { useTranslation } from "react-i18next";
 
 import type { ReportTarget } from "../../hooks/moderation/useReportForm";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
-import { useIsOnline } from "../../hooks/useIsOnline";
-import { OfflineNotice } from "../states/OfflineNotice";
+import { ConfirmWriteSheet } from "../forms/ConfirmWriteSheet";
 import { ActionMenu, type MenuAction } from "../ui/ActionMenu";
-import { ConfirmSheet } from "../ui/ConfirmSheet";
 import { ReportSheet } from "./ReportSheet";
 
 type ContentMenuProps = ReportTarget & {
@@ -22,8 +21,7 @@ type ContentMenuProps = ReportTarget & {
     deleteMessage: string;
   };
   onEdit: () => void;
-  /** The confirmation stays open until the deletion unmounts the content. */
-  deletion: { mutate: () => void; isPending: boolean };
+  deletion: UseMutationResult<unknown, Error, void>;
   /** Shown first, to everyone. */
   extraActions?: (MenuAction | false)[];
 };
@@ -38,7 +36,6 @@ export function ContentMenu({
   ...target
 }: ContentMenuProps): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const isAuthor = useCurrentUser().id === authorId;
   const [openSheet, setOpenSheet] = useState<"delete" | "report">();
   const closeSheet = (): void => setOpenSheet(undefined);
@@ -63,18 +60,14 @@ export function ContentMenu({
           },
         ]}
       />
-      <ConfirmSheet
+      <ConfirmWriteSheet
         isOpen={openSheet === "delete"}
         onClose={closeSheet}
         title={labels.deleteTitle}
         message={labels.deleteMessage}
         confirmLabel={t("common.delete")}
-        isLoading={deletion.isPending}
-        isDisabled={!isOnline}
-        onConfirm={deletion.mutate}
-      >
-        <OfflineNotice />
-      </ConfirmSheet>
+        mutation={deletion}
+      />
       <ReportSheet isOpen={openSheet === "report"} onClose={closeSheet} {...target} />
     </>
   );

@@ -22,6 +22,10 @@ describe("formatDateRange", () => {
     expect(formatDateRange("2018-03", null)).toBe("Mar 2018 – present");
   });
 
+  it("shows equal dates once", () => {
+    expect(formatDateRange("2024", "2024")).toBe("2024");
+  });
+
   it("is empty for an undated entry", () => {
     expect(formatDateRange(null, null)).toBe("");
   });

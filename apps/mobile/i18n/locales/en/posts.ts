@@ -10,7 +10,6 @@ export const posts = {
   project: "Project",
   share: "Share post",
   edit: "Edit post",
-  editForbidden: "Only its author can edit this post.",
   delete: "Delete post",
   deleteTitle: "Delete this post?",
   deleteMessage: "The post, its photos, likes and comments will be gone for good.",

@@ -1,0 +1,51 @@
+import { createContext, type ReactElement, type ReactNode, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
+
+import { spacing } from "../../theme/tokens";
+import { useIsWideWindow } from "../../theme/useIsWideWindow";
+import { ContentColumn } from "./ContentColumn";
+
+export const ScrollToFieldContext = createContext<((field: View) => void) | null>(null);
+
+type FormScrollViewProps = { footerHeight: number; children: ReactNode };
+
+/** The fields of a `FormScreen`. It keeps the focused one clear of the keyboard and the footer. */
+export function FormScrollView({ footerHeight, children }: FormScrollViewProps): ReactElement {
+  const isWideWindow = useIsWideWindow();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+
+  function scrollToField(field: View): void {
+    if (!contentRef.current) return;
+    field.measureLayout(contentRef.current, (_left, top) =>
+      scrollRef.current?.scrollTo({ y: top - spacing.lg, animated: false }),
+    );
+  }
+
+  return (
+    <View style={isWideWindow ? styles.fitted : styles.filling}>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={footerHeight + spacing.xl}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View ref={contentRef} collapsable={false}>
+          <ContentColumn style={styles.fields}>
+            <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+          </ContentColumn>
+        </View>
+      </KeyboardAwareScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  filling: { flex: 1 },
+  // On a tall desktop window, the button follows a short form instead of sitting far below it.
+  fitted: { flexShrink: 1 },
+  fields: { gap: spacing.lg, padding: spacing.lg, paddingBottom: spacing.xl },
+});
