@@ -45,6 +45,7 @@ WHERE status = 'open' AND sponsored_until IS NOT NULL;
 -- The rows of one position are one requirement, which any of their certifications meets.
 CREATE TABLE job_requirements (
     job_id uuid NOT NULL REFERENCES jobs ON DELETE CASCADE,
+    -- From 0. Applicant review keeps positions as the bits of an integer.
     position integer NOT NULL CHECK (position BETWEEN 0 AND 30),
     catalogue_id text NOT NULL CONSTRAINT job_requirements_in_catalogue
         REFERENCES catalogue_certifications ON UPDATE CASCADE,

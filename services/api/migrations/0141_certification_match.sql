@@ -72,20 +72,6 @@ RETURNS TABLE (
     GROUP BY user_id, position, bundle_id HAVING count(*) = max(module_count)
 $$;
 
--- One row for each of member_ids who holds at least one requirement of the job.
-CREATE FUNCTION list_held_requirements(target_job_id uuid, member_ids uuid[], now timestamptz)
-RETURNS TABLE (member_id uuid, held_count integer, held_positions integer[])
-LANGUAGE sql STABLE AS $$
-    SELECT member_id, bit_count(held_bits::bit(32))::integer,
-        ARRAY(SELECT index FROM generate_series(0, 30) AS index WHERE held_bits >> index & 1 = 1)
-    FROM (
-        -- A bit set removes duplicate positions without the sort that DISTINCT needs.
-        SELECT member_id, bit_or(1 << position) AS held_bits
-        FROM match_certifications(target_job_id, member_ids, now) WHERE is_requirement_held(status)
-        GROUP BY member_id
-    ) AS member
-$$;
-
 CREATE TYPE accepted_certification AS (id text, name text);
 
 CREATE TYPE requirement_match AS (
