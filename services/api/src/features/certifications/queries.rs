@@ -51,7 +51,7 @@ pub async fn upsert_certification(
          VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
          ON CONFLICT (id) DO UPDATE SET
              name = $3, issuer = $4, catalogue_id = $5, issue_date = $6, expiry_date = $7,
-             expires_on = $8, is_private = $9,
+             expires_on = $8, is_private = $9 OR coalesce($10, stored.is_private),
              reminder_lead_days = CASE WHEN stored.expires_on = $8 THEN stored.reminder_lead_days END",
         certification_id,
         user_id,
@@ -62,6 +62,7 @@ pub async fn upsert_certification(
         content.expiry_date.as_ref().map(PartialDate::as_str),
         content.expiry_date.as_ref().map(PartialDate::to_last_day),
         rules::is_private(&catalogue, content),
+        content.is_private,
     )
     .execute(connection)
     .await?;

@@ -56,7 +56,8 @@ pub struct CertificationContent {
     pub issuer: String,
     pub issue_date: Option<PartialDate>,
     pub expiry_date: Option<PartialDate>,
-    /// Defaults to true if the name suggests a medical. A catalogue medical is always private.
+    /// Defaults to true if the certification is already private or its name suggests a medical. A
+    /// catalogue medical is always private.
     pub is_private: Option<bool>,
 }
 

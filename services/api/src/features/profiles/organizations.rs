@@ -54,7 +54,7 @@ pub async fn list_employer_names(
     query: ValidQuery<OrganizationNameQuery>,
 ) -> ApiResult<HttpResponse> {
     let mut connection = state.pool.acquire().await?;
-    let mut items = list_company_names(&mut connection, &query.q).await?;
+    let company_names = list_company_names(&mut connection, &query.q).await?;
     let entered_names = list_entered_names(
         &mut connection,
         member.id,
@@ -62,12 +62,13 @@ pub async fn list_employer_names(
         &query.q,
     )
     .await?;
-    for entered in entered_names {
+    let mut items: Vec<OrganizationName> = Vec::new();
+    for candidate in company_names.into_iter().chain(entered_names) {
         if !items
             .iter()
-            .any(|item| rules::matches_text(&entered.name, &item.name))
+            .any(|item| rules::matches_text(&candidate.name, &item.name))
         {
-            items.push(entered);
+            items.push(candidate);
         }
     }
     Ok(HttpResponse::Ok().json(Page {

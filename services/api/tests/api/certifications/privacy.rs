@@ -26,6 +26,20 @@ async fn owner_can_mark_a_certification_private() {
 }
 
 #[tokio::test]
+async fn update_that_omits_is_private_keeps_the_certification_private() {
+    let app = spawn_app().await;
+    let owner = app.create_member().await;
+    let certification = create_entry(&owner, "certifications", json!({ "isPrivate": true })).await;
+    let path = get_entry_path("certifications", &certification);
+
+    let response = owner
+        .put(path, build_entry("certifications", json!({})))
+        .await;
+
+    assert_eq!(response.body["isPrivate"], true);
+}
+
+#[tokio::test]
 async fn catalogue_medical_cannot_be_made_public() {
     let app = spawn_app().await;
 

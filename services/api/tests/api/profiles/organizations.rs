@@ -1,7 +1,10 @@
 use serde_json::json;
 
 use super::fixtures::*;
-use crate::support::*;
+use crate::{
+    companies::fixtures::{create_company_with, hide_company},
+    support::*,
+};
 
 async fn create_member_at(app: &TestApp, employer: &str) -> SignedInMember {
     let member = app.create_member().await;
@@ -40,20 +43,11 @@ async fn most_common_employer_comes_first_in_its_most_common_spelling() {
 async fn company_page_replaces_the_typed_employer_of_the_same_name() {
     let app = spawn_app().await;
     let member = create_member_at(&app, "nordhav wind").await;
-    let company = member
-        .post(
-            "/companies",
-            json!({ "name": "Nordhav Wind", "about": "Offshore wind." }),
-        )
-        .await
-        .expect_success();
+    let company_id = create_company_with(&member, json!({ "name": "Nordhav Wind" })).await;
 
     let response = member.get("/employers?q=nord").await;
 
-    assert_eq!(
-        response.body.collect_field("companyId"),
-        [company.get_str("id")]
-    );
+    assert_eq!(response.body.collect_field("companyId"), [company_id]);
 }
 
 #[tokio::test]
@@ -94,4 +88,18 @@ async fn schools_match_any_word_of_their_name() {
         response.body.collect_field("name"),
         ["University of Strathmore"]
     );
+}
+
+#[tokio::test]
+async fn experience_shows_its_companys_logo_until_the_company_is_hidden() {
+    let app = spawn_app().await;
+    let member = app.create_member().await;
+    let logo_url = upload_image(&member, "company_image").await;
+    let company_id = create_company_with(&member, json!({ "logoUrl": logo_url })).await;
+    let experience = create_entry(&member, "experiences", json!({ "companyId": company_id })).await;
+    assert_eq!(experience["companyLogoUrl"], logo_url);
+
+    hide_company(&app, &company_id).await;
+
+    assert!(get_own_profile(&member).await["experiences"][0]["companyLogoUrl"].is_null());
 }
