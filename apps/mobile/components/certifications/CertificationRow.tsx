@@ -3,28 +3,28 @@ import Award from "lucide-react-native/icons/award";
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactElement } from "react";
 
+import { useToday } from "../../hooks/certifications/useToday";
 import { t } from "../../i18n";
 import type { Tone } from "../../theme/tokens";
 import { countDaysToExpiry, getCertificationStatus } from "../../utils/certificationStatus";
 import { formatPartialDate } from "../../utils/partialDate";
-import { joinDetails } from "../../utils/text";
-import { useToday } from "../../hooks/certifications/useToday";
+import { DatedSubtitle } from "../profiles/DatedSubtitle";
 import { Badge } from "../ui/Badge";
 import { Icon } from "../ui/Icon";
 import { ListRow } from "../ui/ListRow";
 import { Row } from "../ui/Stack";
 import { Text } from "../ui/Text";
 
-type StatusDescription = { tone: Tone; subtitle: string; badge?: string };
+type StatusDescription = { tone: Tone; issuer?: string; dates: string; badge?: string };
 
 /** The day of a distant date is left out. */
 function formatMonth(partialDate: string): string {
   return formatPartialDate(partialDate.slice(0, "YYYY-MM".length));
 }
 
-function describeValidPeriod({ issueDate, expiryDate }: Certification): string | null {
+function describeValidPeriod({ issueDate, expiryDate }: Certification): string {
   if (expiryDate) return t("certifications.validUntil", { date: formatMonth(expiryDate) });
-  return issueDate && t("certifications.issued", { date: formatMonth(issueDate) });
+  return issueDate ? t("certifications.issued", { date: formatMonth(issueDate) }) : "";
 }
 
 function describeStatus(certification: Certification, today: Date): StatusDescription {
@@ -35,40 +35,42 @@ function describeStatus(certification: Certification, today: Date): StatusDescri
     case "valid":
       return {
         tone: "success",
-        subtitle: joinDetails(issuer, describeValidPeriod(certification)),
+        issuer,
+        dates: describeValidPeriod(certification),
         badge: t("certifications.status.valid"),
       };
     case "expiring":
       return {
         tone: "warning",
-        subtitle: t("certifications.expires", { date }),
+        dates: t("certifications.expires", { date }),
         badge:
           count > 0 ? t("certifications.daysLeft", { count }) : t("certifications.status.today"),
       };
     case "expired":
       return {
         tone: "error",
-        subtitle: t("certifications.expired", { date }),
+        dates: t("certifications.expired", { date }),
         badge: t("certifications.status.expired"),
       };
     case "expiry_missing":
-      return { tone: "neutral", subtitle: joinDetails(issuer, t("certifications.expiryMissing")) };
+      return { tone: "neutral", issuer, dates: t("certifications.expiryMissing") };
   }
 }
 
 type CertificationRowProps = { certification: Certification; onPress?: () => void };
 
 export function CertificationRow({ certification, onPress }: CertificationRowProps): ReactElement {
-  const { tone, subtitle, badge } = describeStatus(certification, useToday());
+  const { tone, issuer = "", dates, badge } = describeStatus(certification, useToday());
   return (
     <ListRow
       icon={Award}
       tone={tone}
       title={certification.name}
-      subtitle={subtitle}
+      hasChevron={false}
       trailing={badge !== undefined && <Badge label={badge} tone={tone} />}
       onPress={onPress}
     >
+      <DatedSubtitle text={issuer} dates={dates} />
       {certification.isPrivate && (
         <Row gap="xs">
           <Icon icon={Lock} size={12} color="secondary" />

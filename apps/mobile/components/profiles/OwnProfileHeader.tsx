@@ -11,9 +11,11 @@ import { IconButton } from "../ui/IconButton";
 import { Row } from "../ui/Stack";
 import { ProfileHeader } from "./ProfileHeader";
 import { ShareProfileButton } from "./ShareProfileButton";
+import { useIsNarrowHeader } from "./useIsNarrowHeader";
 
 export function OwnProfileHeader({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowHeader();
   const cornerActions = (
     <>
       <IconButton
@@ -31,7 +33,7 @@ export function OwnProfileHeader({ profile }: { profile: Profile }): ReactElemen
         <Button
           // On an empty profile, the import is the primary action.
           variant={hasCareerHistory(profile) ? "primary" : "outline"}
-          icon={BookUser}
+          icon={isNarrow ? undefined : BookUser}
           label={t("profiles.careerPassport")}
           onPress={() => router.push("/passport")}
           style={{ flexGrow: 8 }}

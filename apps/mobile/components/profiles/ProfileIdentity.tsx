@@ -6,6 +6,10 @@ import { spacing } from "../../theme/tokens";
 import { Avatar } from "../media/Avatar";
 import { Column, Row } from "../ui/Stack";
 import { Text } from "../ui/Text";
+import { useIsNarrowHeader } from "./useIsNarrowHeader";
+
+/** A longer headline takes the card's full width, under the photo. */
+const MAX_HEADLINE_LENGTH_BESIDE_PHOTO = 70;
 
 type ProfileIdentityProps = {
   member: MemberSummary;
@@ -19,29 +23,40 @@ export function ProfileIdentity({
   location,
   cornerActions,
 }: ProfileIdentityProps): ReactElement {
-  return (
-    <Row gap="md" align="flex-start">
-      <Avatar member={member} size={72} />
-      <Column fill>
-        <Text role="heading" aria-level={2} variant="title">
-          {member.name}
+  const isStacked =
+    useIsNarrowHeader() || member.headline.length > MAX_HEADLINE_LENGTH_BESIDE_PHOTO;
+  const details = (
+    <Column>
+      {member.headline !== "" && (
+        <Text variant="label" weight="regular">
+          {member.headline}
         </Text>
-        {member.headline !== "" && (
-          <Text variant="label" weight="regular">
-            {member.headline}
+      )}
+      {location !== undefined && (
+        <Text variant="caption" color="secondary">
+          {location}
+        </Text>
+      )}
+    </Column>
+  );
+  return (
+    <>
+      <Row gap="md" align="flex-start">
+        <Avatar member={member} size={72} />
+        <Column fill style={styles.text}>
+          <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.5}>
+            {member.name}
           </Text>
-        )}
-        {location !== undefined && (
-          <Text variant="caption" color="secondary">
-            {location}
-          </Text>
-        )}
-      </Column>
-      {cornerActions ? <Column style={styles.corner}>{cornerActions}</Column> : null}
-    </Row>
+          {!isStacked && details}
+        </Column>
+        {cornerActions ? <Column style={styles.corner}>{cornerActions}</Column> : null}
+      </Row>
+      {isStacked && details}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  corner: { marginVertical: -spacing.sm, marginHorizontal: -spacing.md },
+  text: { alignSelf: "center" },
+  corner: { marginVertical: -spacing.sm, marginLeft: -spacing.sm, marginRight: -spacing.md },
 });

@@ -37,9 +37,10 @@ export function ExperienceCard({ profile, isOwner }: SectionProps): ReactElement
               organizationName={employer}
               leading={<EmployerLogo experience={experience} />}
               title={title || employer}
-              subtitle={joinDetails(title && employer, formatDateRange(startDate, endDate))}
               onEdit={isOwner ? () => openEditor("experiences", id) : undefined}
-            />
+            >
+              <DatedSubtitle text={title && employer} dates={formatDateRange(startDate, endDate)} />
+            </OrganizationRow>
             {description !== "" && (
               <ExpandableText
                 text={description}
@@ -68,9 +69,10 @@ export function EducationCard({ profile, isOwner }: SectionProps): ReactElement 
             organizationName={school}
             leading={<IconTile icon={GraduationCap} tone="info" />}
             title={course || school}
-            subtitle={joinDetails(course && school, formatDateRange(startDate, endDate))}
             onEdit={isOwner ? () => openEditor("educations", id) : undefined}
-          />
+          >
+            <DatedSubtitle text={course && school} dates={formatDateRange(startDate, endDate)} />
+          </OrganizationRow>
         );
       })}
     </SectionCard>

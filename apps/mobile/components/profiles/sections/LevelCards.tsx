@@ -31,6 +31,7 @@ export function CompetenciesCard({ profile, isOwner }: SectionProps): ReactEleme
           key={id}
           title={name}
           trailing={level !== null && <CompetencyLevel level={level} />}
+          hasChevron={false}
           onPress={isOwner ? () => openEditor("competencies", id) : undefined}
         />
       ))}
@@ -53,6 +54,7 @@ export function LanguagesCard({ profile, isOwner }: SectionProps): ReactElement 
               </Text>
             )
           }
+          hasChevron={false}
           onPress={isOwner ? () => openEditor("languages", index) : undefined}
         />
       ))}

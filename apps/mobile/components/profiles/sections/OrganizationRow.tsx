@@ -12,7 +12,7 @@ const PEOPLE_LABEL_KEYS = {
   school: "profiles.peopleAtSchool",
 } as const;
 
-type OrganizationRowProps = Pick<ListRowProps, "title" | "subtitle" | "leading"> & {
+type OrganizationRowProps = Pick<ListRowProps, "title" | "leading" | "children"> & {
   kind: keyof typeof PEOPLE_LABEL_KEYS;
   organizationName: string;
   /** Without it, the whole row opens the people. */

@@ -25,6 +25,7 @@ export const certificationSection: SectionDefinition<Certification, Values, Cert
       update: updateCertification,
       remove: deleteCertification,
     }),
+    staleOperations: ["getJob", "listJobs", "listSavedJobs", "listCompanyJobs"],
     getEntryName: ({ name }) => name,
     toFormValues: (entry) => ({
       name: entry?.name ?? "",

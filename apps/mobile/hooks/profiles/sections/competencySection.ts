@@ -24,6 +24,7 @@ export const competencySection: SectionDefinition<Competency, Values, Competency
     update: updateCompetency,
     remove: deleteCompetency,
   }),
+  staleOperations: ["listSuggestions"],
   getEntryName: ({ name }) => name,
   toFormValues: (entry) => ({ name: entry?.name ?? "", level: entry?.level?.toString() ?? null }),
   createSchema: ({ profile, entry }) =>

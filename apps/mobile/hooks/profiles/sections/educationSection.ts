@@ -35,6 +35,7 @@ export const educationSection: SectionDefinition<Education, Values, EducationCon
     update: updateEducation,
     remove: deleteEducation,
   }),
+  staleOperations: ["listSuggestions"],
   getEntryName: ({ degree, school }) => joinDetails(degree, school),
   toFormValues: (entry) => ({
     school: entry?.school ?? "",

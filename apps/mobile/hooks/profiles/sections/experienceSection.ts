@@ -36,6 +36,7 @@ export const experienceSection: SectionDefinition<Experience, Values, Experience
     update: updateExperience,
     remove: deleteExperience,
   }),
+  staleOperations: ["listSuggestions"],
   getEntryName: ({ title, employer }) => joinDetails(title, employer),
   toFormValues: (entry) => ({
     title: entry?.title ?? "",

@@ -2,7 +2,7 @@ import { type Client, type Profile, updateProfile } from "@crewgrid/api-client";
 import { z } from "zod";
 
 import { t } from "../../../i18n";
-import { MAX_CAREER_GOALS_LENGTH } from "../../../utils/profileSections";
+import { MAX_CAREER_GOALS_LENGTH, NEW_ENTRY_ID } from "../../../utils/profileSections";
 import { requiredText } from "../../../utils/validation";
 import type { SectionDefinition } from "./SectionDefinition";
 
@@ -16,7 +16,7 @@ export const goalSection: SectionDefinition<string, { careerGoals: string }, str
   name: "goals",
   store: {
     findEntry: (profile) => profile.careerGoals || undefined,
-    getEntryKey: () => "text",
+    getEntryKey: () => NEW_ENTRY_ID,
     saveEntry: (careerGoals, _target, { client }) => saveCareerGoals(careerGoals, client),
     deleteEntry: (_entry, _profile, client) => saveCareerGoals("", client),
   },
