@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DetailScreen } from "../../components/layout/DetailScreen";
@@ -17,7 +17,11 @@ export default function ImportScreen(): ReactElement {
   const [sourceItems, setSourceItems] = useState<SourceItem[]>();
   const selection = useEntrySelection();
   const profile = profileQuery.data;
-  const preview = sourceItems && profile && buildImportPreview(sourceItems, profile);
+  // Validation parses every date in the files, so it must not run again on each tick.
+  const preview = useMemo(
+    () => sourceItems && profile && buildImportPreview(sourceItems, profile),
+    [sourceItems, profile],
+  );
 
   const footer = preview?.entries.length ? (
     <SaveImportFooter

@@ -19,6 +19,7 @@ export function SavedCvList({ selectedUrl, onSelect }: SavedCvListProps): ReactE
   const isSelectionRemoved =
     selectedUrl !== null &&
     query.isSuccess &&
+    query.isFetchedAfterMount &&
     query.fetchStatus === "idle" &&
     !query.data.some(({ url }) => url === selectedUrl);
   useEffect(() => {

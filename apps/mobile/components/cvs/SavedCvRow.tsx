@@ -5,10 +5,12 @@ import FileText from "lucide-react-native/icons/file-text";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { useRemoveCvMutation } from "../../hooks/cvs/savedCvQueries";
 import { useExportFileMutation } from "../../hooks/useExportFileMutation";
 import { useIsOnline } from "../../hooks/useIsOnline";
+import { spacing } from "../../theme/tokens";
 import { formatFileSize } from "../../utils/fileSize";
 import { joinDetails } from "../../utils/text";
 import { formatDate } from "../../utils/time";
@@ -30,7 +32,7 @@ export function SavedCvRow({ cv, isSelected, onSelect }: SavedCvRowProps): React
   const name = cv.fileName;
 
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.row}>
       <Column fill>
         <OptionRow
           icon={FileText}
@@ -80,3 +82,7 @@ export function SavedCvRow({ cv, isSelected, onSelect }: SavedCvRowProps): React
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.xs, marginRight: -spacing.sm },
+});

@@ -45,7 +45,7 @@ export function FirstPagePreview({ document }: { document: PrintDocument }): Rea
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, minHeight: 340, alignItems: "center", justifyContent: "center" },
+  area: { flexGrow: 1, minHeight: 260, alignItems: "center", justifyContent: "center" },
   // Out of the flow, so that the page's size does not feed back into the measured area.
   page: { position: "absolute" },
   overlay: { alignItems: "flex-end", justifyContent: "flex-end", padding: spacing.sm },

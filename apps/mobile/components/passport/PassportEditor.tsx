@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 
 import type { Passport } from "../../hooks/passport/usePassportQuery";
 import { spacing } from "../../theme/tokens";
+import { hasAnySection } from "../../utils/profileSections";
 import { ScrollContent } from "../layout/ScrollContent";
 import { Banner } from "../ui/Banner";
 import { RowGroup } from "../ui/RowGroup";
@@ -23,12 +24,10 @@ function PassportControls({
   preview,
 }: EditorProps & { preview?: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const { content, options } = passport;
-  const isProfileEmpty = content.sections.length === 0 && options.excludedSections.length === 0;
   return (
     <>
       <FormatChips passport={passport} />
-      {isProfileEmpty && (
+      {!hasAnySection(passport.profile) && (
         <Banner
           tone="primary"
           title={t("passport.emptyProfile.title")}

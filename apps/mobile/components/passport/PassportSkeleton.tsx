@@ -10,7 +10,7 @@ export function PassportSkeleton(): ReactElement {
     <>
       <SkeletonBlock height={sizes.smallControl} borderRadius={radius.pill} />
       <Column align="center">
-        <SkeletonBlock width={288} height={408} />
+        <SkeletonBlock width="94%" height={480} />
       </Column>
       <RowsSkeleton count={2} leading="square" />
     </>

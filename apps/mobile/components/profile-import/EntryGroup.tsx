@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import type { EntrySelection } from "../../hooks/profile-import/useEntrySelection";
 import type { PreviewEntry } from "../../profile-import/buildImportPreview";
+import { spacing } from "../../theme/tokens";
 import { Button } from "../ui/Button";
 import { ListRow } from "../ui/ListRow";
 import { OptionRow } from "../ui/OptionRow";
@@ -29,16 +31,17 @@ export function EntryGroup({ title, entries, selection }: EntryGroupProps): Reac
         </Text>
       </ListRow>
     ) : (
-      <OptionRow
-        key={entry.id}
-        role="checkbox"
-        label={entry.label}
-        description={
-          entry.status === "replacing" ? t("profileImport.preview.replacing") : entry.details
-        }
-        isSelected={isSelected(entry)}
-        onPress={() => setSelected([entry], !isSelected(entry))}
-      />
+      <View key={entry.id} style={styles.option}>
+        <OptionRow
+          role="checkbox"
+          label={entry.label}
+          description={
+            entry.status === "replacing" ? t("profileImport.preview.replacing") : entry.details
+          }
+          isSelected={isSelected(entry)}
+          onPress={() => setSelected([entry], !isSelected(entry))}
+        />
+      </View>
     ),
   );
   return (
@@ -59,3 +62,5 @@ export function EntryGroup({ title, entries, selection }: EntryGroupProps): Reac
     />
   );
 }
+
+const styles = StyleSheet.create({ option: { paddingVertical: spacing.xs } });

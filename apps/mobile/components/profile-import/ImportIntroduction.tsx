@@ -10,15 +10,15 @@ import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { useExportFileMutation } from "../../hooks/useExportFileMutation";
 import { exportJsonResume } from "../../profile-import/exportJsonResume";
 import { ScrollContent } from "../layout/ScrollContent";
-import { Badge } from "../ui/Badge";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Divider } from "../ui/Divider";
 import { ListRow } from "../ui/ListRow";
 import { RowGroup } from "../ui/RowGroup";
-import { Column, Row } from "../ui/Stack";
+import { Column } from "../ui/Stack";
 import { Text } from "../ui/Text";
+import { NumberedStep } from "./NumberedStep";
 
 const LINKEDIN_DATA_URL = "https://www.linkedin.com/mypreferences/d/download-my-data";
 
@@ -43,12 +43,11 @@ export function ImportIntroduction({ profile }: { profile: Profile }): ReactElem
           {t("profileImport.start.linkedIn")}
         </Text>
         {LINKEDIN_STEPS.map((step, index) => (
-          <Row key={step} gap="md" align="flex-start">
-            <Badge tone="primary" label={String(index + 1)} />
-            <Column fill>
-              <Text>{t(`profileImport.start.steps.${step}`)}</Text>
-            </Column>
-          </Row>
+          <NumberedStep
+            key={step}
+            stepNumber={index + 1}
+            text={t(`profileImport.start.steps.${step}`)}
+          />
         ))}
         <Button
           variant="outline"

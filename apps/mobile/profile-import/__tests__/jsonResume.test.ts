@@ -30,6 +30,14 @@ it("imports a job that has only an employer", async () => {
   ]);
 });
 
+it("ignores a byte-order mark", async () => {
+  const { entries } = await previewFiles({
+    "resume.json": '\uFEFF{"work": [{"name": "Kestrel"}]}',
+  });
+
+  expect(entries).toMatchObject([{ label: "Kestrel" }]);
+});
+
 it("reads a year that is written as a number", async () => {
   const { body } = await previewResume({ education: [{ institution: "NTNU", endDate: 2015 }] });
 

@@ -40,7 +40,7 @@ export const passport = {
   photoUnavailable: "Your photo couldn’t be loaded, so it is left out for now.",
   emptyProfile: {
     title: "Your Passport is still empty",
-    message: "It is made from your profile. Add your experience there, or import it.",
+    message: "Add your experience on your profile, or import it from LinkedIn.",
     action: "Import",
   },
   share: "Share PDF",

@@ -25,7 +25,7 @@ export const profileImport = {
     title: "Review your import",
     found_one: "1 entry found",
     found_other: "{{count}} entries found",
-    instructions: "Untick anything that you don’t want on your profile.",
+    instructions: "Untick anything that you want to leave out.",
     nothingNew: "There is nothing new to add to your profile.",
     nothingFound: "Nothing to import",
     nothingFoundMessage: "No profile entries could be read from what you chose.",
@@ -34,7 +34,7 @@ export const profileImport = {
     problemCount_other:
       "{{count}} items can’t be imported. They are listed at the end, with the reasons.",
     existing: "Already on your profile",
-    replacing: "Replaces what is on your profile now",
+    replacing: "Replaces your current one",
     tickAll: "Tick all",
     untickAll: "Untick all",
     showAll: "Show all {{count}}",
