@@ -1,14 +1,19 @@
--- How every search reads text. The functions have SQL-standard bodies, whose names are resolved at
--- creation, so indexes and generated columns can call them under pg_restore's empty search_path.
+-- How every search reads text. The names in a SQL-standard function body are resolved at creation,
+-- so indexes and generated columns can call these functions under pg_restore's empty search_path.
 
 -- These extensions are trusted: the database owner can create them without being a superuser.
 CREATE EXTENSION IF NOT EXISTS fuzzystrmatch;
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE EXTENSION IF NOT EXISTS unaccent;
 
+-- unaccent is only STABLE, so an immutable SQL function around it would not be inlined, and would be
+-- planned again on every call. PL/pgSQL keeps its plan, but needs a search_path of its own.
 CREATE FUNCTION fold_case_and_accents(content text) RETURNS text
-LANGUAGE sql STABLE PARALLEL SAFE
-RETURN lower(unaccent('unaccent'::regdictionary, normalize(content, NFKC)));
+LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE SET search_path FROM CURRENT AS $$
+BEGIN
+    RETURN lower(unaccent('unaccent'::regdictionary, normalize(content, NFKC)));
+END
+$$;
 
 -- Removes the punctuation inside a word: the apostrophe of O'Brien and the dots of S.p.A.
 CREATE FUNCTION remove_inner_punctuation(content text) RETURNS text
@@ -29,7 +34,7 @@ RETURN replace(
 
 -- Returns lower-case words without accents or punctuation, separated by single spaces.
 CREATE FUNCTION normalize_search_text(content text) RETURNS text
-LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN collapse_conjunctions(trim(regexp_replace(
     spell_out_symbols(remove_inner_punctuation(fold_case_and_accents(content))),
     '[[:punct:][:space:][:cntrl:]]+',
@@ -40,7 +45,7 @@ RETURN collapse_conjunctions(trim(regexp_replace(
 -- Also removes a leading "the" and legal suffixes. Returns null for a name that is no organisation.
 -- Normalisation can lengthen text, so the result is truncated to fit a lexeme or an index entry.
 CREATE FUNCTION normalize_organization_name(name text) RETURNS text
-LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN nullif(
     regexp_replace(
         left(normalize_search_text(name), 200),
