@@ -1,12 +1,7 @@
-import {
-  createCompany,
-  followCompany,
-  followMember,
-  getProfile,
-  withdrawConnection,
-} from "@crewgrid/api-client";
+import { followCompany, followMember, getProfile, withdrawConnection } from "@crewgrid/api-client";
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { createEmployer } from "../../../tests/support/hiring";
 import { connectMembers, sendRequest } from "../../../tests/support/network";
 import { fillField, pressButton, pressControl, renderApp, setUpServer } from "./support";
 
@@ -99,9 +94,8 @@ it("follows a follower back", async () => {
 });
 
 it("keeps an unfollowed company in the open list, with Follow", async () => {
-  const [member, admin] = [await server.createMember(), await server.createMember()];
-  const body = { name: "Nordhav Wind", about: "Offshore wind developer." };
-  const { id } = (await createCompany({ client: admin.client, body })).data;
+  const member = await server.createMember();
+  const { id } = (await createEmployer(server, "Nordhav Wind")).company;
   await followCompany({ client: member.client, path: { id } });
   await renderApp(server, { member, path: "/connections?tab=following" });
   await pressControl("radio", "Companies");

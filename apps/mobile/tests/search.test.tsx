@@ -120,7 +120,7 @@ it("opens the people of an employer from a profile", async () => {
   const colleague = await createEmployee("Tunde Adeyemi", "Helmerich & Payne");
   await openSearch(`/members/${colleague.id}`);
 
-  await pressButton(/Helmerich & Payne/);
+  await pressButton("People who worked at Helmerich & Payne");
 
   expect(await screen.findByText("Dale Hutchins")).toBeOnTheScreen();
 });

@@ -13,8 +13,8 @@ type AnswerButtonsProps = { member: RelatedMember; acceptVariant: ButtonProps["v
 export function AnswerButtons({ member, acceptVariant }: AnswerButtonsProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { mutate, isPending, variables } = useConnectionMutation(member);
-  const pendingAction = isPending ? variables : undefined;
+  const acceptMutation = useConnectionMutation(member, "accept");
+  const declineMutation = useConnectionMutation(member, "decline");
   const { name } = member;
   return (
     <Row gap="sm">
@@ -24,9 +24,9 @@ export function AnswerButtons({ member, acceptVariant }: AnswerButtonsProps): Re
         variant={acceptVariant}
         label={t("network.connect.labels.incoming")}
         accessibilityLabel={t("network.connect.namedLabels.incoming", { name })}
-        isLoading={pendingAction === "accept"}
-        isDisabled={!isOnline || pendingAction === "decline"}
-        onPress={() => mutate("accept")}
+        isLoading={acceptMutation.isPending}
+        isDisabled={!isOnline || declineMutation.isPending}
+        onPress={acceptMutation.mutate}
       />
       <Button
         fill
@@ -34,9 +34,9 @@ export function AnswerButtons({ member, acceptVariant }: AnswerButtonsProps): Re
         variant="neutral"
         label={t("network.connect.decline")}
         accessibilityLabel={t("network.connect.declineNamed", { name })}
-        isLoading={pendingAction === "decline"}
-        isDisabled={!isOnline || pendingAction === "accept"}
-        onPress={() => mutate("decline")}
+        isLoading={declineMutation.isPending}
+        isDisabled={!isOnline || acceptMutation.isPending}
+        onPress={declineMutation.mutate}
       />
     </Row>
   );

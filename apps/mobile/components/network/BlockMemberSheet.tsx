@@ -2,9 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { type NamedMember, useBlockMutation } from "../../hooks/network/blockQueries";
-import { useIsOnline } from "../../hooks/useIsOnline";
-import { OfflineNotice } from "../states/OfflineNotice";
-import { ConfirmSheet } from "../ui/ConfirmSheet";
+import { ConfirmWriteSheet } from "../forms/ConfirmWriteSheet";
 
 type BlockMemberSheetProps = {
   member: NamedMember;
@@ -21,23 +19,15 @@ export function BlockMemberSheet({
   onBlocked,
 }: BlockMemberSheetProps): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const { mutate, isPending } = useBlockMutation(member, () => {
-    onClose();
-    onBlocked?.();
-  });
+  const mutation = useBlockMutation(member, onBlocked);
   return (
-    <ConfirmSheet
+    <ConfirmWriteSheet
       isOpen={isOpen}
       onClose={onClose}
       title={t("network.block.title", { name: member.name })}
       message={t("network.block.message")}
       confirmLabel={t("network.block.label")}
-      isLoading={isPending}
-      isDisabled={!isOnline}
-      onConfirm={mutate}
-    >
-      <OfflineNotice />
-    </ConfirmSheet>
+      mutation={mutation}
+    />
   );
 }

@@ -7,19 +7,11 @@ import { useIsOnline } from "../../hooks/useIsOnline";
 import { Button, type ButtonProps } from "../ui/Button";
 import { EndConnectionSheet } from "./EndConnectionSheet";
 
-/** What a press does without confirmation. In the other states it asks to end the connection. */
-const IMMEDIATE_ACTIONS = {
-  none: "request",
-  incoming: "accept",
-  outgoing: null,
-  connected: null,
-} as const;
-
 type ConnectButtonProps = Pick<ButtonProps, "variant" | "isDisabled" | "style"> & {
   member: RelatedMember;
 };
 
-/** Connect, Accept, Pending or Connected. */
+/** Connect, Accept, Pending or Connected. A press on the last two offers to undo it. */
 export function ConnectButton({
   member,
   variant = "outline",
@@ -29,20 +21,23 @@ export function ConnectButton({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { mutate, isPending } = useConnectionMutation(member);
   const state = member.relationship.connectionState;
-  const action = IMMEDIATE_ACTIONS[state];
+  const { mutate, isPending } = useConnectionMutation(
+    member,
+    state === "incoming" ? "accept" : "request",
+  );
+  const canConnect = state === "none" || state === "incoming";
   return (
     <>
       <Button
         size="small"
         style={style}
-        variant={action ? variant : "neutral"}
+        variant={canConnect ? variant : "neutral"}
         label={t(`network.connect.labels.${state}`)}
         accessibilityLabel={t(`network.connect.namedLabels.${state}`, { name: member.name })}
         isLoading={isPending}
         isDisabled={isDisabled || !isOnline}
-        onPress={() => (action ? mutate(action) : setIsConfirming(true))}
+        onPress={canConnect ? mutate : () => setIsConfirming(true)}
       />
       <EndConnectionSheet
         member={member}

@@ -3,9 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useConnectionMutation } from "../../hooks/network/useConnectionMutation";
 import type { RelatedMember } from "../../hooks/network/useRelationshipCache";
-import { useIsOnline } from "../../hooks/useIsOnline";
-import { OfflineNotice } from "../states/OfflineNotice";
-import { ConfirmSheet } from "../ui/ConfirmSheet";
+import { ConfirmWriteSheet } from "../forms/ConfirmWriteSheet";
 
 type EndConnectionSheetProps = { member: RelatedMember; isOpen: boolean; onClose: () => void };
 
@@ -16,21 +14,16 @@ export function EndConnectionSheet({
   onClose,
 }: EndConnectionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const { mutate, isPending } = useConnectionMutation(member);
   const action = member.relationship.connectionState === "connected" ? "remove" : "withdraw";
+  const mutation = useConnectionMutation(member, action);
   return (
-    <ConfirmSheet
+    <ConfirmWriteSheet
       isOpen={isOpen}
       onClose={onClose}
       title={t(`network.connect.${action}.title`)}
       message={t(`network.connect.${action}.message`, { name: member.name })}
       confirmLabel={t(`network.connect.${action}.confirm`)}
-      isLoading={isPending}
-      isDisabled={!isOnline}
-      onConfirm={() => mutate(action, { onSettled: onClose })}
-    >
-      <OfflineNotice />
-    </ConfirmSheet>
+      mutation={mutation}
+    />
   );
 }

@@ -17,7 +17,7 @@ export function useBlocksQuery(): PagedQuery<Block> {
 
 export function useBlockMutation(
   { userId, name }: NamedMember,
-  onBlocked: () => void,
+  onBlocked?: () => void,
 ): BlockMutation {
   const { t } = useTranslation();
   const client = useApiClient();
@@ -26,7 +26,7 @@ export function useBlockMutation(
   return useMutation({
     mutationFn: () => blockMember({ client, path: { userId } }),
     onSuccess() {
-      onBlocked();
+      onBlocked?.();
       showSuccessToast(t("network.block.blocked", { name }));
       removeMember(userId);
       // Any query can hold content of the blocked member.

@@ -53,7 +53,8 @@ async function sendAction(
 
 export function useConnectionMutation(
   member: RelatedMember,
-): UseMutationResult<Partial<Relationship>, Error, ConnectionAction> {
+  action: ConnectionAction,
+): UseMutationResult<unknown, Error, void> {
   const { t } = useTranslation();
   const client = useApiClient();
   const { playSuccess } = useHaptics();
@@ -63,8 +64,8 @@ export function useConnectionMutation(
   const { userId, name, relationship } = member;
 
   return useMutation({
-    mutationFn: (action: ConnectionAction) => sendAction(client, member, action),
-    onSuccess(changes, action) {
+    mutationFn: () => sendAction(client, member, action),
+    onSuccess(changes) {
       // A request that crosses the other member's request connects the pair.
       const result = changes.connectionState === "connected" ? "accept" : action;
       playSuccess();

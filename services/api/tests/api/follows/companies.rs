@@ -1,18 +1,13 @@
 use serde_json::json;
 use uuid::Uuid;
 
-use crate::support::*;
+use crate::{companies::fixtures::create_company_with, support::*};
 
 /// Creates a company and returns the path that follows it.
 async fn create_follow_path(app: &TestApp) -> String {
-    let body = json!({ "name": "Nordhav Wind", "about": "Offshore wind developer." });
-    let company = app
-        .create_member()
-        .await
-        .post("/companies", body)
-        .await
-        .expect_success();
-    format!("/companies/{}/follow", company.get_str("id"))
+    let admin = app.create_member().await;
+    let company_id = create_company_with(&admin, json!({ "name": "Nordhav Wind" })).await;
+    format!("/companies/{company_id}/follow")
 }
 
 #[tokio::test]
