@@ -1,4 +1,4 @@
-import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
+import { MutationCache, QueryCache, QueryClient, type Query } from "@tanstack/react-query";
 import { isAxiosError, isCancel } from "axios";
 
 import type { CrashReporter } from "../platform/PlatformServices";
@@ -13,6 +13,13 @@ declare module "@tanstack/react-query" {
       isErrorHandled?: boolean;
     };
   }
+}
+
+const SHARED_RESPONSE_MAX_AGE_MS = 5_000;
+
+// A screen starts a query early, and the section that shows it mounts later. That is one request.
+function shouldRefetchOnMount(query: Query): boolean {
+  return query.getObserversCount() <= 1 || query.isStaleByTime(SHARED_RESPONSE_MAX_AGE_MS);
 }
 
 // A query is cancelled, and stays mounted, when its account receives a new access token.
@@ -49,7 +56,7 @@ export function createQueryClient(crashReporter: CrashReporter): QueryClient {
     mutationCache,
     defaultOptions: {
       // An unused query stays in memory, because the offline cache is a snapshot of this one.
-      queries: { gcTime: Infinity, retry: shouldRetryQuery },
+      queries: { gcTime: Infinity, retry: shouldRetryQuery, refetchOnMount: shouldRefetchOnMount },
       mutations: {
         // A write made offline fails at once; it is never queued for later.
         networkMode: "always",
