@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
+import { getStackOptions, renderScreenLayout } from "../components/shell/navigatorOptions";
 import { ToastHost } from "../components/ui/ToastHost";
 import { useSessionStatus } from "../hooks/useSessionStatus";
 
@@ -15,7 +16,7 @@ export default function RootLayout(): ReactElement {
 
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={getStackOptions} screenLayout={renderScreenLayout}>
         <Stack.Screen name="(signed-in)" options={{ animation: "fade" }} />
         <Stack.Protected guard={status === "signed-out"}>
           <Stack.Screen name="(signed-out)" options={{ animation: "fade" }} />

@@ -4,8 +4,7 @@ import { useEffect, type ReactElement } from "react";
 import { useAuthentication } from "../../hooks/useAuthentication";
 import { useMeQuery } from "../../hooks/useMeQuery";
 import { usePlatform } from "../../hooks/usePlatform";
-
-const MODAL_GROUP = "(modals)";
+import { getStackOptions, MODAL_GROUP, renderScreenLayout } from "./navigatorOptions";
 
 function useOpenPendingLink(): void {
   const router = useRouter();
@@ -32,18 +31,11 @@ function useCloseModalOnEscape(): void {
   );
 }
 
-/** The stack of signed-in screens. Every route under `(modals)/` is presented as a modal. */
+/** The stack of signed-in screens. */
 export function AccountStack(): ReactElement {
   useMeQuery();
   useOpenPendingLink();
   useCloseModalOnEscape();
 
-  return (
-    <Stack
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        presentation: route.name.startsWith(MODAL_GROUP) ? "modal" : undefined,
-      })}
-    />
-  );
+  return <Stack screenOptions={getStackOptions} screenLayout={renderScreenLayout} />;
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { TabBar } from "../../../components/layout/TabBar";
 import { TABS } from "../../../components/layout/tabs";
+import { renderScreenLayout } from "../../../components/shell/navigatorOptions";
 import { useIsWideWindow } from "../../../theme/useIsWideWindow";
 
 export default function TabsLayout(): ReactElement {
@@ -10,6 +11,7 @@ export default function TabsLayout(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenLayout}
       tabBar={(props) => (isWideWindow ? null : <TabBar {...props} />)}
     >
       {TABS.map(({ routeName }) => (
