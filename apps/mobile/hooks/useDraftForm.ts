@@ -31,7 +31,7 @@ function isJsonEqual(first: unknown, second: unknown): boolean {
   return JSON.stringify(first) === JSON.stringify(second);
 }
 
-function getChangedValues(values: FieldValues, defaultValues: FieldValues): FieldValues {
+export function getChangedValues(values: FieldValues, defaultValues: FieldValues): FieldValues {
   return Object.fromEntries(
     Object.entries(values).filter(([name, value]) => !isJsonEqual(value, defaultValues[name])),
   );

@@ -1,14 +1,22 @@
 import Trash from "lucide-react-native/icons/trash";
+import Undo2 from "lucide-react-native/icons/undo-2";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "../ui/ConfirmSheet";
 import { IconButton } from "../ui/IconButton";
 
+type DiscardDraftButtonProps = {
+  onDiscard: () => void;
+  /** For a form that edits a saved record, where a bin would seem to delete that record. */
+  isEdit?: boolean;
+};
+
 /** A header action that empties a form after a confirmation. Closing a form keeps its draft. */
-export function DiscardDraftButton({ onDiscard }: { onDiscard: () => void }): ReactElement {
+export function DiscardDraftButton({ onDiscard, isEdit }: DiscardDraftButtonProps): ReactElement {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
+  const messageKey = isEdit ? "discardChanges" : "discard";
 
   function discardDraft(): void {
     setIsConfirming(false);
@@ -18,15 +26,15 @@ export function DiscardDraftButton({ onDiscard }: { onDiscard: () => void }): Re
   return (
     <>
       <IconButton
-        icon={Trash}
-        label={t("forms.discard.label")}
+        icon={isEdit ? Undo2 : Trash}
+        label={t(`forms.${messageKey}.label`)}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
-        title={t("forms.discard.title")}
-        message={t("forms.discard.message")}
+        title={t(`forms.${messageKey}.title`)}
+        message={t(`forms.${messageKey}.message`)}
         confirmLabel={t("forms.discard.confirm")}
         onConfirm={discardDraft}
       />

@@ -30,6 +30,11 @@ export const forms = {
     message: "Everything that you typed or added here will be lost.",
     confirm: "Discard",
   },
+  discardChanges: {
+    label: "Discard changes",
+    title: "Discard your changes?",
+    message: "The form goes back to what was last saved.",
+  },
   errors: {
     required: "Fill in this field.",
     choiceRequired: "Choose one.",
