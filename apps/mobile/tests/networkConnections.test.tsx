@@ -104,3 +104,14 @@ it("keeps an unfollowed company in the open list, with Follow", async () => {
 
   expect(await screen.findByRole("button", { name: "Follow Nordhav Wind" })).toBeOnTheScreen();
 });
+
+it("leads from an empty list to the Search tab", async () => {
+  const app = await renderApp(server, { member: await server.createMember(), path: "/profile" });
+  await screen.findByRole("button", { name: "Career Passport" });
+  app.openLink("/connections?tab=following");
+  await pressControl("radio", "Companies");
+
+  await pressButton("Find companies");
+
+  expect(await screen.findByRole("tab", { name: "Companies" })).toBeSelected();
+});

@@ -27,7 +27,7 @@ export function MemberMenu({ userId }: { userId: string }): ReactElement | null 
         actions={[
           { label: t("profiles.menu.report"), icon: Flag, onPress: () => setOpenSheet("report") },
           {
-            label: t("profiles.menu.block"),
+            label: t("profiles.menu.block", { name: profile.name }),
             icon: Ban,
             isDestructive: true,
             onPress: () => setOpenSheet("block"),
