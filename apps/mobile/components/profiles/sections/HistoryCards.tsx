@@ -13,6 +13,7 @@ import { CompanyLogo } from "../../media/CompanyLogo";
 import { ExpandableText } from "../../ui/ExpandableText";
 import { IconTile } from "../../ui/IconTile";
 import { ListRow } from "../../ui/ListRow";
+import { DatedSubtitle } from "../DatedSubtitle";
 import { OrganizationRow } from "./OrganizationRow";
 import { openEditor, SectionCard, type SectionProps } from "./SectionCard";
 
