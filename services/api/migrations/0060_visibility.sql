@@ -41,6 +41,24 @@ LANGUAGE sql STABLE AS $$
     SELECT profiles.* FROM profiles, check_visibility(viewer_id, user_id, hidden)
 $$;
 
+CREATE FUNCTION is_suspended(member_id uuid) RETURNS boolean LANGUAGE plpgsql STABLE AS $$
+BEGIN
+    RETURN EXISTS (SELECT FROM suspensions WHERE user_id = member_id);
+END
+$$;
+
+-- Waits for the member's uncommitted inserts, which hold a key-share lock on their users row, so
+-- that the triggers that recount a suspended member's rows see all of them.
+CREATE FUNCTION lock_suspended_user() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM FROM users WHERE id = coalesce(NEW.user_id, OLD.user_id) FOR UPDATE;
+    RETURN coalesce(NEW, OLD);
+END
+$$;
+
+CREATE TRIGGER suspensions_lock_user BEFORE INSERT OR DELETE ON suspensions
+FOR EACH ROW EXECUTE FUNCTION lock_suspended_user();
+
 -- Counters leave out a suspended member's rows. Ending the suspension before the account's rows
 -- cascade lets the counter triggers subtract each of them exactly once.
 CREATE FUNCTION delete_suspension() RETURNS trigger LANGUAGE plpgsql AS $$

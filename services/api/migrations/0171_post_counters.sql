@@ -1,11 +1,5 @@
 -- like_count and comment_count leave out hidden comments and the rows of suspended members.
 
-CREATE FUNCTION is_suspended(member_id uuid) RETURNS boolean LANGUAGE plpgsql STABLE AS $$
-BEGIN
-    RETURN EXISTS (SELECT FROM suspensions WHERE user_id = member_id);
-END
-$$;
-
 CREATE FUNCTION update_like_count() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
     IF TG_OP = 'INSERT' AND NOT is_suspended(NEW.user_id) THEN
@@ -40,9 +34,6 @@ DECLARE
     member_id uuid := coalesce(NEW.user_id, OLD.user_id);
     delta integer := CASE TG_OP WHEN 'INSERT' THEN -1 ELSE 1 END;
 BEGIN
-    -- Wait for the member's uncommitted inserts, which hold a key-share lock on this row.
-    PERFORM FROM users WHERE id = member_id FOR UPDATE;
-
     UPDATE posts SET like_count = like_count + delta
     WHERE id IN (SELECT post_id FROM likes WHERE user_id = member_id);
 

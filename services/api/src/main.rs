@@ -52,11 +52,12 @@ async fn serve() -> anyhow::Result<()> {
 
     let pool = database::connect(&config.database).await?;
     let gateways = Gateways::create(gateway_config, pool.clone())?;
-    database::migrate(&pool).await?;
-
-    let listener = TcpListener::bind(config.bind_address)
-        .with_context(|| format!("cannot listen on BIND_ADDRESS {}", config.bind_address))?;
     let state = AppState::new(config, pool, gateways);
+    database::migrate(&state.pool).await?;
+
+    let bind_address = state.config.bind_address;
+    let listener = TcpListener::bind(bind_address)
+        .with_context(|| format!("cannot listen on BIND_ADDRESS {bind_address}"))?;
     tokio::spawn(startup::cancel_on_signal(state.shutdown.clone()));
     startup::run_instance(state, listener).await
 }

@@ -78,12 +78,11 @@ pub fn create_http_server(state: &AppState, listener: TcpListener) -> std::io::R
         .run())
 }
 
+/// Creates the worker and enqueues the tasks that run at start-up.
 pub async fn create_task_worker(state: &AppState) -> anyhow::Result<Worker> {
-    Ok(
-        features::register_tasks(tasks::create_worker_options(state))?
-            .init()
-            .await?,
-    )
+    let options = features::register_tasks(tasks::create_worker_options(state))?;
+    features::news::enqueue_startup_ingestion(state).await?;
+    Ok(options.init().await?)
 }
 
 /// The worker returns an error when it loses the database, so it is restarted until shutdown.

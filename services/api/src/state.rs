@@ -1,5 +1,6 @@
 use std::{fmt, sync::Arc};
 
+use chrono::{DateTime, Utc};
 use object_store::ObjectStore;
 use sqlx::PgPool;
 use tokio_util::sync::CancellationToken;
@@ -32,6 +33,7 @@ pub struct AppState {
     pub message_limiter: Arc<MemberRateLimiter>,
     pub password_pool: BlockingPool,
     pub file_pool: BlockingPool,
+    pub started_at: DateTime<Utc>,
     /// Cancelled when the instance starts to shut down.
     pub shutdown: CancellationToken,
 }
@@ -42,6 +44,7 @@ impl AppState {
             access_tokens: Arc::new(AccessTokenCodec::new(&config.jwt_secret)),
             config: Arc::new(config),
             pool,
+            started_at: gateways.clock.now(),
             clock: gateways.clock,
             mailer: gateways.mailer,
             push_gateway: gateways.push_gateway,

@@ -17,7 +17,10 @@ use sqlx::PgPool;
 use crate::demo;
 
 pub async fn serve(skip_demo_data: bool) -> Result<()> {
-    let config = read_dev_config()?;
+    let mut config = read_dev_config()?;
+    if !skip_demo_data && std::env::var_os("NEWS_FEED_URLS").is_none() {
+        config.news_feed_urls = demo::serve_news_feeds()?;
+    }
     let listener = TcpListener::bind(config.bind_address)
         .with_context(|| format!("cannot listen on BIND_ADDRESS {}", config.bind_address))?;
     let media_directory = get_media_directory(&config)?;

@@ -5,6 +5,7 @@ pub mod api_client;
 pub mod config;
 pub mod database;
 pub mod fakes;
+pub mod feed_server;
 pub mod files;
 pub mod instance;
 pub mod members;

@@ -40,6 +40,7 @@ pub async fn serve(options: Options) -> Result<()> {
     config.news_feed_urls = options.news_feed_url;
     if options.demo {
         demo::seed_database(&config, media_directory.path()).await?;
+        config.news_feed_urls.extend(demo::serve_news_feeds()?);
     }
 
     let fakes = Fakes::default();

@@ -60,6 +60,7 @@ pub fn register_tasks(mut options: WorkerOptions) -> anyhow::Result<WorkerOption
     options = certifications::register_tasks(options)?;
     options = plans::register_tasks(options)?;
     options = jobs::register_tasks(options)?;
+    options = forum::register_tasks(options)?;
     options = chat::register_tasks(options)?;
     news::register_tasks(options)
 }

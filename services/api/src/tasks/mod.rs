@@ -4,32 +4,18 @@
 
 use std::time::Duration;
 
-use graphile_worker::{JobSpec, TaskHandler, WorkerContext, WorkerOptions, WorkerUtils};
+use graphile_worker::{TaskHandler, WorkerContext, WorkerOptions};
 use serde_json::json;
 use sqlx::{PgConnection, types::Json};
 
 use crate::state::AppState;
 
-const QUEUE_SCHEMA: &str = "graphile_worker";
 const CONCURRENT_TASK_COUNT: usize = 4;
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(15);
 /// After this long without a heartbeat, another worker takes over a killed worker's tasks.
 const HEARTBEAT_TIMEOUT: Duration = Duration::from_secs(90);
 
-/// Enqueues `task` on `connection`, so that it commits or rolls back with the caller's transaction.
-pub async fn enqueue_task(
-    state: &AppState,
-    connection: &mut PgConnection,
-    task: impl TaskHandler,
-) -> anyhow::Result<()> {
-    WorkerUtils::new(state.pool.clone(), QUEUE_SCHEMA)
-        .with_executor(connection)
-        .add_job(task, JobSpec::default())
-        .await?;
-    Ok(())
-}
-
-/// Like [`enqueue_task`], in one round trip for all of `tasks` and in none if there are none.
+/// Enqueues `tasks` on `connection`, so that they commit or roll back with the caller's transaction.
 pub async fn enqueue_tasks<Task: TaskHandler>(
     connection: &mut PgConnection,
     tasks: &[Task],

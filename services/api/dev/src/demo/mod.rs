@@ -8,6 +8,7 @@ mod jobs;
 mod members;
 mod moderation;
 mod network;
+mod news;
 mod pictures;
 mod posts;
 mod profiles;
@@ -19,6 +20,7 @@ use anyhow::Result;
 use chrono::{TimeDelta, Utc};
 use crewgrid_api::config::Config;
 use crewgrid_dev::{fakes::Fakes, instance::ServerInstance, members::SignedInMember};
+pub use news::serve_news_feeds;
 
 /// The role and handle of each test login.
 pub const LOGINS: [(&str, &str); 4] = [

@@ -8,7 +8,7 @@ use super::{challenge_queries, rules, tasks::SendChallengeMail, types::Challenge
 use crate::{
     http::{ApiError, ApiResult, StoredRateLimit},
     state::AppState,
-    tasks::enqueue_task,
+    tasks::enqueue_tasks,
 };
 
 const MAILS_PER_RECIPIENT: StoredRateLimit = StoredRateLimit {
@@ -31,12 +31,11 @@ pub async fn request_challenge(
     MAILS_PER_RECIPIENT
         .consume(&mut transaction, email, 1, state.clock.now())
         .await?;
-    start_challenge(state, &mut transaction, email, purpose, requester_id).await?;
+    start_challenge(&mut transaction, email, purpose, requester_id).await?;
     Ok(transaction.commit().await?)
 }
 
 pub async fn start_challenge(
-    state: &AppState,
     connection: &mut PgConnection,
     email: &str,
     purpose: ChallengePurpose,
@@ -44,7 +43,7 @@ pub async fn start_challenge(
 ) -> ApiResult<()> {
     let challenge_id =
         challenge_queries::replace_challenge(connection, email, purpose, requester_id).await?;
-    Ok(enqueue_task(state, connection, SendChallengeMail { challenge_id }).await?)
+    Ok(enqueue_tasks(connection, &[SendChallengeMail { challenge_id }]).await?)
 }
 
 /// Returns the id of the challenge that `code` answers. It uses a connection of its own, so that

@@ -38,7 +38,6 @@ pub async fn register(
         .await?
         .ok_or_else(queries::create_email_taken_error)?;
     challenges::start_challenge(
-        &state,
         &mut transaction,
         email.as_str(),
         ChallengePurpose::ConfirmEmail,

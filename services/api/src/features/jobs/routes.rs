@@ -15,7 +15,7 @@ use crate::{
     features::companies::require_company_admin,
     http::{ApiError, ApiResult, IdempotencyKey, Member, ValidJson},
     state::AppState,
-    tasks::enqueue_task,
+    tasks::enqueue_tasks,
 };
 
 #[utoipa::path(params(IdempotencyKey), request_body = JobContent, responses((status = 201, body = Job)))]
@@ -133,7 +133,7 @@ async fn write_content(
     rules::check_content(content, current_status, now.date_naive())?;
     queries::update_job(connection, job_id, content, now).await?;
     if (current_status, content.status) == (JobStatus::Draft, JobStatus::Open) {
-        enqueue_task(state, connection, AnnounceJob { job_id }).await?;
+        enqueue_tasks(connection, &[AnnounceJob { job_id }]).await?;
     }
     Ok(())
 }

@@ -5,7 +5,7 @@ use crewgrid_api::{
     config::Config,
     features::auth,
     gateways::{Gateways, Mail, PushMessage},
-    tasks::enqueue_task,
+    tasks::enqueue_tasks,
 };
 use crewgrid_dev::{
     config::read_test_config, database::TemporaryDatabase, fakes::Fakes, instance::ServerInstance,
@@ -96,13 +96,9 @@ impl TestApp {
 
     /// Runs a scheduled task now, and asserts that no task failed.
     pub async fn run_task(&self, task: impl TaskHandler) {
-        enqueue_task(
-            &self.state,
-            &mut self.state.pool.acquire().await.unwrap(),
-            task,
-        )
-        .await
-        .unwrap();
+        enqueue_tasks(&mut self.state.pool.acquire().await.unwrap(), &[task])
+            .await
+            .unwrap();
         self.run_pending_tasks().await.unwrap();
         let task_errors: Vec<String> = sqlx::query_scalar(
             "SELECT last_error FROM graphile_worker.jobs WHERE last_error IS NOT NULL",

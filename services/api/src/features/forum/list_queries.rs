@@ -1,0 +1,115 @@
+//! The category conditions are ranges, because with an equality the planner scans
+//! `forum_threads_by_activity`, which is slow for a quiet category.
+
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+use super::types::{ForumCategory, ForumThread, ThreadFilter};
+use crate::{
+    domain::Category,
+    http::{ApiResult, Page, PageQuery, TimeCursor},
+};
+
+pub async fn list_categories(
+    connection: &mut PgConnection,
+    viewer_id: Uuid,
+) -> sqlx::Result<Vec<ForumCategory>> {
+    sqlx::query_as!(
+        ForumCategory,
+        r#"SELECT forum.category AS "category!: _", thread_count AS "thread_count!",
+                  title AS "latest_thread_title?", last_activity_at AS "last_activity_at?"
+           FROM forum_categories AS forum LEFT JOIN LATERAL (
+               SELECT title, last_activity_at FROM list_visible_threads($1)
+               WHERE category BETWEEN forum.category AND forum.category
+               ORDER BY category DESC, last_activity_at DESC LIMIT 1
+           ) AS latest_thread ON true
+           ORDER BY forum.category"#,
+        viewer_id,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+/// Orders by last activity, newest first.
+pub async fn list_threads(
+    connection: &mut PgConnection,
+    viewer_id: Uuid,
+    category: Option<Category>,
+    page: &PageQuery,
+) -> ApiResult<Page<ForumThread>> {
+    let before = page.decode_cursor()?.unwrap_or(TimeCursor::NEWEST);
+    let threads = match category {
+        None => {
+            sqlx::query_scalar!(
+                r#"SELECT thread AS "thread!: ForumThread" FROM list_thread_views($1)
+                   WHERE (last_activity_at, id) < ($2, $3)
+                   ORDER BY last_activity_at DESC, id DESC LIMIT $4"#,
+                viewer_id,
+                before.time,
+                before.id,
+                page.get_row_limit(),
+            )
+            .fetch_all(connection)
+            .await?
+        }
+        Some(category) => {
+            sqlx::query_scalar!(
+                r#"SELECT thread AS "thread!: ForumThread" FROM list_thread_views($1)
+                   WHERE category >= $2 AND (category, last_activity_at, id) < ($2, $3, $4)
+                   ORDER BY category DESC, last_activity_at DESC, id DESC LIMIT $5"#,
+                viewer_id,
+                category as Category,
+                before.time,
+                before.id,
+                page.get_row_limit(),
+            )
+            .fetch_all(connection)
+            .await?
+        }
+    };
+    Ok(page.build_page(threads, get_sort_key))
+}
+
+/// Orders by match, then by last activity. A thread that matches only in a reply comes last.
+pub async fn search_threads(
+    connection: &mut PgConnection,
+    viewer_id: Uuid,
+    filter: &ThreadFilter,
+    page: &PageQuery,
+) -> ApiResult<Page<ForumThread>> {
+    let (before_rank, before) = page
+        .decode_cursor()?
+        .unwrap_or((i32::MAX, TimeCursor::NEWEST));
+    let rows = sqlx::query!(
+        r#"WITH matches AS (
+               SELECT id, rank_search_match(search_vector, search) AS rank
+               FROM forum_threads, build_search_query($2) AS search
+               WHERE search_vector @@ search.expanded
+               UNION ALL
+               SELECT thread_id, -1 FROM forum_replies, build_search_query($2) AS search,
+                   check_visibility($1, author_id, hidden)
+               WHERE search_vector @@ search.expanded
+           )
+           SELECT thread AS "thread!: ForumThread", rank AS "rank!"
+           FROM (SELECT id, max(rank) AS rank FROM matches GROUP BY id) AS best_matches
+           JOIN list_thread_views($1) USING (id)
+           WHERE coalesce(category = $3, true) AND (rank, last_activity_at, id) < ($4, $5, $6)
+           ORDER BY rank DESC, last_activity_at DESC, id DESC LIMIT $7"#,
+        viewer_id,
+        filter.q,
+        filter.category as Option<Category>,
+        before_rank,
+        before.time,
+        before.id,
+        page.get_row_limit(),
+    )
+    .fetch_all(connection)
+    .await?;
+    Ok(page
+        .build_page(rows, |row| (row.rank, get_sort_key(&row.thread)))
+        .map(|row| row.thread))
+}
+
+fn get_sort_key(thread: &ForumThread) -> TimeCursor {
+    TimeCursor::new(thread.last_activity_at, thread.id)
+}

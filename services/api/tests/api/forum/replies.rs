@@ -1,0 +1,135 @@
+use serde_json::json;
+
+use super::{create_reply, create_thread, spawn_app_with_thread};
+use crate::support::*;
+
+async fn set_answer(author: &ApiClient, thread_id: &str, reply_id: &str) -> ApiResponse {
+    author
+        .put(
+            format!("/forum/threads/{thread_id}/answer"),
+            json!({ "replyId": reply_id }),
+        )
+        .await
+}
+
+#[tokio::test]
+async fn replies_are_paged_in_either_order() {
+    let (_app, author, _member, thread_id) = spawn_app_with_thread().await;
+    for body in ["A", "B", "C"] {
+        create_reply(&author, &thread_id, body).await;
+    }
+
+    for (newest_first, expected) in [(false, "ABC"), (true, "CBA")] {
+        let replies = collect_pages(
+            &author,
+            &format!("/forum/threads/{thread_id}/replies?limit=2&newestFirst={newest_first}"),
+        )
+        .await;
+        assert_eq!(
+            replies
+                .iter()
+                .map(|reply| reply.get_str("body"))
+                .collect::<String>(),
+            expected
+        );
+    }
+}
+
+#[tokio::test]
+async fn author_and_earlier_repliers_are_notified_of_a_reply() {
+    let (app, author, first_replier, thread_id) = spawn_app_with_thread().await;
+    let second_replier = app.create_member().await;
+
+    create_reply(&first_replier, &thread_id, "First").await;
+    create_reply(&second_replier, &thread_id, "Second").await;
+    app.run_pending_tasks().await.unwrap();
+
+    for (participant, expected_count) in [(author, 2), (first_replier, 1), (second_replier, 0)] {
+        assert_eq!(
+            participant
+                .get("/notifications")
+                .await
+                .body
+                .get_items()
+                .len(),
+            expected_count
+        );
+    }
+}
+
+#[tokio::test]
+async fn marking_an_answer_replaces_the_previous_one() {
+    let (_app, author, member, thread_id) = spawn_app_with_thread().await;
+    set_answer(
+        &author,
+        &thread_id,
+        &create_reply(&member, &thread_id, "First").await,
+    )
+    .await
+    .expect_success();
+
+    let thread = set_answer(
+        &author,
+        &thread_id,
+        &create_reply(&member, &thread_id, "Second").await,
+    )
+    .await
+    .expect_success();
+
+    assert_eq!(thread["answer"]["body"], "Second");
+}
+
+#[tokio::test]
+async fn reply_of_another_thread_cannot_be_the_answer() {
+    let (_app, author, member, thread_id) = spawn_app_with_thread().await;
+    let reply_id = create_reply(
+        &member,
+        &create_thread(&member, json!({})).await,
+        "Elsewhere",
+    )
+    .await;
+
+    set_answer(&author, &thread_id, &reply_id)
+        .await
+        .expect_error(404, "not_found");
+}
+
+#[tokio::test]
+async fn deleting_the_only_reply_restores_the_thread() {
+    let (_app, author, member, thread_id) = spawn_app_with_thread().await;
+    let path = format!("/forum/threads/{thread_id}");
+    let expected = author.get(&path).await.expect_success();
+    let reply_id = create_reply(&member, &thread_id, "Answer").await;
+    set_answer(&author, &thread_id, &reply_id)
+        .await
+        .expect_success();
+
+    member
+        .delete(format!("/forum/replies/{reply_id}"))
+        .await
+        .expect_success();
+
+    assert_eq!(author.get(&path).await.body, expected);
+}
+
+#[tokio::test]
+async fn only_the_author_can_change_a_reply() {
+    let (_app, thread_author, replier, thread_id) = spawn_app_with_thread().await;
+    let path = format!(
+        "/forum/replies/{}",
+        create_reply(&replier, &thread_id, "First").await
+    );
+
+    thread_author
+        .patch(&path, json!({ "body": "Edited" }))
+        .await
+        .expect_error(403, "forbidden");
+    thread_author
+        .delete(&path)
+        .await
+        .expect_error(403, "forbidden");
+    assert_eq!(
+        replier.patch(&path, json!({ "body": "Edited" })).await.body["body"],
+        "Edited"
+    );
+}
