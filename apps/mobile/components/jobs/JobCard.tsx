@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { spacing } from "../../theme/tokens";
-import { formatLocation } from "../../utils/countries";
 import { formatPayRate } from "../../utils/jobs/pay";
 import { CompanyLogo } from "../media/CompanyLogo";
 import { HiddenBanner } from "../states/HiddenBanner";
@@ -13,7 +12,7 @@ import { Badge } from "../ui/Badge";
 import { Card } from "../ui/Card";
 import { Column, Row } from "../ui/Stack";
 import { Text } from "../ui/Text";
-import { VerifiedMark } from "../ui/VerifiedMark";
+import { CompanyLine } from "./CompanyLine";
 import { MatchBadge } from "./MatchBadge";
 import { SaveJobButton } from "./SaveJobButton";
 
@@ -48,21 +47,10 @@ export const JobCard = memo(function JobCard({ job }: { job: Job }): ReactElemen
       <Row gap="md" align="flex-start">
         <CompanyLogo company={company} />
         <Column fill>
-          <Text variant="heading" numberOfLines={2} style={styles.title}>
+          <Text variant="heading" numberOfLines={3} style={styles.title}>
             {job.title}
           </Text>
-          <Row wrap style={styles.companyLine}>
-            <Text variant="caption" color="secondary" numberOfLines={1} style={styles.companyName}>
-              {company.name}
-            </Text>
-            {company.verified && <VerifiedMark />}
-            <Text variant="caption" color="secondary">
-              ·
-            </Text>
-            <Text variant="caption" color="secondary" numberOfLines={1}>
-              {formatLocation(job.location, job.country)}
-            </Text>
-          </Row>
+          <CompanyLine job={job} />
         </Column>
       </Row>
       <JobTags job={job} />
@@ -83,7 +71,5 @@ const styles = StyleSheet.create({
   card: { gap: 10 },
   // Keeps the title clear of the save button.
   title: { paddingRight: spacing.xl },
-  companyLine: { columnGap: spacing.xs, marginTop: 2 },
-  companyName: { maxWidth: "85%" },
   tags: { gap: 6 },
 });

@@ -1,7 +1,8 @@
 import type { CertificationMatch, RequirementMatch } from "@crewgrid/api-client";
+import { format } from "date-fns/format";
 
 import { t } from "../../i18n";
-import { formatPartialDate, getPeriodStart, toPartialDate } from "../partialDate";
+import { formatPartialDate, getPeriodStart } from "../partialDate";
 import { joinDetails } from "../text";
 
 /** Whose certificates a match describes: the reader's own, or an applicant's. */
@@ -27,7 +28,7 @@ function getCoveringName({ accepted, coveredBy }: RequirementMatch): string | un
 
 export function describeRequirement(requirement: RequirementMatch, subject: MatchSubject): string {
   const { status, expiresOn, coveredBy } = requirement;
-  const month = expiresOn && formatPartialDate(toPartialDate(getPeriodStart(expiresOn), "month"));
+  const month = expiresOn && format(getPeriodStart(expiresOn), "MMM\u00a0yyyy");
   switch (status) {
     case "missing":
       return t(`jobs.match.missing.${subject}`);

@@ -10,12 +10,12 @@ import { ScrollContent } from "../../layout/ScrollContent";
 import { HiddenBanner } from "../../states/HiddenBanner";
 import { Banner } from "../../ui/Banner";
 import { Card } from "../../ui/Card";
-import { LinkedText } from "../../ui/LinkedText";
 import { ListRow } from "../../ui/ListRow";
 import { RowGroup } from "../../ui/RowGroup";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { Text } from "../../ui/Text";
 import { MatchCard } from "../MatchCard";
+import { JobDescription } from "./JobDescription";
 import { JobHeading } from "./JobHeading";
 import { listJobTerms } from "./jobTerms";
 import { TermGrid } from "./TermGrid";
@@ -77,7 +77,7 @@ export function JobDetails({ job }: { job: Job }): ReactElement {
         {job.description === "" ? (
           <Text color="secondary">{t("jobs.detail.noDescription")}</Text>
         ) : (
-          <LinkedText selectable text={job.description} />
+          <JobDescription text={job.description} />
         )}
       </Card>
       {terms.length > HEADING_TERM_COUNT && (

@@ -21,7 +21,7 @@ export function JobHeading({ job }: { job: Job }): ReactElement {
   const { company, publishedAt } = job;
   return (
     <>
-      <Row gap="sm">
+      <Row wrap gap="sm">
         <Touchable onPress={() => router.push(`/companies/${company.id}`)} style={styles.company}>
           <CompanyLogo company={company} />
           <Column fill>
@@ -49,6 +49,13 @@ export function JobHeading({ job }: { job: Job }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  company: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md },
+  // Below flexBasis, the Sponsored badge wraps to the next line.
+  company: {
+    flexGrow: 1,
+    flexBasis: 200,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+  },
   companyName: { flexShrink: 1 },
 });

@@ -7,12 +7,14 @@ import { Column, Row } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
 import type { JobTerm } from "./jobTerms";
 
-/** In points at the default text size. */
-const MIN_WIDTH_FOR_TWO_COLUMNS = 300;
+// Window widths in points, at the default text size.
+const MIN_WIDTH_FOR_ICONS = 350;
+const MIN_WIDTH_FOR_TWO_COLUMNS = 260;
 
 export function TermGrid({ terms }: { terms: readonly JobTerm[] }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const termWidth = width / fontScale < MIN_WIDTH_FOR_TWO_COLUMNS ? "100%" : "50%";
+  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const termWidth = width / fontScale >= MIN_WIDTH_FOR_TWO_COLUMNS ? "50%" : "100%";
   return (
     <Row wrap align="flex-start" style={{ rowGap: spacing.md }}>
       {terms.map(({ icon, label, value }) => (
@@ -21,9 +23,9 @@ export function TermGrid({ terms }: { terms: readonly JobTerm[] }): ReactElement
           accessible
           gap="sm"
           align="flex-start"
-          style={{ width: termWidth, paddingRight: spacing.xs }}
+          style={{ width: termWidth, flexGrow: 1, paddingRight: spacing.xs }}
         >
-          <IconTile icon={icon} tone="neutral" size={36} />
+          {hasIcons && <IconTile icon={icon} tone="neutral" size={36} />}
           <Column fill>
             <Text variant="small" color="secondary">
               {label}

@@ -48,7 +48,9 @@ export function JobEditor(source: JobSource): ReactElement {
       isSubmitting={isSubmitting}
       actions={
         <>
-          {isDirty && <DiscardDraftButton onDiscard={() => form.reset()} />}
+          {isDirty && (
+            <DiscardDraftButton isEdit={Boolean(source.job)} onDiscard={() => form.reset()} />
+          )}
           {!isPublished && (
             <Button
               variant="text"
@@ -72,7 +74,7 @@ export function JobEditor(source: JobSource): ReactElement {
       <Section title={t("jobs.editor.sections.pay")}>
         <PayFields control={control} />
       </Section>
-      <Section title={t("jobs.editor.sections.certificates")}>
+      <Section title={t("jobs.editor.sections.requirements")}>
         <RequirementsField control={control} />
       </Section>
     </FormScreen>

@@ -64,7 +64,10 @@ function RequirementCard({
 /** The required certificates. Each requirement can accept any of several. */
 export function RequirementsField({ control }: JobFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: "requirements" });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name: "requirements" });
   const requirements = field.value;
   // The requirement that the picker adds to. The index after the last one starts a new requirement.
   const [pickerIndex, setPickerIndex] = useState<number>();
@@ -88,7 +91,8 @@ export function RequirementsField({ control }: JobFieldsProps): ReactElement {
   return (
     <Field
       isOptional
-      label={t("jobs.editor.requirements")}
+      focusRef={ref}
+      label={t("jobs.editor.certificates")}
       hint={t("jobs.editor.requirementsHint")}
       error={fieldState.error?.message}
     >

@@ -11,9 +11,9 @@ const bosiet: RequirementMatch = {
 };
 
 it.each<[Partial<RequirementMatch>, string]>([
-  [{}, "Valid until Aug 2029"],
+  [{}, "Valid until Aug\u00a02029"],
   [{ expiresOn: null }, "Valid, does not expire"],
-  [{ status: "equivalent", coveredBy: ["FOET"] }, "Covered by your FOET, until Aug 2029"],
+  [{ status: "equivalent", coveredBy: ["FOET"] }, "Covered by your FOET, until Aug\u00a02029"],
   [{ status: "expires_before_start" }, "Expires 31 Aug 2029, before the job starts"],
   [{ status: "expired", coveredBy: ["FOET"] }, "FOET · Expired 31 Aug 2029"],
   [{ status: "expiry_unknown", expiresOn: null }, "Expiry not stated"],
