@@ -5,6 +5,7 @@ UNION ALL SELECT image_id FROM messages
 UNION ALL SELECT logo_id FROM companies
 UNION ALL SELECT banner_id FROM companies
 UNION ALL SELECT cv_id FROM applications
+UNION ALL SELECT media_id FROM report_images
 UNION ALL SELECT media_id FROM post_images;
 
 -- The private uploads of other members that viewer_id may download.
@@ -17,4 +18,7 @@ LANGUAGE sql STABLE AS $$
     WHERE is_application_shared(withdrawn_at, companies.hidden)
     UNION ALL
     SELECT media_id FROM post_images JOIN list_visible_posts(viewer_id) AS post ON post.id = post_id
+    UNION ALL
+    SELECT media_id FROM report_images
+    WHERE EXISTS (SELECT FROM users WHERE id = viewer_id AND role = 'moderator')
 $$;
