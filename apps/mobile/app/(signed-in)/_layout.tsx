@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 
+import { RealtimeProvider } from "../../components/chat/RealtimeProvider";
 import { AppFrame } from "../../components/layout/AppFrame";
 import { AccountCacheProvider } from "../../components/shell/AccountCacheProvider";
 import { AccountStack } from "../../components/shell/AccountStack";
@@ -20,9 +21,11 @@ export default function SignedInLayout(): ReactElement {
   }
   return (
     <AccountCacheProvider key={userId}>
-      <AppFrame>
-        <AccountStack />
-      </AppFrame>
+      <RealtimeProvider>
+        <AppFrame>
+          <AccountStack />
+        </AppFrame>
+      </RealtimeProvider>
     </AccountCacheProvider>
   );
 }

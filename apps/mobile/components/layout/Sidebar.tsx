@@ -6,7 +6,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import { useUnreadCounts } from "../../hooks/notifications/useUnreadCounts";
 import { createThemedStyles } from "../../theme/createThemedStyles";
+import { CountBadge } from "../ui/CountBadge";
 import { Divider } from "../ui/Divider";
 import { Icon } from "../ui/Icon";
 import { Logo } from "../ui/Logo";
@@ -21,9 +23,13 @@ const SHORTCUTS = [
   { name: "settings", href: "/settings", icon: Settings },
 ] as const;
 
-type SidebarLinkProps = { link: (typeof TABS | typeof SHORTCUTS)[number]; dismissTo?: boolean };
+type SidebarLinkProps = {
+  link: (typeof TABS | typeof SHORTCUTS)[number];
+  dismissTo?: boolean;
+  count?: number;
+};
 
-function SidebarLink({ link, dismissTo }: SidebarLinkProps): ReactElement {
+function SidebarLink({ link, dismissTo, count = 0 }: SidebarLinkProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const pathname = usePathname();
@@ -37,6 +43,7 @@ function SidebarLink({ link, dismissTo }: SidebarLinkProps): ReactElement {
           <Text weight={isActive ? "semibold" : "medium"} color={color}>
             {t(`common.navigation.${link.name}`)}
           </Text>
+          <CountBadge count={count} style={styles.count} />
         </Row>
       </Touchable>
     </Link>
@@ -47,6 +54,7 @@ export function Sidebar(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const segments: string[] = useSegments();
+  const unreadCounts: Record<string, number> = useUnreadCounts();
   const isTabCovered = !segments.includes("(tabs)");
   return (
     <SafeAreaView
@@ -67,7 +75,7 @@ export function Sidebar(): ReactElement {
       <Divider />
       <Column gap="xs">
         {SHORTCUTS.map((shortcut) => (
-          <SidebarLink key={shortcut.name} link={shortcut} />
+          <SidebarLink key={shortcut.name} link={shortcut} count={unreadCounts[shortcut.name]} />
         ))}
       </Column>
     </SafeAreaView>
@@ -85,5 +93,6 @@ const useStyles = createThemedStyles(({ colors, spacing, radius, sizes }) => ({
   },
   brand: { minHeight: sizes.header, paddingHorizontal: spacing.sm },
   link: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, borderRadius: radius.lg },
+  count: { marginLeft: "auto" },
   activeLink: { backgroundColor: colors.card },
 }));

@@ -23,6 +23,7 @@ type RemoteImageProps = {
   label: string;
   variant?: "thumbnail" | "full";
   onPress?: () => void;
+  onLongPress?: () => void;
   /** Must reserve the image's space, with a height or an aspect ratio. */
   style: StyleProp<ViewStyle>;
 };
@@ -33,6 +34,7 @@ export function RemoteImage({
   label,
   variant = "thumbnail",
   onPress,
+  onLongPress,
   style,
 }: RemoteImageProps): ReactElement {
   const { t } = useTranslation();
@@ -68,6 +70,7 @@ export function RemoteImage({
       <Touchable
         aria-label={t("common.labelWithValue", { label, value: prompt })}
         onPress={loadImage}
+        onLongPress={onLongPress}
         style={[styles.frame, style]}
       >
         {picture}
@@ -76,7 +79,12 @@ export function RemoteImage({
     );
   }
   return onPress ? (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.frame, style]}>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={[styles.frame, style]}
+    >
       {picture}
     </Touchable>
   ) : (

@@ -17,17 +17,23 @@ export function CheckMark({ isChecked }: { isChecked: boolean }): ReactElement {
   );
 }
 
-type CheckboxProps = { label: string; isChecked: boolean; onChange: (isChecked: boolean) => void };
+type CheckboxProps = {
+  label: string;
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+  isDisabled?: boolean;
+};
 
 /** A checkbox with no visible label, for selecting a row that has its own press action. */
-export function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactElement {
+export function Checkbox({ label, isChecked, onChange, isDisabled }: CheckboxProps): ReactElement {
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
-      style={styles.target}
+      disabled={isDisabled}
+      style={[styles.target, isDisabled && styles.disabled]}
     >
       <CheckMark isChecked={isChecked} />
     </Touchable>
@@ -41,4 +47,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
+  disabled: { opacity: 0.5 },
 });

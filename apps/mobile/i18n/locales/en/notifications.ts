@@ -1,1 +1,37 @@
-export const notifications = {} as const;
+export const notifications = {
+  new: "New",
+  emptyTitle: "You’re all caught up",
+  emptyMessage: "Connection requests, replies, job news and certificate reminders appear here.",
+  emptyAction: "Find people",
+  settingsTitle: "Notification settings",
+  channels: { push: "Push", mail: "Email" },
+  push: {
+    reason: "Hear about messages, applications and expiring certificates when the app is closed.",
+    turnOn: "Turn on",
+    notNow: "Not now",
+    off: "Push notifications are off on this phone.",
+    openSettings: "Open Settings",
+    phoneOnly: "Push notifications go to the Crewgrid app on your phone.",
+  },
+  groups: {
+    network: "Your network",
+    community: "Community",
+    career: "Your career",
+    account: "Administration",
+  },
+  topics: {
+    messages: { title: "Messages", description: "Sent while you’re away from the app" },
+    connections: { title: "Connections", description: "Requests and acceptances" },
+    follows: { title: "Followers", description: "Someone follows you" },
+    likes: { title: "Likes", description: "Once for each post" },
+    comments: { title: "Comments", description: "On your posts" },
+    forum: { title: "Forum", description: "Replies and accepted answers" },
+    projects: { title: "Projects", description: "New members and handovers" },
+    applications: { title: "Applications", description: "Status changes and new applicants" },
+    job_alerts: { title: "Job alerts", description: "Matches for your saved searches" },
+    followed_companies: { title: "Companies you follow", description: "Their new jobs" },
+    certifications: { title: "Certificates", description: "90, 30 and 7 days before expiry" },
+    company_admin: { title: "Your companies", description: "Plan, verification and admin access" },
+    moderation: { title: "Moderation", description: "Reports and decisions" },
+  },
+} as const;

@@ -1,0 +1,12 @@
+import type { ReactElement, ReactNode } from "react";
+
+import { ChatSocketContext, useChatSession } from "../../hooks/chat/useChatSocket";
+import { usePushNavigation, usePushRegistration } from "../../hooks/notifications/usePush";
+
+/** Owns the signed-in account's socket and push registration. */
+export function RealtimeProvider({ children }: { children: ReactNode }): ReactElement {
+  const socket = useChatSession();
+  usePushRegistration();
+  usePushNavigation();
+  return <ChatSocketContext value={socket}>{children}</ChatSocketContext>;
+}

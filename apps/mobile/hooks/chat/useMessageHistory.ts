@@ -1,0 +1,71 @@
+import { type Conversation, listMessages, listMessagesQueryKey } from "@crewgrid/api-client";
+import { useMutation, useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+import { useEffect, useMemo } from "react";
+
+import {
+  createHistory,
+  fetchMissedMessages,
+  type FetchPage,
+  fetchRange,
+  mergeHistories,
+  type MessageHistory,
+  PAGE_SIZE,
+  trimHistory,
+} from "../../chat/messageHistory";
+import { useApiClient } from "../useApiClient";
+
+export type MessageHistoryState = {
+  query: UseQueryResult<MessageHistory>;
+  hasEarlier: boolean;
+  isLoadingEarlier: boolean;
+  loadEarlier: () => void;
+};
+
+/** `conversation`, once it is known, supplies its last message until the history arrives. */
+export function useMessageHistory(
+  id: string,
+  conversation: Conversation | undefined,
+): MessageHistoryState {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  const queryKey = useMemo(() => listMessagesQueryKey({ client, path: { id } }), [client, id]);
+  const getCachedHistory = (): MessageHistory | undefined => queryClient.getQueryData(queryKey);
+  const fetchPage: FetchPage = async (query) =>
+    (await listMessages({ client, path: { id }, query })).data;
+
+  const query = useQuery({
+    queryKey,
+    queryFn: async () => {
+      const update = await fetchMissedMessages(fetchPage, getCachedHistory()?.lastSequence);
+      return mergeHistories(getCachedHistory() ?? update, update);
+    },
+    initialData: () => conversation && createHistory(conversation.lastMessage),
+    initialDataUpdatedAt: 0,
+  });
+  const firstSequence = query.data?.firstSequence ?? 1;
+
+  const earlierPage = useMutation({
+    mutationFn: () => fetchRange(fetchPage, { limit: PAGE_SIZE, beforeSequence: firstSequence }),
+    onSuccess: (range) =>
+      queryClient.setQueryData<MessageHistory>(
+        queryKey,
+        (history) => history && mergeHistories(history, range),
+      ),
+  });
+
+  useEffect(
+    () => () => {
+      const cachedQuery = queryClient.getQueryCache().find<MessageHistory>({ queryKey });
+      const history = cachedQuery?.state.data;
+      if (history) cachedQuery.setState({ data: trimHistory(history) });
+    },
+    [queryClient, queryKey],
+  );
+
+  return {
+    query,
+    hasEarlier: firstSequence > 1,
+    isLoadingEarlier: earlierPage.isPending || query.isFetching,
+    loadEarlier: () => earlierPage.mutate(),
+  };
+}

@@ -1,0 +1,97 @@
+import { updateProfile } from "@crewgrid/api-client";
+import type { Page } from "@playwright/test";
+
+import {
+  captureScreen,
+  expect,
+  failRequests,
+  holdRequests,
+  openApp,
+  PHOTO_PATH,
+  setOnline,
+  test,
+} from "../support";
+
+async function captureWhenVisible(page: Page, text: string | RegExp, name: string): Promise<void> {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await captureScreen(page, `chat/${name}`);
+}
+
+test("conversation list", async ({ page, server }) => {
+  const member = await server.signInToDemo("member");
+  const releaseRequests = await holdRequests(page, "/conversations");
+  await openApp(page, member, "/messages");
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await captureScreen(page, "chat/list-loading");
+
+  await releaseRequests();
+  await expect(page.getByRole("button", { name: /with Callum Reid/ })).toBeVisible();
+  await captureScreen(page, "chat/list", ["small", "desktop"]);
+
+  await page.getByRole("button", { name: "New message" }).click();
+  await captureWhenVisible(page, "Your connections", "new");
+
+  await openApp(page, await server.createMember(), "/messages");
+  await captureWhenVisible(page, "No conversations yet", "list-empty");
+
+  await failRequests(page, "/conversations");
+  await openApp(page, member, "/messages");
+  await captureWhenVisible(page, "Retry", "list-error");
+});
+
+test("thread", async ({ page, server }) => {
+  await openApp(page, await server.signInToDemo("member"), "/messages");
+  await page.getByRole("button", { name: /with Callum Reid/ }).click();
+  await expect(page.getByText("That view beats the flare stack.")).toBeVisible();
+  await expect(page.getByText("Reconnecting")).toBeHidden();
+  await captureScreen(page, "chat/thread", ["small", "desktop"]);
+
+  await page.getByRole("button", { name: "Message options" }).first().click();
+  await captureWhenVisible(page, "Report message", "message-options");
+  await page.getByRole("button", { name: "Report message" }).click();
+  await captureWhenVisible(page, "Send report", "message-report");
+  await page.keyboard.press("Escape");
+
+  const fileChooser = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: "Add a photo" }).click();
+  await (await fileChooser).setFiles(PHOTO_PATH);
+  await page
+    .getByRole("textbox")
+    .fill("Applied this morning. Here is the view from my office for comparison.");
+  await captureWhenVisible(page, "Photo ready to send", "thread-draft");
+
+  await setOnline(page, false);
+  await captureWhenVisible(page, /back online/, "thread-offline");
+});
+
+test("thread while connecting", async ({ page, server }) => {
+  const member = await server.signInToDemo("member");
+  await page.routeWebSocket(/\/ws/, (socket) => socket.close());
+  await openApp(page, member, "/messages");
+  await page.getByRole("button", { name: /with Graham Petrie/ }).click();
+  await captureWhenVisible(page, /Send me the dates/, "thread-reconnecting");
+
+  await holdRequests(page, /^\/conversations\//);
+  await openApp(page, member, page.url());
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await captureScreen(page, "chat/thread-loading");
+});
+
+test("thread with privacy limits", async ({ page, server }) => {
+  const [sender, recipient] = [
+    await server.createMember(),
+    await server.createMember({ name: "Freya Lund" }),
+  ];
+  const body = { messagePrivacy: "connections" } as const;
+  await updateProfile({ client: sender.client, body });
+  await openApp(page, recipient, `/messages/new?recipientId=${sender.id}`);
+  await captureWhenVisible(page, /not accepting messages/, "new-refused");
+
+  await openApp(page, sender, `/messages/new?recipientId=${recipient.id}`);
+  await captureWhenVisible(page, "No messages yet", "thread-empty");
+
+  await updateProfile({ client: recipient.client, body });
+  await page.getByRole("textbox").fill("Are you still looking for a rigger?");
+  await page.getByRole("button", { name: "Send" }).click();
+  await captureWhenVisible(page, /Connect to keep talking/, "thread-failed");
+});
