@@ -33,7 +33,8 @@ export type SectionDefinition<Entry, Values extends FieldValues, Content> = {
 };
 
 /** The form of a `SectionDefinition`. */
-export type FormOf<Section> =
-  Section extends SectionDefinition<infer _Entry, infer Values, infer Content>
-    ? UseFormReturn<Values, unknown, Content>
-    : never;
+export type FormOf<Section> = Section extends {
+  createSchema: (target: never) => ZodType<infer Content, infer Values extends FieldValues>;
+}
+  ? UseFormReturn<Values, unknown, Content>
+  : never;
