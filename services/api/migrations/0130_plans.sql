@@ -3,6 +3,7 @@ CREATE TYPE plan_order_status AS ENUM ('pending', 'confirmed', 'rejected', 'canc
 CREATE TABLE plan_orders (
     id uuid PRIMARY KEY,
     company_id uuid NOT NULL REFERENCES companies ON DELETE CASCADE,
+    orderer_id uuid REFERENCES users ON DELETE SET NULL,
     order_number integer GENERATED ALWAYS AS IDENTITY (START WITH 100001),
     reference text NOT NULL GENERATED ALWAYS AS ('CG-' || order_number::text) STORED,
     term_months integer NOT NULL,
@@ -19,6 +20,23 @@ CREATE TABLE plan_orders (
 
 CREATE UNIQUE INDEX plan_orders_one_pending ON plan_orders (company_id) WHERE status = 'pending';
 CREATE INDEX plan_orders_by_company ON plan_orders (company_id, order_number);
+CREATE INDEX plan_orders_by_orderer ON plan_orders (orderer_id);
+
+-- The billing details are often the orderer's own, so they go with the orderer's account.
+CREATE FUNCTION erase_billing_details() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    NEW.billing_name := '';
+    NEW.billing_email := '';
+    NEW.billing_address := '';
+    IF NEW.status = 'pending' THEN
+        NEW.status := 'cancelled';
+    END IF;
+    RETURN NEW;
+END
+$$;
+
+CREATE TRIGGER plan_orders_erase_billing_details BEFORE UPDATE OF orderer_id ON plan_orders
+FOR EACH ROW WHEN (NEW.orderer_id IS NULL) EXECUTE FUNCTION erase_billing_details();
 
 CREATE TYPE plan_order_view AS (
     id uuid, company company_summary, reference text, term_months integer, amount integer,

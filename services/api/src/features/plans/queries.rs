@@ -70,14 +70,15 @@ pub async fn insert_order(
     connection: &mut PgConnection,
     order_id: Uuid,
     company_id: Uuid,
+    orderer_id: Uuid,
     request: &CreatePlanOrderRequest,
     price: &PlanPrice,
     now: DateTime<Utc>,
 ) -> sqlx::Result<bool> {
     let result = sqlx::query!(
         "INSERT INTO plan_orders (id, company_id, term_months, amount, currency, billing_name,
-                                  billing_email, billing_address, created_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) ON CONFLICT DO NOTHING",
+                                  billing_email, billing_address, created_at, orderer_id)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10) ON CONFLICT DO NOTHING",
         order_id,
         company_id,
         price.term_months,
@@ -87,6 +88,7 @@ pub async fn insert_order(
         request.billing_email.as_str(),
         request.billing_address,
         now,
+        orderer_id,
     )
     .execute(connection)
     .await?;

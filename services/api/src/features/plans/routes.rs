@@ -70,7 +70,17 @@ pub async fn create_plan_order(
     ORDER_LIMIT
         .consume(&mut transaction, member.id, 1, now)
         .await?;
-    if !queries::insert_order(&mut transaction, order_id, *id, &body, &price, now).await? {
+    if !queries::insert_order(
+        &mut transaction,
+        order_id,
+        *id,
+        member.id,
+        &body,
+        &price,
+        now,
+    )
+    .await?
+    {
         return Err(ApiError::conflict(
             "An order is already waiting for payment. Cancel it to place another.",
         ));

@@ -3,7 +3,7 @@ use graphile_worker::{Cron, IntoTaskHandlerResult, TaskHandler, WorkerContext, W
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
-use super::{mail::compose_order_mail, queries, rules};
+use super::{mail::compose_order_mail, queries, rules, types::PlanOrderStatus};
 use crate::{
     features::{
         companies,
@@ -39,7 +39,8 @@ impl TaskHandler for SendPlanOrderMail {
     async fn run(self, context: WorkerContext) -> impl IntoTaskHandlerResult {
         let state = get_state(&context);
         let mut connection = state.pool.acquire().await?;
-        let Some(order) = queries::find_order(&mut connection, self.order_id).await? else {
+        let order = queries::find_order(&mut connection, self.order_id).await?;
+        let Some(order) = order.filter(|order| order.status == PlanOrderStatus::Pending) else {
             return Ok(());
         };
         let address = match self.recipient {
