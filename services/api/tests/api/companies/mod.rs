@@ -1,1 +1,6 @@
+mod admins;
 pub mod fixtures;
+mod pages;
+mod permissions;
+mod search;
+mod verification;
