@@ -9,6 +9,7 @@ use serde_json::{Value, json};
 
 use super::Demo;
 
+const COMPANIES: &str = include_str!("../../data/companies.toml");
 const PICTURES: &str = include_str!("../../data/company_pictures.svg");
 
 #[derive(Deserialize)]
@@ -19,6 +20,8 @@ struct DemoCompanies {
 #[derive(Deserialize)]
 struct DemoCompany {
     founder: String,
+    #[serde(default)]
+    admins: Vec<String>,
     color: String,
     logo: String,
     banner: Option<String>,
@@ -44,7 +47,7 @@ struct DemoOrder {
 }
 
 pub async fn seed_companies(demo: &mut Demo) -> Result<()> {
-    let data: DemoCompanies = toml::from_str(include_str!("../../data/companies.toml"))?;
+    let data: DemoCompanies = toml::from_str(COMPANIES)?;
     for (index, company) in (1..).zip(data.companies) {
         demo.set_clock_back(TimeDelta::days(75));
         let company_id = create_company(demo, &company).await;
@@ -66,6 +69,23 @@ pub async fn seed_companies(demo: &mut Demo) -> Result<()> {
             .insert(company.content.get_str("name").to_owned(), company_id);
     }
     demo.set_clock_back(TimeDelta::days(75));
+    Ok(())
+}
+
+/// Runs after the network step, because an admin must be a connection of the founder.
+pub async fn seed_admins(demo: &Demo) -> Result<()> {
+    let data: DemoCompanies = toml::from_str(COMPANIES)?;
+    for company in data.companies {
+        let company_id = &demo.record_ids[company.content.get_str("name")];
+        let founder = demo.get_member(&company.founder);
+        for handle in &company.admins {
+            let path = format!(
+                "/companies/{company_id}/admins/{}",
+                demo.get_member(handle).id
+            );
+            founder.put(path, json!({})).await.expect_success();
+        }
+    }
     Ok(())
 }
 

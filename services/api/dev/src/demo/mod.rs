@@ -4,6 +4,7 @@ mod applications;
 mod chat;
 mod companies;
 mod forum;
+mod generated_applicants;
 mod jobs;
 mod members;
 mod moderation;
@@ -56,7 +57,9 @@ pub async fn seed_database(config: &Config, media_directory: &Path) -> Result<()
     companies::seed_companies(&mut demo).await?;
     profiles::seed_profiles(&mut demo).await?;
     network::seed_network(&mut demo).await?;
+    companies::seed_admins(&demo).await?;
     jobs::seed_jobs(&mut demo).await?;
+    generated_applicants::seed_generated_applicants(&demo).await?;
     applications::seed_applications(&mut demo).await?;
     projects::seed_projects(&mut demo).await?;
     posts::seed_posts(&mut demo).await?;

@@ -13,7 +13,7 @@ mod upload_routes;
 
 use sqlx::PgConnection;
 pub use tasks::{DeleteUnusedMedia, register_tasks};
-pub use types::MediaPurpose;
+pub use types::{FileVariant, MediaPurpose};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
