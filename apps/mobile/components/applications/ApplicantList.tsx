@@ -105,7 +105,8 @@ export function ApplicantList({
   const isLocked = getApiError(query.error)?.code === "premium_required";
   return (
     <PagedList
-      query={query}
+      // While another filter loads, the previous counts stay but its rows must not be selectable.
+      query={{ ...query, data: query.isPlaceholderData ? undefined : query.data }}
       variant="rows"
       header={
         page &&

@@ -2,7 +2,6 @@ import type { CompanySummary, JobSummary } from "@crewgrid/api-client";
 import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
-import { spacing } from "../../theme/tokens";
 import { formatLocation } from "../../utils/countries";
 import { CompanyLogo } from "../media/CompanyLogo";
 import { Column, Row } from "../ui/Stack";
@@ -22,12 +21,12 @@ export function JobIdentity({ job, company, style }: JobIdentityProps): ReactEle
       <CompanyLogo company={company} />
       <Column fill>
         <Text variant="heading">{job.title}</Text>
-        <Row wrap style={styles.details}>
-          <Text variant="caption" color="secondary">
+        <Row gap="xs">
+          <Text variant="caption" color="secondary" numberOfLines={1} style={styles.companyName}>
             {company.name}
           </Text>
           {company.verified && <VerifiedMark size={14} />}
-          <Text variant="caption" color="secondary">
+          <Text variant="caption" color="secondary" numberOfLines={1} style={styles.location}>
             {`· ${formatLocation(job.location, job.country)}`}
           </Text>
         </Row>
@@ -36,4 +35,4 @@ export function JobIdentity({ job, company, style }: JobIdentityProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ details: { columnGap: spacing.xs } });
+const styles = StyleSheet.create({ companyName: { flexShrink: 1 }, location: { flex: 1 } });

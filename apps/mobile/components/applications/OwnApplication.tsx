@@ -1,5 +1,6 @@
 import type { Application } from "@crewgrid/api-client";
 import { router } from "expo-router";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -7,7 +8,9 @@ import { ScrollContent } from "../layout/ScrollContent";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
+import { Icon } from "../ui/Icon";
 import { SectionHeader } from "../ui/SectionHeader";
+import { Row } from "../ui/Stack";
 import { JobIdentity } from "./JobIdentity";
 import { StatusHistory } from "./StatusHistory";
 import { SubmissionCard } from "./SubmissionCard";
@@ -29,7 +32,10 @@ export function OwnApplication({ application }: { application: Application }): R
       )}
       {job.status === "closed" && <Banner message={t("applications.mine.jobClosed")} />}
       <Card onPress={jobHidden ? undefined : () => router.push(`/jobs/${job.id}`)}>
-        <JobIdentity job={job} company={company} />
+        <Row gap="sm">
+          <JobIdentity job={job} company={company} style={{ flex: 1 }} />
+          {!jobHidden && <Icon icon={ChevronRight} size={18} color="secondary" />}
+        </Row>
       </Card>
       <Card>
         <SectionHeader title={t("applications.history")} />

@@ -41,6 +41,10 @@ export function ReceivedApplication({
           )}
         />
       )}
+      <SubmissionCard
+        application={application}
+        title={t("applications.review.submission", { title: job.title })}
+      />
       {!review && isOnline && (
         <Skeleton>
           <RowsSkeleton count={3} />
@@ -49,10 +53,6 @@ export function ReceivedApplication({
       {details && details.certificationMatch.requirements.length > 0 && (
         <MatchCard match={details.certificationMatch} subject="applicant" />
       )}
-      <SubmissionCard
-        application={application}
-        title={t("applications.review.submission", { title: job.title })}
-      />
       {review?.isPremium === true && (
         <NotesCard applicationId={application.id} notes={review.notes} />
       )}

@@ -7,7 +7,7 @@ import { ActivityIndicator } from "react-native";
 import { useExportFileMutation } from "../../hooks/useExportFileMutation";
 import { spacing } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";
-import { LinkedText } from "../ui/LinkedText";
+import { ExpandableText } from "../ui/ExpandableText";
 import { ListRow } from "../ui/ListRow";
 import { RowGroup } from "../ui/RowGroup";
 import { Column } from "../ui/Stack";
@@ -42,7 +42,7 @@ export function SubmissionCard({ application, title }: SubmissionCardProps): Rea
           <Text variant="caption" color="secondary">
             {t("applications.coverNote")}
           </Text>
-          <LinkedText selectable text={coverNote} />
+          <ExpandableText selectable text={coverNote} />
         </Column>
       )}
     </RowGroup>

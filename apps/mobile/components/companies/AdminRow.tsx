@@ -39,7 +39,7 @@ export function AdminRow({ companyId, admin, isRemovable }: AdminRowProps): Reac
         onClose={() => setIsConfirming(false)}
         title={t(`companies.admins.${wording}.title`, { name })}
         message={t(`companies.admins.${wording}.message`)}
-        confirmLabel={t(`companies.admins.${wording}.label`)}
+        confirmLabel={t(`companies.admins.${wording}.confirm`)}
         mutation={removal}
         onSuccess={isCurrentUser ? () => router.dismissTo("/profile") : undefined}
       />

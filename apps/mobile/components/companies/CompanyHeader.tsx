@@ -12,7 +12,9 @@ import { View } from "react-native";
 import { getReadableTextColor } from "../../theme/brandColor";
 import { createThemedStyles } from "../../theme/createThemedStyles";
 import { useIsWideWindow } from "../../theme/useIsWideWindow";
-import { formatCompanyDetails } from "../../utils/companies";
+import { getCategoryName } from "../../utils/categories";
+import { formatLocation } from "../../utils/countries";
+import { joinDetails } from "../../utils/text";
 import { CompanyLogo } from "../media/CompanyLogo";
 import { RemoteImage } from "../media/RemoteImage";
 import { CompanyFollowButton } from "../network/CompanyFollowButton";
@@ -28,8 +30,8 @@ export function CompanyHeader({ company, followerCount }: CompanyHeaderProps): R
   const { t } = useTranslation();
   const styles = useStyles();
   const isWideWindow = useIsWideWindow();
-  const { name, bannerUrl, brandColor, website } = company;
-  const details = formatCompanyDetails(company);
+  const { name, bannerUrl, brandColor, website, category, country } = company;
+  const details = joinDetails(category && getCategoryName(category), formatLocation(null, country));
   const brandTextStyle = brandColor !== null && { color: getReadableTextColor(brandColor) };
 
   return (

@@ -4,7 +4,9 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCompanySearchQuery } from "../../hooks/companies/companyQueries";
-import { formatCompanyDetails } from "../../utils/companies";
+import { getCategoryName } from "../../utils/categories";
+import { formatLocation } from "../../utils/countries";
+import { joinDetails } from "../../utils/text";
 import { CompanyFollowButton } from "../network/CompanyFollowButton";
 import { RowsSkeleton } from "../skeletons/RowsSkeleton";
 import { EmptyState } from "../states/EmptyState";
@@ -26,11 +28,14 @@ export function CompanySearchResults({ q, header }: CompanySearchResultsProps): 
       renderItem={(company) => (
         <CompanyRow
           company={company}
-          subtitle={formatCompanyDetails(company)}
+          subtitle={company.category && getCategoryName(company.category)}
           action={!company.isAdmin && <CompanyFollowButton company={company} />}
         >
-          <Text variant="caption" color={company.openJobCount > 0 ? "cyan" : "secondary"}>
-            {t("companies.openJobCount", { count: company.openJobCount })}
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {joinDetails(
+              t("companies.openJobCount", { count: company.openJobCount }),
+              formatLocation(null, company.country),
+            )}
           </Text>
         </CompanyRow>
       )}

@@ -36,7 +36,7 @@ function RejectionSheet({ target, companyName, onClose }: RejectionSheetProps): 
       footer={
         <SubmitButton
           variant="danger"
-          label={t("companies.decisions.decline")}
+          label={t("companies.decisions.declineConfirm")}
           isLoading={isSubmitting}
           onPress={submit}
         />
@@ -100,7 +100,7 @@ export function DecisionCard({ kind, request, children }: DecisionCardProps): Re
           isDestructive={false}
           title={t(`companies.decisions.${kind}.approveTitle`, { name })}
           message={t(`companies.decisions.${kind}.approveMessage`)}
-          confirmLabel={t(`companies.decisions.${kind}.approve`)}
+          confirmLabel={t(`companies.decisions.${kind}.approveConfirm`)}
           mutation={approval}
         />
         {openSheet === "rejection" && (

@@ -1,6 +1,6 @@
 import { useScrollToTop } from "expo-router";
 import { type ReactElement, type ReactNode, useRef } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { Platform, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing } from "../../theme/tokens";
@@ -15,6 +15,8 @@ export function ScrollContent({ children }: { children: ReactNode }): ReactEleme
   return (
     <ScrollView
       ref={scrollRef}
+      // Lets a keyboard scroll content that has no control of its own.
+      tabIndex={Platform.OS === "web" ? 0 : undefined}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}

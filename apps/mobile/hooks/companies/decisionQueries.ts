@@ -51,7 +51,7 @@ function useRemoveFromQueue(): (id: string) => void {
   const invalidateQueries = useInvalidateQueries();
   return (id) => {
     removeRecord(id);
-    invalidateQueries("listPlanOrders", "listVerificationRequests");
+    invalidateQueries("listPlanOrders", "listVerificationRequests", "getModerationCounts");
   };
 }
 

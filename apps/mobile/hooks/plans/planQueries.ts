@@ -63,8 +63,8 @@ export function usePlanOrderForm(
     schema: orderSchema,
     defaultValues: {
       termMonths: latestOrder?.termMonths ?? 1,
-      billingName: latestOrder?.billingName ?? company.name,
-      billingEmail: latestOrder?.billingEmail ?? email,
+      billingName: latestOrder?.billingName || company.name,
+      billingEmail: latestOrder?.billingEmail || email,
       billingAddress: latestOrder?.billingAddress ?? "",
     },
     draftKey: `planOrder:${company.id}`,
