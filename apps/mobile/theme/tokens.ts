@@ -12,6 +12,7 @@ export const sizes = {
   smallControl: 36,
   header: 52,
   sidebar: 240,
+  narrowColumn: 420,
   column: 640,
   narrowWindow: 360,
   wideWindow: 1024,

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { FormScreen, type FormScreenProps } from "../layout/FormScreen";
 import { Column } from "../ui/Stack";
 import { Text } from "../ui/Text";
+import { BrandFrame } from "./BrandFrame";
 import { RequestErrorBanner } from "./RequestErrorBanner";
 
 export type StepScreenProps = FormScreenProps & { summary: string; error?: Error | null };
@@ -17,25 +18,27 @@ export function StepScreen({
   ...formProps
 }: StepScreenProps): ReactElement {
   return (
-    <FormScreen
-      backButton="back"
-      hasBorder={false}
-      titleContent={<View />}
-      footer={
-        <>
-          <RequestErrorBanner error={error} onRetry={formProps.onSubmit} />
-          {footer}
-        </>
-      }
-      {...formProps}
-    >
-      <Column style={{ gap: 6 }}>
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.5}>
-          {formProps.title}
-        </Text>
-        <Text color="secondary">{summary}</Text>
-      </Column>
-      {children}
-    </FormScreen>
+    <BrandFrame>
+      <FormScreen
+        backButton="back"
+        hasBorder={false}
+        titleContent={<View />}
+        footer={
+          <>
+            <RequestErrorBanner error={error} onRetry={formProps.onSubmit} />
+            {footer}
+          </>
+        }
+        {...formProps}
+      >
+        <Column style={{ gap: 6 }}>
+          <Text role="heading" variant="display" maxFontSizeMultiplier={1.5}>
+            {formProps.title}
+          </Text>
+          <Text color="secondary">{summary}</Text>
+        </Column>
+        {children}
+      </FormScreen>
+    </BrandFrame>
   );
 }

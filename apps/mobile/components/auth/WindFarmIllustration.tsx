@@ -88,6 +88,6 @@ export function WindFarmIllustration(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 2, minHeight: 92, maxHeight: 300 },
+  frame: { flexGrow: 2, minHeight: 92, maxHeight: 250 },
   drawing: { position: "absolute" },
 });

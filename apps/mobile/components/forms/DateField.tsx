@@ -1,11 +1,12 @@
 import Calendar from "lucide-react-native/icons/calendar";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { usePlatform } from "../../hooks/usePlatform";
+import { sizes } from "../../theme/tokens";
+import { typography } from "../../theme/typography";
 import {
   type DatePrecision,
   formatPartialDate,
@@ -13,12 +14,15 @@ import {
   getPeriodStart,
   toPartialDate,
 } from "../../utils/partialDate";
+import { Button } from "../ui/Button";
 import { Chip } from "../ui/Chip";
-import { IconButton } from "../ui/IconButton";
 import { OptionSheet } from "../ui/OptionSheet";
 import { Column, Row } from "../ui/Stack";
 import { Field, type FieldProps } from "./Field";
 import { FieldBox } from "./FieldBox";
+
+/** Keeps the label's line as tall with the Clear button as without it. */
+const CLEAR_BUTTON_MARGIN = (typography.label.lineHeight - sizes.touchTarget) / 2;
 
 type PrecisionChipProps = {
   fieldLabel: string;
@@ -108,8 +112,19 @@ export function DateField<Values extends FieldValues, Output>({
     field.onChange(toPartialDate(date, newPrecision));
   }
 
+  const clearButton = labelProps.isOptional && value !== null && (
+    <Button
+      variant="text"
+      size="small"
+      label={t("common.clear")}
+      accessibilityLabel={t("common.clearNamed", { name: labelProps.label })}
+      onPress={() => changeDay(null)}
+      style={{ marginVertical: CLEAR_BUTTON_MARGIN }}
+    />
+  );
+
   return (
-    <Field {...labelProps} focusRef={ref} error={fieldState.error?.message}>
+    <Field {...labelProps} accessory={clearButton} focusRef={ref} error={fieldState.error?.message}>
       <Row gap="sm">
         <Column fill>
           <DatePicker
@@ -134,15 +149,6 @@ export function DateField<Values extends FieldValues, Output>({
             date={date}
             value={precision}
             onChange={changePrecision}
-          />
-        )}
-        {labelProps.isOptional && value !== null && (
-          <IconButton
-            icon={X}
-            iconSize={18}
-            color="secondary"
-            label={t("common.clearNamed", { name: labelProps.label })}
-            onPress={() => changeDay(null)}
           />
         )}
       </Row>
