@@ -3,33 +3,21 @@ import { useTranslation } from "react-i18next";
 
 import { useConfirmEmailForm } from "../../hooks/auth/authForms";
 import { useRequestCodeMutation } from "../../hooks/auth/useRequestCodeMutation";
-import { CodeField } from "../forms/CodeField";
 import { Button } from "../ui/Button";
-import { ResendCodeButton } from "./ResendCodeButton";
+import { CodeStepScreen } from "./CodeStepScreen";
 import { StepScreen } from "./StepScreen";
 
 function ConfirmationCodeStep({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
-  const { form, submit, isSubmitting, error } = useConfirmEmailForm();
+  const codeForm = useConfirmEmailForm();
   return (
-    <StepScreen
-      title={t("auth.code.title")}
+    <CodeStepScreen
+      purpose="confirmEmail"
+      email={email}
+      codeForm={codeForm}
       summary={t("auth.confirmEmail.sent", { email })}
       submitLabel={t("auth.confirmEmail.confirm")}
-      onSubmit={submit}
-      isSubmitting={isSubmitting}
-      error={error}
-    >
-      <CodeField
-        control={form.control}
-        name="code"
-        label={t("auth.code.label")}
-        hint={t("auth.code.hint")}
-        enterKeyHint="done"
-        onSubmitEditing={submit}
-      />
-      <ResendCodeButton purpose="confirmEmail" email={email} />
-    </StepScreen>
+    />
   );
 }
 

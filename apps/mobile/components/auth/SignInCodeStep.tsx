@@ -3,11 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { useSignInCodeForm } from "../../hooks/auth/authForms";
 import { useSession } from "../../hooks/useSession";
-import { CodeField } from "../forms/CodeField";
 import { MagicSignIn, type SessionHandler } from "./MagicSignIn";
 import type { CodeStepProps } from "./MailedCodeFlow";
-import { ResendCodeButton } from "./ResendCodeButton";
-import { StepScreen } from "./StepScreen";
+import { CodeStepScreen } from "./CodeStepScreen";
 
 function SignInCodeForm({
   email,
@@ -15,27 +13,16 @@ function SignInCodeForm({
   onVerified,
 }: CodeStepProps & { onVerified: SessionHandler }): ReactElement {
   const { t } = useTranslation();
-  const { form, submit, isSubmitting, error } = useSignInCodeForm(email, onVerified);
+  const codeForm = useSignInCodeForm(email, onVerified);
   return (
-    <StepScreen
-      title={t("auth.code.title")}
+    <CodeStepScreen
+      purpose="signIn"
+      email={email}
+      codeForm={codeForm}
       summary={t("auth.magicLink.sent", { email })}
       submitLabel={t("auth.signIn.title")}
       onBack={onBack}
-      onSubmit={submit}
-      isSubmitting={isSubmitting}
-      error={error}
-    >
-      <CodeField
-        control={form.control}
-        name="code"
-        label={t("auth.code.label")}
-        hint={t("auth.code.hint")}
-        enterKeyHint="go"
-        onSubmitEditing={submit}
-      />
-      <ResendCodeButton purpose="signIn" email={email} />
-    </StepScreen>
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { type AccessibilityProps, View } from "react-native";
 
 import { createThemedStyles } from "../../theme/createThemedStyles";
 import { useTheme } from "../../theme/useTheme";
@@ -11,19 +11,22 @@ export type ProgressProps = {
   label: string;
 };
 
+export function getProgressAccessibility(label: string, percent: number): AccessibilityProps {
+  return {
+    accessible: true,
+    role: "progressbar",
+    "aria-label": label,
+    "aria-valuemin": 0,
+    "aria-valuemax": 100,
+    "aria-valuenow": percent,
+  };
+}
+
 export function ProgressBar({ progress, label }: ProgressProps): ReactElement {
   const styles = useStyles();
   const percent = Math.round(progress * 100);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={[styles.bar, styles.track]}
-    >
+    <View {...getProgressAccessibility(label, percent)} style={[styles.bar, styles.track]}>
       <View style={[styles.bar, styles.fill, { width: `${percent}%` }]} />
     </View>
   );

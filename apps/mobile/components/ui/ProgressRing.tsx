@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
 import { useTheme } from "../../theme/useTheme";
-import type { ProgressProps } from "./ProgressBar";
+import { getProgressAccessibility, type ProgressProps } from "./ProgressBar";
 import { Text } from "./Text";
 
 const SIZE = 48;
@@ -17,15 +17,7 @@ export function ProgressRing({ progress, label }: ProgressProps): ReactElement {
   const percent = Math.round(progress * 100);
   const circle = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: "none" };
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.ring}
-    >
+    <View {...getProgressAccessibility(label, percent)} style={styles.ring}>
       <View style={styles.drawing}>
         <Svg width={SIZE} height={SIZE}>
           <Circle {...circle} stroke={colors.border} />
