@@ -19,6 +19,7 @@ CREATE TABLE projects (
 
 CREATE INDEX projects_by_owner ON projects (owner_id);
 CREATE INDEX projects_by_time ON projects (created_at, id);
+CREATE INDEX projects_by_category ON projects (category, created_at, id);
 CREATE INDEX projects_search ON projects USING gin (search_vector) WITH (fastupdate = off);
 
 -- The owner has a row here too.
@@ -45,9 +46,10 @@ CREATE TYPE project_view AS (
 -- The projects that viewer_id may see and that pass the filters, each of which may be null.
 CREATE FUNCTION list_project_views(
     viewer_id uuid, category_filter category, status_filter project_status
-) RETURNS TABLE (id uuid, created_at timestamptz, search_vector tsvector, project project_view)
-LANGUAGE sql STABLE AS $$
-    SELECT id, created_at, search_vector, (
+) RETURNS TABLE (
+    id uuid, category category, created_at timestamptz, search_vector tsvector, project project_view
+) LANGUAGE sql STABLE AS $$
+    SELECT id, category, created_at, search_vector, (
         id,
         owner_id,
         (SELECT summarize_member(profiles) FROM profiles WHERE user_id = owner_id),

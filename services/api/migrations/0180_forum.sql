@@ -6,7 +6,7 @@ CREATE TABLE forum_threads (
     title text NOT NULL,
     body text NOT NULL,
     reply_count integer NOT NULL DEFAULT 0,
-    answer_id uuid UNIQUE,
+    answer_id uuid,
     hidden boolean NOT NULL DEFAULT false,
     last_activity_at timestamptz NOT NULL,
     created_at timestamptz NOT NULL,
@@ -19,6 +19,8 @@ CREATE TABLE forum_threads (
 CREATE INDEX forum_threads_by_activity ON forum_threads (last_activity_at, id);
 CREATE INDEX forum_threads_by_category ON forum_threads (category, last_activity_at, id);
 CREATE INDEX forum_threads_by_author ON forum_threads (author_id);
+-- Not unique: changing a unique column waits for the key-share lock of every reply being inserted.
+CREATE INDEX forum_threads_by_answer ON forum_threads (answer_id) WHERE answer_id IS NOT NULL;
 CREATE INDEX forum_threads_search ON forum_threads USING gin (search_vector) WITH (fastupdate = off);
 
 CREATE TABLE forum_replies (
@@ -75,9 +77,11 @@ CREATE TYPE thread_view AS (
 );
 
 CREATE FUNCTION list_thread_views(viewer_id uuid)
-RETURNS TABLE (id uuid, category category, last_activity_at timestamptz, thread thread_view)
-LANGUAGE sql STABLE AS $$
-    SELECT id, category, last_activity_at, (
+RETURNS TABLE (
+    id uuid, category category, last_activity_at timestamptz, search_vector tsvector,
+    thread thread_view
+) LANGUAGE sql STABLE AS $$
+    SELECT id, category, last_activity_at, search_vector, (
         id, author_id,
         (SELECT summarize_member(profiles) FROM profiles WHERE user_id = author_id),
         category, title, body, reply_count,

@@ -9,6 +9,10 @@ INSERT INTO forum_categories (category) SELECT unnest(enum_range(NULL::category)
 
 CREATE FUNCTION update_thread_count() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
+    -- A fixed lock order, so that two threads that move in opposite directions do not deadlock.
+    PERFORM FROM forum_categories WHERE category IN (OLD.category, NEW.category)
+    ORDER BY category FOR NO KEY UPDATE;
+
     IF TG_OP <> 'INSERT' AND NOT OLD.hidden AND NOT is_suspended(OLD.author_id) THEN
         UPDATE forum_categories SET thread_count = thread_count - 1 WHERE category = OLD.category;
     END IF;

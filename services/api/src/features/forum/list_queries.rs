@@ -4,7 +4,7 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::types::{ForumCategory, ForumThread, ThreadFilter};
+use super::types::{ForumCategory, ForumThread};
 use crate::{
     domain::Category,
     http::{ApiResult, Page, PageQuery, TimeCursor},
@@ -70,46 +70,6 @@ pub async fn list_threads(
     Ok(page.build_page(threads, get_sort_key))
 }
 
-/// Orders by match, then by last activity. A thread that matches only in a reply comes last.
-pub async fn search_threads(
-    connection: &mut PgConnection,
-    viewer_id: Uuid,
-    filter: &ThreadFilter,
-    page: &PageQuery,
-) -> ApiResult<Page<ForumThread>> {
-    let (before_rank, before) = page
-        .decode_cursor()?
-        .unwrap_or((i32::MAX, TimeCursor::NEWEST));
-    let rows = sqlx::query!(
-        r#"WITH matches AS (
-               SELECT id, rank_search_match(search_vector, search) AS rank
-               FROM forum_threads, build_search_query($2) AS search
-               WHERE search_vector @@ search.expanded
-               UNION ALL
-               SELECT thread_id, -1 FROM forum_replies, build_search_query($2) AS search,
-                   check_visibility($1, author_id, hidden)
-               WHERE search_vector @@ search.expanded
-           )
-           SELECT thread AS "thread!: ForumThread", rank AS "rank!"
-           FROM (SELECT id, max(rank) AS rank FROM matches GROUP BY id) AS best_matches
-           JOIN list_thread_views($1) USING (id)
-           WHERE coalesce(category = $3, true) AND (rank, last_activity_at, id) < ($4, $5, $6)
-           ORDER BY rank DESC, last_activity_at DESC, id DESC LIMIT $7"#,
-        viewer_id,
-        filter.q,
-        filter.category as Option<Category>,
-        before_rank,
-        before.time,
-        before.id,
-        page.get_row_limit(),
-    )
-    .fetch_all(connection)
-    .await?;
-    Ok(page
-        .build_page(rows, |row| (row.rank, get_sort_key(&row.thread)))
-        .map(|row| row.thread))
-}
-
-fn get_sort_key(thread: &ForumThread) -> TimeCursor {
+pub fn get_sort_key(thread: &ForumThread) -> TimeCursor {
     TimeCursor::new(thread.last_activity_at, thread.id)
 }

@@ -5,6 +5,7 @@ mod queries;
 mod reply_queries;
 mod reply_routes;
 mod routes;
+mod search_queries;
 mod tasks;
 mod types;
 

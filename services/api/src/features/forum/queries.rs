@@ -24,6 +24,22 @@ pub async fn get_visible_thread(
     .ok_or_else(|| ApiError::not_found("thread"))
 }
 
+/// A change to a reply updates its thread through a trigger. Locking the thread first keeps the lock
+/// order of `delete_thread` and `set_answer`, which would otherwise deadlock with that change.
+pub async fn lock_thread_of_reply(
+    connection: &mut PgConnection,
+    reply_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "SELECT FROM forum_threads WHERE id = (SELECT thread_id FROM forum_replies WHERE id = $1)
+         FOR NO KEY UPDATE",
+        reply_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
 pub async fn insert_thread(
     connection: &mut PgConnection,
     thread_id: Uuid,

@@ -2,7 +2,10 @@ use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::types::{ForumReply, ForumThread};
+use super::{
+    queries::lock_thread_of_reply,
+    types::{ForumReply, ForumThread},
+};
 use crate::http::{ApiError, ApiResult, Page, PageQuery, TimeCursor};
 
 pub async fn list_replies(
@@ -101,6 +104,7 @@ pub async fn update_reply(
 }
 
 pub async fn delete_reply(connection: &mut PgConnection, reply_id: Uuid) -> sqlx::Result<()> {
+    lock_thread_of_reply(connection, reply_id).await?;
     sqlx::query!("DELETE FROM forum_replies WHERE id = $1", reply_id)
         .execute(connection)
         .await?;
@@ -112,6 +116,7 @@ pub async fn set_reply_hidden(
     reply_id: Uuid,
     hidden: bool,
 ) -> sqlx::Result<()> {
+    lock_thread_of_reply(connection, reply_id).await?;
     sqlx::query!(
         "UPDATE forum_replies SET hidden = $2 WHERE id = $1",
         reply_id,

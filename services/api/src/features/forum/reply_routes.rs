@@ -88,9 +88,10 @@ pub async fn delete_reply(
     state: web::Data<AppState>,
     id: web::Path<Uuid>,
 ) -> ApiResult<HttpResponse> {
-    let mut connection = state.pool.acquire().await?;
-    require_own_reply(&mut connection, member.id, *id).await?;
-    reply_queries::delete_reply(&mut connection, *id).await?;
+    let mut transaction = state.pool.begin().await?;
+    require_own_reply(&mut transaction, member.id, *id).await?;
+    reply_queries::delete_reply(&mut transaction, *id).await?;
+    transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())
 }
 

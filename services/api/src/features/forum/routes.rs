@@ -4,7 +4,7 @@ use uuid::Uuid;
 use validator::Validate;
 
 use super::{
-    list_queries, queries, reply_queries,
+    list_queries, queries, reply_queries, search_queries,
     types::{
         ForumCategory, ForumThread, SetAnswerRequest, ThreadContent, ThreadFilter,
         UpdateThreadRequest,
@@ -42,7 +42,7 @@ pub async fn list_threads(
     let threads = if filter.q.trim().is_empty() {
         list_queries::list_threads(&mut connection, member.id, filter.category, &page).await?
     } else {
-        list_queries::search_threads(&mut connection, member.id, &filter, &page).await?
+        search_queries::search_threads(&mut connection, member.id, &filter, &page).await?
     };
     Ok(HttpResponse::Ok().json(threads))
 }

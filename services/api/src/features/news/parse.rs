@@ -3,7 +3,7 @@ use feed_rs::{
     model::{Entry, FeedType, Text},
     parser::Builder,
 };
-use scraper::Html;
+use scraper::{Html, Node};
 use url::Url;
 use uuid::Uuid;
 
@@ -57,7 +57,8 @@ fn find_article_url(entry: &Entry, base_url: &Url) -> Option<Url> {
     links
         .chain([permalink])
         .flatten()
-        .find(|url| matches!(url.scheme(), "http" | "https"))
+        // A blank link resolves to the feed itself.
+        .find(|url| matches!(url.scheme(), "http" | "https") && url != base_url)
 }
 
 /// Only Atom declares whether a title is plain text. In the other formats publishers use HTML.
@@ -65,10 +66,7 @@ fn convert_to_plain_text(text: &Text, feed_type: &FeedType) -> Option<String> {
     let content = if *feed_type == FeedType::Atom && text.content_type.subty() == "plain" {
         text.content.clone()
     } else {
-        Html::parse_fragment(&text.content)
-            .root_element()
-            .text()
-            .collect()
+        extract_text(&text.content)
     };
     let single_line = content
         .replace(char::is_control, " ")
@@ -76,6 +74,18 @@ fn convert_to_plain_text(text: &Text, feed_type: &FeedType) -> Option<String> {
         .collect::<Vec<_>>()
         .join(" ");
     (!single_line.is_empty()).then(|| single_line.chars().take(MAX_TITLE_LENGTH).collect())
+}
+
+fn extract_text(html: &str) -> String {
+    Html::parse_fragment(html)
+        .root_element()
+        .descendants()
+        .map(|node| match node.value() {
+            Node::Text(text) => &**text,
+            Node::Element(element) if matches!(element.name(), "br" | "p" | "div" | "li") => " ",
+            _ => "",
+        })
+        .collect()
 }
 
 #[cfg(test)]
@@ -110,6 +120,20 @@ mod tests {
         );
 
         assert_eq!(items[0].title, "R&D: H2S <10 ppm – safe");
+    }
+
+    #[test]
+    fn line_break_in_a_title_separates_words() {
+        let items = parse_rss_item("<title>First&lt;br&gt;gas</title><link>/a</link>");
+
+        assert_eq!(items[0].title, "First gas");
+    }
+
+    #[test]
+    fn blank_link_falls_back_to_the_permalink_guid() {
+        let items = parse_rss_item("<title>A</title><link> </link><guid>https://news.example/a</guid>");
+
+        assert_eq!(items[0].url, "https://news.example/a");
     }
 
     #[test]

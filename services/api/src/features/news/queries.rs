@@ -108,13 +108,17 @@ pub async fn mark_items_seen(
     Ok(())
 }
 
+/// A failure clears the cache validators, because the items may expire before the feed recovers.
 pub async fn record_attempt_result(
     connection: &mut PgConnection,
     feed_url: &str,
     failed: bool,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "UPDATE news_feeds SET last_attempt_failed = $2 WHERE url = $1",
+        "UPDATE news_feeds
+         SET last_attempt_failed = $2, etag = CASE WHEN NOT $2 THEN etag END,
+             last_modified = CASE WHEN NOT $2 THEN last_modified END
+         WHERE url = $1",
         feed_url,
         failed
     )
@@ -123,6 +127,7 @@ pub async fn record_attempt_result(
     Ok(())
 }
 
+/// Keeps the current items of a working feed, which another task may be about to mark as seen.
 pub async fn delete_stale_rows(
     connection: &mut PgConnection,
     configured_urls: &[&str],
@@ -135,7 +140,9 @@ pub async fn delete_stale_rows(
     .execute(&mut *connection)
     .await?;
     sqlx::query!(
-        "DELETE FROM news_items WHERE last_seen_at < $1",
+        "DELETE FROM news_items
+         WHERE last_seen_at < $1
+           AND id NOT IN (SELECT unnest(item_ids) FROM news_feeds WHERE NOT last_attempt_failed)",
         last_seen_before
     )
     .execute(connection)

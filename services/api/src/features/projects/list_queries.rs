@@ -15,18 +15,37 @@ pub async fn list_projects(
     page: &PageQuery,
 ) -> ApiResult<Page<Project>> {
     let before = page.decode_cursor()?.unwrap_or(TimeCursor::NEWEST);
-    let projects = sqlx::query_scalar!(
-        r#"SELECT project AS "project!: Project" FROM list_project_views($1, $2, $3)
-           WHERE (created_at, id) < ($4, $5) ORDER BY created_at DESC, id DESC LIMIT $6"#,
-        viewer_id,
-        filter.category as Option<Category>,
-        filter.status as Option<ProjectStatus>,
-        before.time,
-        before.id,
-        page.get_row_limit(),
-    )
-    .fetch_all(connection)
-    .await?;
+    let projects = match filter.category {
+        None => {
+            sqlx::query_scalar!(
+                r#"SELECT project AS "project!: Project" FROM list_project_views($1, NULL, $2)
+                   WHERE (created_at, id) < ($3, $4) ORDER BY created_at DESC, id DESC LIMIT $5"#,
+                viewer_id,
+                filter.status as Option<ProjectStatus>,
+                before.time,
+                before.id,
+                page.get_row_limit(),
+            )
+            .fetch_all(connection)
+            .await?
+        }
+        // A range, because with an equality the planner scans `projects_by_time`.
+        Some(category) => {
+            sqlx::query_scalar!(
+                r#"SELECT project AS "project!: Project" FROM list_project_views($1, NULL, $2)
+                   WHERE category >= $3 AND (category, created_at, id) < ($3, $4, $5)
+                   ORDER BY category DESC, created_at DESC, id DESC LIMIT $6"#,
+                viewer_id,
+                filter.status as Option<ProjectStatus>,
+                category as Category,
+                before.time,
+                before.id,
+                page.get_row_limit(),
+            )
+            .fetch_all(connection)
+            .await?
+        }
+    };
     Ok(page.build_page(projects, |project| {
         TimeCursor::new(project.created_at, project.id)
     }))
@@ -76,6 +95,10 @@ pub async fn search_projects(
         r#"SELECT project AS "project!: Project", rank_search_match(search_vector, search) AS "rank!"
            FROM list_project_views($1, $2, $3), build_search_query($4) AS search
            WHERE search_vector @@ search.expanded
+             AND ($9::uuid IS NULL OR id IN (
+                 SELECT project_id FROM project_members JOIN list_visible_profiles($1) USING (user_id)
+                 WHERE user_id = $9
+             ))
              AND (rank_search_match(search_vector, search), created_at, id) < ($5, $6, $7)
            ORDER BY "rank!" DESC, created_at DESC, id DESC LIMIT $8"#,
         viewer_id,
@@ -86,6 +109,7 @@ pub async fn search_projects(
         before.time,
         before.id,
         page.get_row_limit(),
+        filter.member_id,
     )
     .fetch_all(connection)
     .await?;

@@ -14,10 +14,15 @@ pub async fn get_visible_project(
     viewer_id: Uuid,
     project_id: Uuid,
 ) -> ApiResult<Project> {
-    sqlx::query_scalar!(r#"SELECT project AS "project!: Project" FROM list_project_views($1, NULL, NULL) WHERE id = $2"#, viewer_id, project_id)
-        .fetch_optional(connection)
-        .await?
-        .ok_or_else(|| ApiError::not_found("project"))
+    sqlx::query_scalar!(
+        r#"SELECT project AS "project!: Project" FROM list_project_views($1, NULL, NULL)
+           WHERE id = $2"#,
+        viewer_id,
+        project_id,
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or_else(|| ApiError::not_found("project"))
 }
 
 /// Locks the project, so that its owner, status and members do not change before the commit.

@@ -7,7 +7,7 @@ use super::{
     types::{Project, ProjectContent, ProjectFilter, UpdateProjectRequest},
 };
 use crate::{
-    http::{ApiError, ApiResult, IdempotencyKey, Member, Page, PageQuery, ValidJson, ValidQuery},
+    http::{ApiResult, IdempotencyKey, Member, Page, PageQuery, ValidJson, ValidQuery},
     state::AppState,
 };
 
@@ -34,14 +34,7 @@ pub async fn list_projects(
             )
             .await?
         }
-        (_, None) => {
-            list_queries::search_projects(&mut connection, member.id, &filter, &page).await?
-        }
-        (_, Some(_)) => {
-            return Err(ApiError::bad_request(
-                "The query cannot have both q and memberId",
-            ));
-        }
+        _ => list_queries::search_projects(&mut connection, member.id, &filter, &page).await?,
     };
     Ok(HttpResponse::Ok().json(projects))
 }

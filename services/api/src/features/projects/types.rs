@@ -99,6 +99,6 @@ pub struct ProjectFilter {
     pub q: String,
     pub category: Option<Category>,
     pub status: Option<ProjectStatus>,
-    /// Lists the projects that this member owns or has joined. It cannot be combined with `q`.
+    /// Lists the projects that this member owns or has joined.
     pub member_id: Option<Uuid>,
 }

@@ -1,3 +1,4 @@
+use futures_util::future::join_all;
 use serde_json::json;
 
 use super::{create_reply, create_thread, spawn_app_with_thread};
@@ -132,4 +133,24 @@ async fn only_the_author_can_change_a_reply() {
         replier.patch(&path, json!({ "body": "Edited" })).await.body["body"],
         "Edited"
     );
+}
+
+#[tokio::test]
+async fn deleting_a_thread_while_its_replies_are_deleted_does_not_deadlock() {
+    let (_app, author, member, thread_id) = spawn_app_with_thread().await;
+    let reply_ids = join_all((0..6).map(|_| create_reply(&member, &thread_id, "Reply"))).await;
+
+    let (thread_response, reply_responses) = tokio::join!(
+        author.delete(format!("/forum/threads/{thread_id}")),
+        join_all(
+            reply_ids
+                .iter()
+                .map(|reply_id| member.delete(format!("/forum/replies/{reply_id}")))
+        ),
+    );
+
+    thread_response.expect_success();
+    for response in reply_responses {
+        assert!(matches!(response.status, 204 | 404), "{}", response.body);
+    }
 }

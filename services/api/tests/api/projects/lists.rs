@@ -76,6 +76,19 @@ async fn search_ranks_a_title_above_a_description() {
 }
 
 #[tokio::test]
+async fn search_combines_with_the_member_filter() {
+    let app = spawn_app().await;
+    let (member, other_owner) = (app.create_member().await, app.create_member().await);
+    create_project(&member, json!({ "title": "Cable guide" })).await;
+    create_project(&other_owner, json!({ "title": "Cable survey" })).await;
+
+    assert_eq!(
+        list_titles(&member, &format!("q=cable&memberId={}", member.id)).await,
+        ["Cable guide"]
+    );
+}
+
+#[tokio::test]
 async fn block_hides_the_owners_projects() {
     let app = spawn_app().await;
     let (owner, blocked) = (app.create_member().await, app.create_member().await);
