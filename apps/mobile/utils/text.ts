@@ -30,6 +30,11 @@ export function truncateText(text: string, maxLength: number): string {
     .trimEnd();
 }
 
+/** One paragraph, for a preview of a few lines. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, " ");
+}
+
 /** The first letters of the first and last words. */
 export function getInitials(name: string): string {
   const [first = "", ...rest] = name

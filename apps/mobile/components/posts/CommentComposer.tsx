@@ -1,3 +1,4 @@
+import type { Comment } from "@crewgrid/api-client";
 import type { ReactElement, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
@@ -5,7 +6,11 @@ import type { TextInput } from "react-native";
 import { MAX_COMMENT_LENGTH, useNewCommentForm } from "../../hooks/posts/commentQueries";
 import { ReplyBar } from "../forms/ReplyBar";
 
-type CommentComposerProps = { postId: string; inputRef: Ref<TextInput>; onCreated: () => void };
+type CommentComposerProps = {
+  postId: string;
+  inputRef: Ref<TextInput>;
+  onCreated: (comment: Comment) => void;
+};
 
 export function CommentComposer({
   postId,

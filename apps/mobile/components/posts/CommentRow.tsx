@@ -1,25 +1,16 @@
 import type { Comment } from "@crewgrid/api-client";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import {
   MAX_COMMENT_LENGTH,
   useDeleteCommentMutation,
   useEditCommentForm,
 } from "../../hooks/posts/commentQueries";
-import { spacing } from "../../theme/tokens";
 import { showSuccessToast } from "../../utils/toast";
-import { SubmitButton } from "../forms/SubmitButton";
-import { TextField } from "../forms/TextField";
-import { AuthorLine } from "../members/AuthorLine";
+import { DiscussionRow } from "../discussion/DiscussionRow";
+import { EditTextSheet } from "../forms/EditTextSheet";
 import { ContentMenu } from "../moderation/ContentMenu";
-import { HiddenBanner } from "../states/HiddenBanner";
-import { LinkedText } from "../ui/LinkedText";
-import { Sheet } from "../ui/Sheet";
-import { Column } from "../ui/Stack";
-
-const AVATAR_SIZE = 32;
 
 type CommentProps = { comment: Comment };
 
@@ -28,22 +19,16 @@ function EditCommentSheet({
   onClose,
 }: CommentProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { form, submit, isSubmitting } = useEditCommentForm(comment, onClose);
+  const apiForm = useEditCommentForm(comment, onClose);
   return (
-    <Sheet
-      isOpen
-      onClose={onClose}
+    <EditTextSheet
+      apiForm={apiForm}
+      name="text"
       title={t("posts.comments.edit")}
-      footer={<SubmitButton label={t("common.save")} isLoading={isSubmitting} onPress={submit} />}
-    >
-      <TextField
-        multiline
-        control={form.control}
-        name="text"
-        label={t("posts.comments.label")}
-        maxLength={MAX_COMMENT_LENGTH}
-      />
-    </Sheet>
+      label={t("posts.comments.label")}
+      maxLength={MAX_COMMENT_LENGTH}
+      onClose={onClose}
+    />
   );
 }
 
@@ -76,21 +61,10 @@ function CommentMenu({ comment }: CommentProps): ReactElement {
 
 export function CommentRow({ comment }: CommentProps): ReactElement {
   return (
-    <Column gap="sm" style={styles.row}>
-      {comment.hidden && <HiddenBanner />}
-      <AuthorLine
-        author={comment.author}
-        createdAt={comment.createdAt}
-        isEdited={comment.editedAt !== null}
-        avatarSize={AVATAR_SIZE}
-        menu={<CommentMenu key={comment.id} comment={comment} />}
-      />
-      <LinkedText selectable text={comment.text} style={styles.text} />
-    </Column>
+    <DiscussionRow
+      entry={comment}
+      text={comment.text}
+      menu={<CommentMenu key={comment.id} comment={comment} />}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.md },
-  text: { marginLeft: AVATAR_SIZE + spacing.md },
-});

@@ -86,7 +86,7 @@ export function Composer(source: PostSource): ReactElement {
         )
       }
     >
-      <ComposerOptions control={control} project={source.post?.project} />
+      <ComposerOptions control={control} />
       {isPermissionDenied && <PhotoPermissionBanner onOpenSettings={openSettings} />}
       <ComposerText control={control} />
       <ComposerPhotos photos={photos.value} onChange={photos.onChange} />

@@ -1,7 +1,4 @@
-import type { LinkedProject } from "@crewgrid/api-client";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import FolderKanban from "lucide-react-native/icons/folder-kanban";
-import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -12,14 +9,13 @@ import { spacing } from "../../theme/tokens";
 import { CATEGORY_OPTIONS } from "../../utils/categories";
 import { FieldError } from "../forms/Field";
 import { Avatar } from "../media/Avatar";
+import { ProjectPicker } from "../projects/ProjectPicker";
 import { Chip } from "../ui/Chip";
 import { OptionSheet } from "../ui/OptionSheet";
 import { Column, Row } from "../ui/Stack";
 
-type ComposerOptionsProps = { control: PostControl; project?: LinkedProject | null };
-
 /** The author's avatar beside the post's category and linked project. */
-export function ComposerOptions({ control, project }: ComposerOptionsProps): ReactElement {
+export function ComposerOptions({ control }: { control: PostControl }): ReactElement {
   const { t } = useTranslation();
   const { profile } = useCurrentUser();
   const category = useController({ control, name: "category" });
@@ -27,7 +23,6 @@ export function ComposerOptions({ control, project }: ComposerOptionsProps): Rea
   const [isChoosingCategory, setIsChoosingCategory] = useState(false);
   const selectedOption = CATEGORY_OPTIONS.find(({ value }) => value === category.field.value);
   const categoryName = selectedOption?.label ?? t("forms.chooseCategory");
-  const projectTitle = project?.title ?? t("posts.composer.linkedProject");
   return (
     <Column gap="xs">
       <Row wrap style={{ columnGap: spacing.sm }}>
@@ -42,16 +37,7 @@ export function ComposerOptions({ control, project }: ComposerOptionsProps): Rea
           trailingIcon={ChevronDown}
           onPress={() => setIsChoosingCategory(true)}
         />
-        {projectId.field.value !== null && (
-          <Chip
-            isSelected
-            label={projectTitle}
-            accessibilityLabel={t("common.removeNamed", { name: projectTitle })}
-            icon={FolderKanban}
-            trailingIcon={X}
-            onPress={() => projectId.field.onChange(null)}
-          />
-        )}
+        <ProjectPicker projectId={projectId.field.value} onChange={projectId.field.onChange} />
       </Row>
       <FieldError message={(category.fieldState.error ?? projectId.fieldState.error)?.message} />
       <OptionSheet

@@ -6,6 +6,7 @@ import { hasAnySection } from "../../utils/profileSections";
 import { MutualConnectionsRow } from "../network/MutualConnectionsRow";
 import { RelationshipActions } from "../network/RelationshipActions";
 import { RecentPosts } from "../posts/RecentPosts";
+import { RecentProjects } from "../projects/RecentProjects";
 import { EmptyState } from "../states/EmptyState";
 import { Card } from "../ui/Card";
 import { ProfileHeader } from "./ProfileHeader";
@@ -34,6 +35,7 @@ export function MemberProfile({ userId }: { userId: string }): ReactElement {
               />
             </Card>
           )}
+          <RecentProjects memberId={userId} />
           <RecentPosts authorId={userId} />
         </>
       )}

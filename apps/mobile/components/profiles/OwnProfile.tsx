@@ -10,6 +10,7 @@ import { hasCareerHistory } from "../../utils/profileSections";
 import { CreateCompanyRow } from "../companies/CreateCompanyRow";
 import { MyCompaniesCard } from "../companies/MyCompaniesCard";
 import { RecentPosts } from "../posts/RecentPosts";
+import { RecentProjects } from "../projects/RecentProjects";
 import { ListRow } from "../ui/ListRow";
 import { RowGroup } from "../ui/RowGroup";
 import { CompletenessCard } from "./CompletenessCard";
@@ -44,6 +45,7 @@ export function OwnProfile(): ReactElement {
           {!hasCareerHistory(profile) && <ImportPrompt />}
           <CompletenessCard profile={profile} />
           <ProfileSections isOwner profile={profile} />
+          <RecentProjects memberId={id} />
           <RowGroup>
             <ListRow
               icon={ArrowDownUp}

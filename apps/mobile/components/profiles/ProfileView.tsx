@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { isUnavailableError } from "../../api/errors";
 import { useRecentPostsQuery } from "../../hooks/posts/postQueries";
 import { useProfileQuery } from "../../hooks/profiles/useProfileQuery";
+import { useRecentProjectsQuery } from "../../hooks/projects/projectQueries";
 import { useRecordCache } from "../../hooks/useRecordCache";
 import { ScrollContent } from "../layout/ScrollContent";
 import { NotFoundState } from "../states/NotFoundState";
@@ -18,7 +19,8 @@ export function ProfileView({ userId, children }: ProfileViewProps): ReactElemen
   const { t } = useTranslation();
   const profileQuery = useProfileQuery(userId);
   const { findRecord } = useRecordCache(zMemberSummary, "userId");
-  // Started here, so that it does not wait for the profile's response.
+  // Started here, so that they do not wait for the profile's response.
+  useRecentProjectsQuery(userId);
   useRecentPostsQuery({ authorId: userId });
 
   const listedMember = profileQuery.isLoading ? findRecord(userId) : undefined;

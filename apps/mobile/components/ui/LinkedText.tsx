@@ -1,7 +1,7 @@
-import { openURL } from "expo-linking";
 import { tokenize } from "linkifyjs";
 import type { ReactElement, ReactNode } from "react";
 
+import { openWebPage } from "../../utils/openWebPage";
 import { Text, type TextProps } from "./Text";
 
 // Text such as "M.Sc" or "rig.Now" also parses as a domain, so a link needs one of these prefixes.
@@ -26,7 +26,7 @@ export function LinkedText({ text, suffix, ...textProps }: LinkedTextProps): Rea
             variant={textProps.variant}
             color={linkColor}
             style={{ textDecorationLine: "underline" }}
-            onPress={() => void openURL(token.toHref("https"))}
+            onPress={() => void openWebPage(token.toHref("https"))}
           >
             {token.v}
           </Text>

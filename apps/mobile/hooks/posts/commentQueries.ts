@@ -47,7 +47,10 @@ function useAdjustCommentCount(postId: string): (delta: number) => void {
     updateRecord(postId, (post) => ({ ...post, commentCount: post.commentCount + delta }));
 }
 
-export function useNewCommentForm(postId: string, onCreated: () => void): CommentForm {
+export function useNewCommentForm(
+  postId: string,
+  onCreated: (comment: Comment) => void,
+): CommentForm {
   const client = useApiClient();
   const insertListItem = useInsertListItem();
   const adjustCommentCount = useAdjustCommentCount(postId);
@@ -61,7 +64,7 @@ export function useNewCommentForm(postId: string, onCreated: () => void): Commen
       insertListItem(listCommentsOptions({ client, path }), comment, "end");
       adjustCommentCount(1);
       commentForm.form.reset();
-      onCreated();
+      onCreated(comment);
     },
   });
   return commentForm;

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { CompanySearchResults } from "../../../components/companies/CompanySearchResults";
 import { JobSearchResults } from "../../../components/jobs/JobSearchResults";
 import { TabScreen } from "../../../components/layout/TabScreen";
+import { ProjectList } from "../../../components/projects/ProjectList";
 import { PeopleSearchResults } from "../../../components/search/PeopleSearchResults";
 import { RecentSearches } from "../../../components/search/RecentSearches";
 import { SearchFilterBar } from "../../../components/search/SearchFilterBar";
@@ -75,6 +76,7 @@ export default function SearchScreen(): ReactElement {
         />
       )}
       {section === "companies" && <CompanySearchResults q={q} header={header} />}
+      {section === "projects" && <ProjectList q={q} category={filters.category} header={header} />}
     </TabScreen>
   );
 }

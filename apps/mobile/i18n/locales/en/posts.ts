@@ -38,7 +38,6 @@ export const posts = {
     empty: "Write something or add a photo.",
     addPhotos: "Add photos",
     photoLimit: "{{maxCount}} photos at most",
-    linkedProject: "Linked project",
     published: "Your post is live",
     updated: "Post updated",
   },

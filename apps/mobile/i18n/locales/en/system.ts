@@ -7,6 +7,7 @@ export const system = {
     unreachable: "Can’t reach Crewgrid. Check your connection and try again.",
     unavailable: "Crewgrid is temporarily unavailable. Try again in a moment.",
     unexpected: "Something went wrong. Try again.",
+    noBrowser: "No browser on this device could open that link.",
     unreadableImage: "That file couldn’t be read as a photo. Choose a JPEG or PNG.",
     missingAttachment: "{{name}} is no longer on this device. Remove it and add it again.",
   },

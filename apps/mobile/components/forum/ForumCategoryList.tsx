@@ -1,0 +1,62 @@
+import type { ForumCategory } from "@crewgrid/api-client";
+import { router } from "expo-router";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useForumCategoriesQuery } from "../../hooks/forum/threadQueries";
+import { CATEGORY_STYLES, getCategoryName } from "../../utils/categories";
+import { formatThreadCount } from "../../utils/forum";
+import { formatAge } from "../../utils/time";
+import { RowsSkeleton } from "../skeletons/RowsSkeleton";
+import { PagedList } from "../states/PagedList";
+import { ListRow } from "../ui/ListRow";
+import { Column } from "../ui/Stack";
+import { Text } from "../ui/Text";
+import { NoThreadsState } from "./NoThreadsState";
+
+function ForumCategoryRow({
+  category,
+  threadCount,
+  latestThreadTitle,
+  lastActivityAt,
+}: ForumCategory): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      {...CATEGORY_STYLES[category]}
+      title={getCategoryName(category)}
+      trailing={
+        lastActivityAt && (
+          <Column align="flex-end" style={{ gap: 2, paddingTop: 2 }}>
+            <Text variant="small" weight="semibold">
+              {formatThreadCount(threadCount)}
+            </Text>
+            <Text variant="small" color="secondary">
+              {formatAge(lastActivityAt)}
+            </Text>
+          </Column>
+        )
+      }
+      onPress={() => router.push(`/forum/categories/${category}`)}
+    >
+      <Text variant="caption" color="secondary" numberOfLines={1}>
+        {latestThreadTitle ?? t("forum.list.emptyTitle")}
+      </Text>
+    </ListRow>
+  );
+}
+
+export function ForumCategoryList({ header }: { header: ReactNode }): ReactElement {
+  const categoriesQuery = useForumCategoriesQuery();
+  return (
+    <PagedList
+      query={categoriesQuery}
+      variant="rows"
+      header={header}
+      getKey={({ category }) => category}
+      renderItem={(forumCategory) => <ForumCategoryRow {...forumCategory} />}
+      skeleton={<RowsSkeleton count={8} leading="square" />}
+      emptyState={<NoThreadsState />}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import type { ForumThread } from "@crewgrid/api-client";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { formatReplyCount } from "../../utils/forum";
+import { collapseWhitespace, joinDetails } from "../../utils/text";
+import { formatAge } from "../../utils/time";
+import { Avatar } from "../media/Avatar";
+import { HiddenBanner } from "../states/HiddenBanner";
+import { Card } from "../ui/Card";
+import { Column, Row } from "../ui/Stack";
+import { Text } from "../ui/Text";
+import { ThreadBadges } from "./ThreadBadges";
+
+type ThreadCardProps = { thread: ForumThread; showsCategory: boolean };
+
+export function ThreadCard({ thread, showsCategory }: ThreadCardProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card onPress={() => router.push(`/forum/threads/${thread.id}`)} style={styles.card}>
+      {thread.hidden && <HiddenBanner />}
+      <ThreadBadges thread={thread} showsCategory={showsCategory} />
+      <Column gap="xs">
+        <Text variant="heading" numberOfLines={3}>
+          {thread.title}
+        </Text>
+        <Text variant="label" weight="regular" color="secondary" numberOfLines={2}>
+          {collapseWhitespace(thread.body)}
+        </Text>
+      </Column>
+      <Row wrap gap="sm">
+        <Avatar member={thread.author} size={32} />
+        <Text variant="caption" weight="semibold" numberOfLines={1} style={styles.authorName}>
+          {thread.author?.name ?? t("common.deletedMember")}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {joinDetails(formatReplyCount(thread.replyCount), formatAge(thread.lastActivityAt))}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10 },
+  authorName: { flex: 1, minWidth: 80 },
+});

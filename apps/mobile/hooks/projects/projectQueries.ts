@@ -1,0 +1,58 @@
+import {
+  type Category,
+  getProjectOptions,
+  listProjectMembersOptions,
+  listProjectsOptions,
+  type Project,
+  type ProjectMember,
+  type ProjectStatus,
+  zProject,
+} from "@crewgrid/api-client";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+
+import { useApiClient } from "../useApiClient";
+import { type PagedQuery, usePagedQuery } from "../usePagedQuery";
+import { useRecordCache } from "../useRecordCache";
+
+const RECENT_PROJECT_COUNT = 3;
+const FIRST_MEMBER_COUNT = 4;
+
+export type ProjectFilter = {
+  q?: string;
+  category?: Category;
+  status?: ProjectStatus;
+  memberId?: string;
+};
+
+export function useProjectsQuery(filter: ProjectFilter, limit?: number): PagedQuery<Project> {
+  return usePagedQuery(
+    listProjectsOptions({ client: useApiClient(), query: { ...filter, limit } }),
+  );
+}
+
+/** The projects that `memberId` joined last. */
+export function useRecentProjectsQuery(memberId: string): PagedQuery<Project> {
+  return useProjectsQuery({ memberId }, RECENT_PROJECT_COUNT);
+}
+
+/** Starts from the copy in any cached list, so that the project opens without a request. */
+export function useProjectQuery(id: string): UseQueryResult<Project> {
+  const client = useApiClient();
+  const { findRecord } = useRecordCache(zProject);
+  return useQuery({
+    ...getProjectOptions({ client, path: { id } }),
+    initialData: () => findRecord(id),
+    initialDataUpdatedAt: 0,
+  });
+}
+
+export function useProjectMembersQuery(id: string, limit?: number): PagedQuery<ProjectMember> {
+  return usePagedQuery(
+    listProjectMembersOptions({ client: useApiClient(), path: { id }, query: { limit } }),
+  );
+}
+
+/** The members who joined first. */
+export function useFirstMembersQuery(id: string): PagedQuery<ProjectMember> {
+  return useProjectMembersQuery(id, FIRST_MEMBER_COUNT);
+}
