@@ -131,7 +131,8 @@ mod tests {
 
     #[test]
     fn blank_link_falls_back_to_the_permalink_guid() {
-        let items = parse_rss_item("<title>A</title><link> </link><guid>https://news.example/a</guid>");
+        let items =
+            parse_rss_item("<title>A</title><link> </link><guid>https://news.example/a</guid>");
 
         assert_eq!(items[0].url, "https://news.example/a");
     }
