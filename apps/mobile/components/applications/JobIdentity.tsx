@@ -17,7 +17,7 @@ type JobIdentityProps = {
 /** The job that an application is for, and whether its company is verified. */
 export function JobIdentity({ job, company, style }: JobIdentityProps): ReactElement {
   return (
-    <Row gap="md" style={style}>
+    <Row gap="md" align="flex-start" style={style}>
       <CompanyLogo company={company} />
       <Column fill>
         <Text variant="heading">{job.title}</Text>

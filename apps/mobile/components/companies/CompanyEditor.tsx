@@ -1,13 +1,14 @@
 import type { Company, CompanyConsole } from "@crewgrid/api-client";
 import Crown from "lucide-react-native/icons/crown";
 import type { ReactElement } from "react";
-import { useWatch } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useCompanyForm } from "../../hooks/companies/useCompanyForm";
 import { MAX_DESCRIPTION_LENGTH } from "../../utils/validation";
 import { CategoryField } from "../forms/CategoryField";
 import { CountryField } from "../forms/CountryField";
+import { DiscardDraftButton } from "../forms/DiscardDraftButton";
 import { PhotoField } from "../forms/PhotoField";
 import { TextField } from "../forms/TextField";
 import { UploadProgress } from "../forms/UploadProgress";
@@ -29,6 +30,7 @@ export function CompanyEditor({ companyConsole, onSaved }: CompanyEditorProps): 
   const company = companyConsole?.company;
   const { form, submit, isSubmitting, upload } = useCompanyForm(company, onSaved);
   const { control } = form;
+  const { isDirty } = useFormState({ control });
   const [name, logoUrl] = useWatch({ control, name: ["name", "logoUrl"] });
   const hasVerification =
     company?.verified || companyConsole?.verificationRequest?.status === "pending";
@@ -40,6 +42,7 @@ export function CompanyEditor({ companyConsole, onSaved }: CompanyEditorProps): 
       submitLabel={t(company ? "common.save" : "companies.form.create")}
       onSubmit={submit}
       isSubmitting={isSubmitting}
+      actions={isDirty && <DiscardDraftButton onDiscard={() => form.reset()} />}
       footer={
         <>
           {hasVerification && hasNewIdentity && (

@@ -2,10 +2,12 @@ import {
   type Company,
   createCompany,
   updateCompany,
+  type UpdateCompanyRequest,
   zCategory,
   zCompanyOverview,
   zCompanySummary,
 } from "@crewgrid/api-client";
+import { useState } from "react";
 import type { Control } from "react-hook-form";
 import { z } from "zod";
 
@@ -45,11 +47,24 @@ type CompanyOutput = z.output<typeof companySchema>;
 export type CompanyFormControl = Control<CompanyInput, unknown, CompanyOutput>;
 type CompanyForm = ApiForm<CompanyInput, CompanyOutput> & { upload: PhotoUpload };
 
+/** The form may have started from a cached copy, which must not undo another admin's edits. */
+function omitUnchangedFields(
+  fields: UpdateCompanyRequest,
+  initialCompany: Company,
+): UpdateCompanyRequest {
+  return Object.fromEntries(
+    Object.entries(fields).filter(
+      ([name, value]) => value !== initialCompany[name as keyof Company],
+    ),
+  );
+}
+
 /** Edits `company`, or creates one if it is undefined. */
 export function useCompanyForm(
   company: Company | undefined,
   onSaved: (company: Company) => void,
 ): CompanyForm {
+  const [initialCompany] = useState(company);
   const upload = usePhotoUpload("company_image");
   const companyCache = useRecordCache(zCompanyOverview);
   const summaryCache = useRecordCache(zCompanySummary);
@@ -70,14 +85,15 @@ export function useCompanyForm(
     draftKey: `company:${company?.id ?? "new"}`,
     send: async ({ bannerUrl, brandColor, ...values }, { client, headers }) => {
       const content = { ...values, logoUrl: await upload.uploadPhoto(values.logoUrl) };
-      if (!company) return createCompany({ client, headers, body: content });
+      if (!initialCompany) return createCompany({ client, headers, body: content });
 
       // A draft can hold branding from before the plan expired.
-      const branding = company.plan === "premium" && {
+      const branding = company?.plan === "premium" && {
         bannerUrl: await upload.uploadPhoto(bannerUrl),
         brandColor,
       };
-      return updateCompany({ client, path: { id: company.id }, body: { ...content, ...branding } });
+      const body = omitUnchangedFields({ ...content, ...branding }, initialCompany);
+      return updateCompany({ client, path: { id: initialCompany.id }, body });
     },
     onSuccess: ({ data: savedCompany }) => {
       companyCache.updateRecord(savedCompany.id, () => savedCompany);
