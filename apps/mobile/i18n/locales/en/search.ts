@@ -34,7 +34,7 @@ export const search = {
   connections: {
     waiting_one: "{{count}} request is waiting for you",
     waiting_other: "{{count}} requests are waiting for you",
-    noneWaiting: "Your connections, requests and followers",
+    noneWaiting: "Your network and requests",
   },
   suggestions: {
     title: "Suggested",
