@@ -61,8 +61,7 @@ async fn every_route_to_the_other_members_records_returns_404() {
             thread_id,
             project_id,
         } = records;
-        let body =
-            json!({ "addresseeId": user_id, "recipientId": user_id, "text": "Hi", "body": "Hi" });
+        let body = json!({ "addresseeId": user_id, "text": "Hi", "body": "Hi" });
 
         for (method, path) in [
             (Method::GET, format!("/profiles/{user_id}")),
@@ -73,7 +72,6 @@ async fn every_route_to_the_other_members_records_returns_404() {
             (Method::PUT, format!("/profiles/{user_id}/follow")),
             (Method::POST, "/connections".to_owned()),
             (Method::POST, format!("/connections/{connection_id}/accept")),
-            (Method::POST, "/conversations".to_owned()),
             (Method::GET, format!("/posts/{post_id}")),
             (Method::PUT, format!("/posts/{post_id}/like")),
             (Method::POST, format!("/posts/{post_id}/comments")),
@@ -114,5 +112,19 @@ async fn no_list_mentions_the_other_member() {
                 "{path}: {page}"
             );
         }
+    }
+}
+
+#[tokio::test]
+async fn conversation_with_the_other_member_returns_403() {
+    let app = spawn_app().await;
+    for is_viewer_the_blocker in [true, false] {
+        let (viewer, records) = create_blocked_author(&app, is_viewer_the_blocker).await;
+
+        let response = viewer
+            .post("/conversations", json!({ "recipientId": records.user_id }))
+            .await;
+
+        response.expect_error(403, "not_allowed");
     }
 }
