@@ -9,16 +9,19 @@ import { formatCount } from "../../utils/counts";
 import { Row } from "../ui/Stack";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
+import { useIsNarrowHeader } from "./useIsNarrowHeader";
 
 type CountProps = { tab: "connections" | "followers" | "following"; count: number };
 
 function CountText({ tab, count }: CountProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowHeader();
   return (
     <Text variant="caption" color="secondary">
       <Text variant="caption" weight="semibold">
         {formatCount(count)}
-      </Text>{" "}
+      </Text>
+      {isNarrow ? "\n" : " "}
       {t(`profiles.counts.${tab}`, { count })}
     </Text>
   );
@@ -47,8 +50,8 @@ export function NetworkCounts({ profile, isOwner }: NetworkCountsProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: spacing.md },
+  row: { columnGap: spacing.lg },
   // The touch targets extend into the card's gaps.
   linkRow: { marginVertical: -spacing.md },
-  link: { minHeight: sizes.touchTarget, justifyContent: "center" },
+  link: { minHeight: sizes.touchTarget, justifyContent: "center", paddingVertical: spacing.md },
 });
