@@ -30,8 +30,13 @@ CREATE INDEX profiles_by_photo ON profiles (photo_id) WHERE photo_id IS NOT NULL
 CREATE TYPE member_summary AS (user_id uuid, name text, headline text, photo_id uuid);
 
 -- Returns null for the unmatched side of an outer join, which stands for a deleted member.
+-- A hidden profile shows only its name beside the member's content.
 CREATE FUNCTION summarize_member(profile profiles) RETURNS member_summary
 LANGUAGE sql IMMUTABLE AS $$
-    SELECT CASE WHEN profile.user_id IS NOT NULL
-        THEN (profile.user_id, profile.name, profile.headline, profile.photo_id)::member_summary END
+    SELECT CASE WHEN profile.user_id IS NOT NULL THEN (
+        profile.user_id,
+        profile.name,
+        CASE WHEN profile.hidden THEN '' ELSE profile.headline END,
+        CASE WHEN NOT profile.hidden THEN profile.photo_id END
+    )::member_summary END
 $$;
