@@ -110,10 +110,14 @@ CREATE TYPE report_case_view AS (
     suspended_author_ids uuid[], report_count integer, reports case_report[]
 );
 
+-- A project can change owner after it is reported, and then has two authors.
 CREATE FUNCTION list_case_author_ids(report_case report_cases) RETURNS TABLE (user_id uuid)
 LANGUAGE sql STABLE AS $$
     SELECT report_case.author_id
-    UNION ALL
+    UNION
+    SELECT owner_id FROM projects
+    WHERE report_case.target_type = 'project' AND id = report_case.target_id
+    UNION
     SELECT user_id FROM company_admins WHERE company_id = report_case.company_id
 $$;
 

@@ -9,5 +9,6 @@ pub mod feed_server;
 pub mod files;
 pub mod instance;
 pub mod members;
+pub mod moderation;
 pub mod network;
 pub mod socket_client;

@@ -47,6 +47,12 @@ WITH records (kind, record) AS (
     SELECT 'administeredCompanies', jsonb_build_object('id', id, 'name', name)
     FROM company_admins JOIN companies ON id = company_id WHERE user_id = $1
     UNION ALL
+    SELECT 'planOrders', jsonb_build_object(
+        'reference', reference, 'amount', amount, 'currency', currency, 'status', status,
+        'billingName', billing_name, 'billingEmail', billing_email,
+        'billingAddress', billing_address, 'createdAt', created_at
+    ) FROM plan_orders WHERE orderer_id = $1
+    UNION ALL
     SELECT 'applications', jsonb_build_object(
         'jobId', job_id, 'jobTitle', (SELECT title FROM list_visible_jobs($1) WHERE id = job_id),
         'status', status, 'coverNote', cover_note, 'cvUrl', '/media/' || cv_id,
