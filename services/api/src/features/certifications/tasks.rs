@@ -14,7 +14,7 @@ const REMINDER_BATCH_SIZE: i64 = 200;
 pub fn register_tasks(options: WorkerOptions) -> anyhow::Result<WorkerOptions> {
     Ok(options
         .define_job::<SendExpiryReminders>()
-        .with_cron(Cron::hourly_at::<SendExpiryReminders>(25)?))
+        .with_cron(Cron::hourly_at(25)?.payload(SendExpiryReminders {})?))
 }
 
 #[derive(Serialize, Deserialize)]
