@@ -1,4 +1,5 @@
 import { addDays } from "date-fns/addDays";
+import { isAfter } from "date-fns/isAfter";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -46,10 +47,12 @@ function DurationSheet({ job, planExpiresAt, onClose }: DurationSheetProps): Rea
     ...DAY_COUNTS.map((count) => ({
       label: t("jobs.sponsor.days", { count }),
       endsAt: addDays(Date.now(), count).toISOString(),
-    })).filter(({ endsAt }) => new Date(endsAt) < new Date(planExpiresAt)),
+    })).filter(({ endsAt }) => isAfter(planExpiresAt, endsAt)),
     { label: t("jobs.sponsor.wholePlan"), endsAt: planExpiresAt },
   ]);
-  const [selectedEnd, setSelectedEnd] = useState(options[0]?.endsAt ?? planExpiresAt);
+  // The preselected option never shortens a running sponsorship.
+  const defaultOption = options.find(({ endsAt }) => isAfter(endsAt, job.sponsoredUntil ?? 0));
+  const [selectedEnd, setSelectedEnd] = useState(defaultOption?.endsAt ?? planExpiresAt);
   const setSponsorship = (endsAt: string | null): void =>
     mutation.mutate(endsAt, { onSuccess: onClose });
   const stopAction = { label: t("jobs.sponsor.stop"), onPress: () => setSponsorship(null) };
@@ -61,7 +64,7 @@ function DurationSheet({ job, planExpiresAt, onClose }: DurationSheetProps): Rea
       isDestructive={false}
       title={t("jobs.sponsor.title")}
       message={t("jobs.sponsor.message")}
-      confirmLabel={t("jobs.sponsor.confirm")}
+      confirmLabel={t(job.sponsoredUntil ? "jobs.sponsor.change" : "jobs.sponsor.confirm")}
       isLoading={mutation.isPending}
       isDisabled={!isOnline}
       onConfirm={() => setSponsorship(selectedEnd)}

@@ -115,6 +115,7 @@ export const jobs = {
     created: "Alert created. We’ll tell you about each new match.",
     allJobs: "All jobs",
     explanation: "You get a notification for each new job that matches.",
+    pushPrompt: "Turn on notifications to hear of a match as soon as it is posted.",
     matchesTitle: "Matching jobs",
     paused: "Paused",
     toggle: "Alerts for {{name}}",

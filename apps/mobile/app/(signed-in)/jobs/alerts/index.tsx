@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { SavedSearchRow } from "../../../../components/jobs/SavedSearchRow";
 import { DetailScreen } from "../../../../components/layout/DetailScreen";
+import { PushPrompt } from "../../../../components/notifications/PushPrompt";
 import { RowsSkeleton } from "../../../../components/skeletons/RowsSkeleton";
 import { EmptyState } from "../../../../components/states/EmptyState";
 import { PagedList } from "../../../../components/states/PagedList";
@@ -21,15 +22,18 @@ export default function JobAlertsScreen(): ReactElement {
         variant="rows"
         header={
           Boolean(searchesQuery.data?.items.length) && (
-            <Banner
-              tone="primary"
-              icon={BellRing}
-              message={t("jobs.alerts.explanation")}
-              action={{
-                label: t("common.navigation.settings"),
-                onPress: () => router.push("/settings/notifications"),
-              }}
-            />
+            <>
+              <PushPrompt message={t("jobs.alerts.pushPrompt")} />
+              <Banner
+                tone="primary"
+                icon={BellRing}
+                message={t("jobs.alerts.explanation")}
+                action={{
+                  label: t("common.navigation.settings"),
+                  onPress: () => router.push("/settings/notifications"),
+                }}
+              />
+            </>
           )
         }
         getKey={(search) => search.id}
