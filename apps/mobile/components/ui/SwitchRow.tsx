@@ -16,7 +16,7 @@ export function Toggle({ label, value, onChange, isDisabled }: ToggleProps): Rea
   const { colors } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       disabled={isDisabled}
