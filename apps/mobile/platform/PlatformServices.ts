@@ -1,5 +1,8 @@
 import type { AxiosRequestConfig } from "axios";
-import type { ComponentType, ReactNode } from "react";
+import type { ComponentType, PropsWithChildren, ReactNode } from "react";
+
+import type { MessageListProps } from "../components/chat/MessageList";
+import type { ZoomGalleryProps } from "../components/media/ZoomGallery";
 
 export type Unsubscribe = () => void;
 
@@ -116,6 +119,10 @@ export type PlatformServices = {
   /** Null on a phone. */
   browser: BrowserService | null;
   crashReporter: CrashReporter;
+  /** Wraps the app, and supplies `PlatformViews`. */
+  UiProvider: ComponentType<PropsWithChildren>;
+  MessageList: ComponentType<MessageListProps>;
+  ZoomGallery: ComponentType<ZoomGalleryProps>;
   DatePicker: ComponentType<DatePickerProps>;
   /** Fills its parent. Scripts and navigation are disabled. */
   HtmlPreview: ComponentType<HtmlPreviewProps>;

@@ -8,11 +8,11 @@ import { useMarkConversationRead } from "../../hooks/chat/useMarkConversationRea
 import type { MessageHistoryState } from "../../hooks/chat/useMessageHistory";
 import { useOutbox } from "../../hooks/chat/useOutbox";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
+import { usePlatform } from "../../hooks/usePlatform";
 import { spacing } from "../../theme/tokens";
 import { PushPrompt } from "../notifications/PushPrompt";
 import { EmptyState } from "../states/EmptyState";
 import { Column } from "../ui/Stack";
-import { MessageList } from "./MessageList";
 import { MessageOverlays, type Overlay } from "./MessageOverlays";
 import { MessageRow } from "./MessageRow";
 
@@ -23,6 +23,7 @@ export function ConversationThread({
   history,
 }: ConversationThreadProps): ReactElement {
   const { t } = useTranslation();
+  const { MessageList } = usePlatform();
   const userId = useCurrentUser().id;
   const { pendingMessages, retryMessage, removeMessage } = useOutbox(conversation.id);
   const [overlay, setOverlay] = useState<Overlay | null>(null);

@@ -48,7 +48,7 @@ function DayDivider({ date }: { date: Date | number }): ReactElement {
   );
 }
 
-type MessageListProps = {
+export type MessageListProps = {
   items: ThreadItem[];
   history: MessageHistoryState;
   renderItem: (item: ThreadItem) => ReactElement;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { usePlatformViews } from "../ui/platformViews";
 import { ContentColumn, FullWidthContext } from "./ContentColumn";
 import { OfflineBar } from "./OfflineBar";
 import { RefreshButton } from "./RefreshButton";
@@ -25,6 +25,7 @@ export function DetailScreen({
   children,
   ...headerProps
 }: DetailScreenProps): ReactElement {
+  const { KeyboardAvoidingView } = usePlatformViews();
   const insets = useSafeAreaInsets();
   return (
     <Screen title={headerProps.title}>

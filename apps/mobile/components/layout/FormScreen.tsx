@@ -1,10 +1,10 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useIsWideWindow } from "../../theme/useIsWideWindow";
 import { SubmitButton } from "../forms/SubmitButton";
 import type { ButtonProps } from "../ui/Button";
+import { usePlatformViews } from "../ui/platformViews";
 import { FormScrollView } from "./FormScrollView";
 import { OfflineBar } from "./OfflineBar";
 import { Screen } from "./Screen";
@@ -37,6 +37,7 @@ export function FormScreen({
   ...headerProps
 }: FormScreenProps): ReactElement {
   const isWideWindow = useIsWideWindow();
+  const { KeyboardStickyView } = usePlatformViews();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (

@@ -1,12 +1,10 @@
 import { createContext, type ReactElement, type ReactNode, useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-} from "react-native-keyboard-controller";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { spacing } from "../../theme/tokens";
 import { useIsWideWindow } from "../../theme/useIsWideWindow";
+import { usePlatformViews } from "../ui/platformViews";
 import { ContentColumn } from "./ContentColumn";
 
 export const ScrollToFieldContext = createContext<((field: View) => void) | null>(null);
@@ -15,6 +13,7 @@ type FormScrollViewProps = { footerHeight: number; children: ReactNode };
 
 /** The fields of a `FormScreen`. It keeps the focused one clear of the keyboard and the footer. */
 export function FormScrollView({ footerHeight, children }: FormScrollViewProps): ReactElement {
+  const { KeyboardAwareScrollView } = usePlatformViews();
   const isWideWindow = useIsWideWindow();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);

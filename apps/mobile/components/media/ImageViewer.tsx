@@ -1,16 +1,14 @@
-import { Image } from "expo-image";
 import { StatusBar } from "expo-status-bar";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import X from "lucide-react-native/icons/x";
 import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, StyleSheet, useWindowDimensions } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { Modal, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { fitContainer, Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
+import type { GalleryRefType } from "react-native-zoom-toolkit";
 
-import { useMediaSource } from "../../hooks/useMediaSource";
+import { usePlatform } from "../../hooks/usePlatform";
 import { ThemeProvider } from "../../theme/ThemeProvider";
 import { darkTheme, spacing } from "../../theme/tokens";
 import { IconButton } from "../ui/IconButton";
@@ -18,29 +16,12 @@ import { Row } from "../ui/Stack";
 import { Text } from "../ui/Text";
 import type { UploadedImage } from "./RemoteImage";
 
-function FullImage({ image, label }: { image: UploadedImage; label: string }): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const source = useMediaSource(image.url, "full");
-  const thumbnailSource = useMediaSource(image.url, "thumbnail");
-  const aspectRatio = image.width && image.height ? image.width / image.height : width / height;
-  return (
-    <Image
-      source={source}
-      placeholder={thumbnailSource}
-      contentFit="contain"
-      placeholderContentFit="contain"
-      draggable={false}
-      accessibilityLabel={label}
-      style={fitContainer(aspectRatio, { width, height })}
-    />
-  );
-}
-
 type ImageViewerProps = { images: UploadedImage[]; initialIndex?: number; onClose: () => void };
 
 /** Full-screen images with pinch, double-tap and swipe. Mount it to open it. */
 export function ImageViewer({ images, initialIndex = 0, onClose }: ImageViewerProps): ReactElement {
   const { t } = useTranslation();
+  const { ZoomGallery } = usePlatform();
   const insets = useSafeAreaInsets();
   const galleryRef = useRef<GalleryRefType>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
@@ -55,20 +36,13 @@ export function ImageViewer({ images, initialIndex = 0, onClose }: ImageViewerPr
     >
       <ThemeProvider appearance="dark">
         <StatusBar style="light" />
-        <GestureHandlerRootView style={styles.backdrop}>
-          <Gallery
-            ref={galleryRef}
-            data={images}
+        <View style={styles.backdrop}>
+          <ZoomGallery
+            galleryRef={galleryRef}
+            images={images}
             initialIndex={initialIndex}
-            keyExtractor={(image) => image.url}
-            renderItem={(image, index) => (
-              <FullImage
-                image={image}
-                label={t("common.images.photo", { position: index + 1, total })}
-              />
-            )}
             onIndexChange={setCurrentIndex}
-            onSwipe={(direction) => direction === "down" && onClose()}
+            onSwipeDown={onClose}
           />
           <Row
             justify="space-between"
@@ -95,7 +69,7 @@ export function ImageViewer({ images, initialIndex = 0, onClose }: ImageViewerPr
               </Row>
             )}
           </Row>
-        </GestureHandlerRootView>
+        </View>
       </ThemeProvider>
     </Modal>
   );

@@ -1,14 +1,14 @@
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, type ReactElement, type ReactNode } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 
+import { usePlatform } from "../../hooks/usePlatform";
 import { usePreferences } from "../../hooks/usePreferences";
 import { ThemeProvider } from "../../theme/ThemeProvider";
 import { SystemTheme } from "./SystemTheme";
 
 /** The UI providers around every route. expo-router supplies the `SafeAreaProvider`. */
 export function AppShell({ children }: { children?: ReactNode }): ReactElement {
+  const { UiProvider } = usePlatform();
   const { appearance } = usePreferences();
 
   useEffect(() => {
@@ -16,12 +16,10 @@ export function AppShell({ children }: { children?: ReactNode }): ReactElement {
   }, []);
 
   return (
-    <GestureHandlerRootView>
-      <KeyboardProvider>
-        <ThemeProvider appearance={appearance}>
-          <SystemTheme>{children}</SystemTheme>
-        </ThemeProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <UiProvider>
+      <ThemeProvider appearance={appearance}>
+        <SystemTheme>{children}</SystemTheme>
+      </ThemeProvider>
+    </UiProvider>
   );
 }

@@ -11,7 +11,9 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
   const { t } = useTranslation();
   const { crashReporter } = usePlatform();
 
-  useEffect(() => crashReporter.reportError(error), [crashReporter, error]);
+  useEffect(() => {
+    crashReporter.reportError(error);
+  }, [crashReporter, error]);
 
   return (
     <EmptyState

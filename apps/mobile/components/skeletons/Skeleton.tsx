@@ -1,17 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { type DimensionValue, View } from "react-native";
-import Animated, { useReducedMotion } from "react-native-reanimated";
 
 import { radius, spacing } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";
-
-const pulseAnimation = {
-  animationName: { from: { opacity: 1 }, to: { opacity: 0.55 } },
-  animationDuration: "900ms",
-  animationDirection: "alternate",
-  animationIterationCount: "infinite",
-} as const;
+import { usePlatformViews } from "../ui/platformViews";
 
 type SkeletonBlockProps = { width?: DimensionValue; height?: number; borderRadius?: number };
 
@@ -27,15 +20,15 @@ export function SkeletonBlock({
 /** Pulses its blocks and announces "Loading". `PagedList` and `QueryView` add it themselves. */
 export function Skeleton({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const isMotionReduced = useReducedMotion();
+  const { PulsingView } = usePlatformViews();
   return (
-    <Animated.View
+    <PulsingView
       accessible
       role="progressbar"
       aria-label={t("states.loading")}
-      style={[{ gap: spacing.md }, !isMotionReduced && pulseAnimation]}
+      style={{ gap: spacing.md }}
     >
       {children}
-    </Animated.View>
+    </PulsingView>
   );
 }

@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Modal, Platform, ScrollView, StyleSheet } from "react-native";
 
 import { spacing } from "../../theme/tokens";
-import { BottomSheetPanel } from "./BottomSheetPanel";
-import { DialogPanel } from "./DialogPanel";
 import { IconButton } from "./IconButton";
+import { usePlatformViews } from "./platformViews";
 import { Column, Row } from "./Stack";
 import { Text } from "./Text";
 import { ModalToastHost } from "./ToastHost";
@@ -35,9 +34,9 @@ export function Sheet({
   isFullHeight = false,
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
+  const { SheetPanel } = usePlatformViews();
   if (!isOpen) return null;
 
-  const Panel = Platform.OS === "web" ? DialogPanel : BottomSheetPanel;
   return (
     <Modal
       transparent
@@ -46,7 +45,7 @@ export function Sheet({
       aria-label={Platform.OS === "web" ? title : undefined}
       onRequestClose={onClose}
     >
-      <Panel isFullHeight={isFullHeight} onClose={onClose}>
+      <SheetPanel isFullHeight={isFullHeight} onClose={onClose}>
         <Row gap="sm" style={styles.header}>
           <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
             {title}
@@ -77,7 +76,7 @@ export function Sheet({
             {footer}
           </Column>
         ) : null}
-      </Panel>
+      </SheetPanel>
       {Platform.OS !== "ios" && <ModalToastHost />}
     </Modal>
   );

@@ -8,6 +8,7 @@ import type { PlatformServices } from "../PlatformServices";
 import { createPickerService } from "../shared/createPickerService";
 import { createSentryReporter } from "../shared/createSentryReporter";
 import { getConfiguredApiUrl, removeTrailingSlash } from "../shared/environment";
+import * as gestureViews from "../shared/gestureViews";
 import { attachments } from "./attachments";
 import { createPushService } from "./createPushService";
 import { DatePicker } from "./DatePicker";
@@ -15,6 +16,7 @@ import { files } from "./files";
 import { HtmlPreview } from "./HtmlPreview";
 import { loadDocumentFonts } from "./loadDocumentFonts";
 import { pdfRenderer } from "./pdfRenderer";
+import { UiProvider } from "./UiProvider";
 
 function createLinkUrl(path: string): string {
   const appUrl = process.env.EXPO_PUBLIC_APP_URL;
@@ -57,6 +59,8 @@ export function createPhoneServices({
     push,
     browser: null,
     crashReporter,
+    UiProvider,
+    ...gestureViews,
     DatePicker,
     HtmlPreview,
   };

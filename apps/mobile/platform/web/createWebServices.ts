@@ -10,7 +10,9 @@ import { DatePicker } from "./DatePicker";
 import { files } from "./files";
 import { HtmlPreview } from "./HtmlPreview";
 import { loadDocumentFonts } from "./loadDocumentFonts";
+import { LazyMessageList, LazyZoomGallery } from "./lazyViews";
 import { pdfRenderer } from "./pdfRenderer";
+import { UiProvider } from "./UiProvider";
 
 function subscribeToConnectivity(listener: (isOnline: boolean) => void): Unsubscribe {
   const reportState = (): void => listener(navigator.onLine);
@@ -56,6 +58,9 @@ export function createWebServices({
     push: null,
     browser,
     crashReporter,
+    UiProvider,
+    MessageList: LazyMessageList,
+    ZoomGallery: LazyZoomGallery,
     DatePicker,
     HtmlPreview,
   };

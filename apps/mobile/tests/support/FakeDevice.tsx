@@ -12,6 +12,8 @@ import type {
   LocalImage,
   PlatformServices,
 } from "../../platform/PlatformServices";
+import { UiProvider } from "../../platform/phone/UiProvider";
+import * as gestureViews from "../../platform/shared/gestureViews";
 import { createMemoryStore } from "./createMemoryStore";
 import { FakeFileSystem } from "./FakeFileSystem";
 import { FakeNetwork } from "./FakeNetwork";
@@ -94,6 +96,8 @@ export class FakeDevice {
       push: this.push,
       browser: null,
       crashReporter: consoleCrashReporter,
+      UiProvider,
+      ...gestureViews,
       DatePicker: FakeDatePicker,
       HtmlPreview: FakeHtmlPreview,
     };
