@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from "react";
 
 import { useAuthentication } from "../../hooks/useAuthentication";
 import { useMeQuery } from "../../hooks/useMeQuery";
+import { useOfflinePrefetch } from "../../hooks/useOfflinePrefetch";
 import { usePlatform } from "../../hooks/usePlatform";
 import { getStackOptions, MODAL_GROUP, renderScreenLayout } from "./navigatorOptions";
 
@@ -34,6 +35,7 @@ function useCloseModalOnEscape(): void {
 /** The stack of signed-in screens. */
 export function AccountStack(): ReactElement {
   useMeQuery();
+  useOfflinePrefetch();
   useOpenPendingLink();
   useCloseModalOnEscape();
 

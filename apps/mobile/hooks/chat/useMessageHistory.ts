@@ -1,5 +1,17 @@
-import { type Conversation, listMessages, listMessagesQueryKey } from "@crewgrid/api-client";
-import { useMutation, useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+import {
+  type Client,
+  type Conversation,
+  listMessages,
+  listMessagesQueryKey,
+} from "@crewgrid/api-client";
+import {
+  type QueryClient,
+  type QueryKey,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 
 import {
@@ -21,6 +33,27 @@ export type MessageHistoryState = {
   loadEarlier: () => void;
 };
 
+function createPageFetcher(client: Client, id: string): FetchPage {
+  return async (query) => (await listMessages({ client, path: { id }, query })).data;
+}
+
+export function createHistoryOptions(
+  queryClient: QueryClient,
+  client: Client,
+  id: string,
+): { queryKey: QueryKey; queryFn: () => Promise<MessageHistory> } {
+  const queryKey = listMessagesQueryKey({ client, path: { id } });
+  const fetchPage = createPageFetcher(client, id);
+  const getCachedHistory = (): MessageHistory | undefined => queryClient.getQueryData(queryKey);
+  return {
+    queryKey,
+    queryFn: async () => {
+      const update = await fetchMissedMessages(fetchPage, getCachedHistory()?.lastSequence);
+      return mergeHistories(getCachedHistory() ?? update, update);
+    },
+  };
+}
+
 /** `conversation`, once it is known, supplies its last message until the history arrives. */
 export function useMessageHistory(
   id: string,
@@ -29,16 +62,10 @@ export function useMessageHistory(
   const client = useApiClient();
   const queryClient = useQueryClient();
   const queryKey = useMemo(() => listMessagesQueryKey({ client, path: { id } }), [client, id]);
-  const getCachedHistory = (): MessageHistory | undefined => queryClient.getQueryData(queryKey);
-  const fetchPage: FetchPage = async (query) =>
-    (await listMessages({ client, path: { id }, query })).data;
+  const fetchPage = createPageFetcher(client, id);
 
   const query = useQuery({
-    queryKey,
-    queryFn: async () => {
-      const update = await fetchMissedMessages(fetchPage, getCachedHistory()?.lastSequence);
-      return mergeHistories(getCachedHistory() ?? update, update);
-    },
+    ...createHistoryOptions(queryClient, client, id),
     initialData: () => conversation && createHistory(conversation.lastMessage),
     initialDataUpdatedAt: 0,
   });
