@@ -4,7 +4,7 @@
 
 use std::time::Duration;
 
-use graphile_worker::{TaskHandler, WorkerContext, WorkerOptions};
+use graphile_worker::{CronBuilder, TaskHandler, WorkerContext, WorkerOptions};
 use serde_json::json;
 use sqlx::{PgConnection, types::Json};
 
@@ -37,6 +37,17 @@ pub async fn enqueue_tasks<Task: TaskHandler>(
     .execute(connection)
     .await?;
     Ok(())
+}
+
+/// Registers `Task` and runs its default value on `schedule`, once across all instances.
+pub fn schedule_task<Task: TaskHandler + Default>(
+    options: WorkerOptions,
+    schedule: CronBuilder<Task>,
+) -> anyhow::Result<WorkerOptions> {
+    // Without a payload the scheduler enqueues null, which a struct cannot deserialize.
+    Ok(options
+        .define_job::<Task>()
+        .with_cron(schedule.payload(Task::default())?))
 }
 
 pub fn get_state(context: &WorkerContext) -> &AppState {

@@ -23,3 +23,4 @@ mod profiles;
 mod projects;
 mod search;
 mod support;
+mod tasks;

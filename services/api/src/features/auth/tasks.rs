@@ -6,7 +6,7 @@ use uuid::Uuid;
 use super::{challenge_queries, mail::compose_challenge_mail, queries, rules};
 use crate::{
     http::{TOKEN_IDLE_TTL, delete_expired_rate_limits},
-    tasks::get_state,
+    tasks::{get_state, schedule_task},
 };
 
 const CODE_LENGTH: usize = 8;
@@ -14,10 +14,8 @@ const CODE_LENGTH: usize = 8;
 const CODE_ALPHABET: &[u8] = b"ABCDEFGHJKMNPQRSTUVWXYZ23456789";
 
 pub fn register_tasks(options: WorkerOptions) -> anyhow::Result<WorkerOptions> {
-    Ok(options
-        .define_job::<SendChallengeMail>()
-        .define_job::<DeleteExpiredCredentials>()
-        .with_cron(Cron::hourly_at::<DeleteExpiredCredentials>(10)?))
+    let options = options.define_job::<SendChallengeMail>();
+    schedule_task::<DeleteExpiredCredentials>(options, Cron::hourly_at(10)?)
 }
 
 /// Generates a challenge's token and code, stores their hashes and mails them.
@@ -67,7 +65,7 @@ fn generate_code() -> String {
         .collect()
 }
 
-#[derive(Serialize, Deserialize)]
+#[derive(Default, Serialize, Deserialize)]
 pub struct DeleteExpiredCredentials {}
 
 impl TaskHandler for DeleteExpiredCredentials {

@@ -5,19 +5,17 @@ use super::queries;
 use crate::{
     features::notifications::{NotificationEvent, create_notifications},
     state::AppState,
-    tasks::get_state,
+    tasks::{get_state, schedule_task},
 };
 
 const REMINDER_LEAD_DAYS: [i32; 3] = [90, 30, 7];
 const REMINDER_BATCH_SIZE: i64 = 200;
 
 pub fn register_tasks(options: WorkerOptions) -> anyhow::Result<WorkerOptions> {
-    Ok(options
-        .define_job::<SendExpiryReminders>()
-        .with_cron(Cron::hourly_at(25)?.payload(SendExpiryReminders {})?))
+    schedule_task::<SendExpiryReminders>(options, Cron::hourly_at(25)?)
 }
 
-#[derive(Serialize, Deserialize)]
+#[derive(Default, Serialize, Deserialize)]
 pub struct SendExpiryReminders {}
 
 impl TaskHandler for SendExpiryReminders {

@@ -5,18 +5,19 @@ use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
 use super::{queries, types::FileVariant};
-use crate::{state::AppState, tasks::get_state};
+use crate::{
+    state::AppState,
+    tasks::{get_state, schedule_task},
+};
 
 pub const UNUSED_UPLOAD_TTL: TimeDelta = TimeDelta::days(1);
 
 pub fn register_tasks(options: WorkerOptions) -> anyhow::Result<WorkerOptions> {
-    Ok(options
-        .define_job::<DeleteUnusedMedia>()
-        .with_cron(Cron::hourly_at::<DeleteUnusedMedia>(20)?))
+    schedule_task::<DeleteUnusedMedia>(options, Cron::hourly_at(20)?)
 }
 
 /// Deletes the uploads that nothing refers to, then the files of all deleted uploads.
-#[derive(Serialize, Deserialize)]
+#[derive(Default, Serialize, Deserialize)]
 pub struct DeleteUnusedMedia {}
 
 impl TaskHandler for DeleteUnusedMedia {

@@ -9,18 +9,14 @@ use url::Url;
 use super::{fetch, parse::parse_feed, queries, types::CacheValidators};
 use crate::{
     state::AppState,
-    tasks::{enqueue_tasks, get_state},
+    tasks::{enqueue_tasks, get_state, schedule_task},
 };
 
 const INGESTION_INTERVAL_MINUTES: u32 = 15;
 const UNSEEN_ITEM_TTL: TimeDelta = TimeDelta::days(90);
 
 pub fn register_tasks(options: WorkerOptions) -> Result<WorkerOptions> {
-    Ok(options
-        .define_job::<IngestNews>()
-        .with_cron(Cron::every_n_minutes::<IngestNews>(
-            INGESTION_INTERVAL_MINUTES,
-        )?))
+    schedule_task::<IngestNews>(options, Cron::every_n_minutes(INGESTION_INTERVAL_MINUTES)?)
 }
 
 pub async fn enqueue_startup_ingestion(state: &AppState) -> sqlx::Result<()> {

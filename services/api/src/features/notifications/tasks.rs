@@ -8,16 +8,14 @@ use super::{
     queries,
     text::render_notification,
 };
-use crate::tasks::get_state;
+use crate::tasks::{get_state, schedule_task};
 
 /// Longer than any reminder period, since the stored row is what prevents a second reminder.
 const RETENTION_PERIOD: TimeDelta = TimeDelta::days(180);
 
 pub fn register_tasks(options: WorkerOptions) -> anyhow::Result<WorkerOptions> {
-    Ok(options
-        .define_job::<DeliverNotification>()
-        .define_job::<DeleteOldNotifications>()
-        .with_cron(Cron::daily_at::<DeleteOldNotifications>(3, 20)?))
+    let options = options.define_job::<DeliverNotification>();
+    schedule_task::<DeleteOldNotifications>(options, Cron::daily_at(3, 20)?)
 }
 
 /// One task for each channel, so that retrying a mail does not repeat the push.
@@ -53,7 +51,7 @@ impl TaskHandler for DeliverNotification {
     }
 }
 
-#[derive(Serialize, Deserialize)]
+#[derive(Default, Serialize, Deserialize)]
 pub struct DeleteOldNotifications {}
 
 impl TaskHandler for DeleteOldNotifications {

@@ -9,14 +9,12 @@ use crate::{
         companies,
         notifications::{NotificationEvent, create_notifications},
     },
-    tasks::get_state,
+    tasks::{get_state, schedule_task},
 };
 
 pub fn register_tasks(options: WorkerOptions) -> anyhow::Result<WorkerOptions> {
-    Ok(options
-        .define_job::<SendPlanOrderMail>()
-        .define_job::<SendPlanExpiryReminders>()
-        .with_cron(Cron::hourly_at::<SendPlanExpiryReminders>(25)?))
+    let options = options.define_job::<SendPlanOrderMail>();
+    schedule_task::<SendPlanExpiryReminders>(options, Cron::hourly_at(25)?)
 }
 
 #[derive(Serialize, Deserialize)]
@@ -62,7 +60,7 @@ impl TaskHandler for SendPlanOrderMail {
 }
 
 /// Notifies the admins of each plan that expires soon. A repeated notification is stored once.
-#[derive(Serialize, Deserialize)]
+#[derive(Default, Serialize, Deserialize)]
 pub struct SendPlanExpiryReminders {}
 
 impl TaskHandler for SendPlanExpiryReminders {
