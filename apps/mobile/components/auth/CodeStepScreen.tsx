@@ -10,7 +10,7 @@ import { StepScreen, type StepScreenProps } from "./StepScreen";
 
 type CodeStepScreenProps<Values extends { code: string }> = Pick<
   StepScreenProps,
-  "summary" | "submitLabel" | "onBack"
+  "summary" | "submitLabel" | "submitVariant" | "onBack"
 > & {
   purpose: CodePurpose;
   email: string;

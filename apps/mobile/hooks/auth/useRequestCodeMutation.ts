@@ -1,5 +1,6 @@
 import {
   type Client,
+  requestDeletionCode,
   requestEmailConfirmation,
   requestMagicLink,
   requestPasswordReset,
@@ -8,7 +9,7 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { useApiClient } from "../useApiClient";
 
-export type CodePurpose = "signIn" | "resetPassword" | "confirmEmail";
+export type CodePurpose = "signIn" | "resetPassword" | "confirmEmail" | "deleteAccount";
 
 export function requestCode(client: Client, purpose: CodePurpose, email: string): Promise<unknown> {
   switch (purpose) {
@@ -18,6 +19,8 @@ export function requestCode(client: Client, purpose: CodePurpose, email: string)
       return requestPasswordReset({ client, body: { email } });
     case "confirmEmail":
       return requestEmailConfirmation({ client });
+    case "deleteAccount":
+      return requestDeletionCode({ client });
   }
 }
 

@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { PasswordField } from "../../../../components/forms/PasswordField";
+import { FormScreen } from "../../../../components/layout/FormScreen";
+import { DeletionCodeStep } from "../../../../components/settings/DeletionCodeStep";
+import { DeletionSummary } from "../../../../components/settings/DeletionSummary";
+import { Button } from "../../../../components/ui/Button";
+import { useRequestCodeMutation } from "../../../../hooks/auth/useRequestCodeMutation";
+import { useDeletionPasswordForm } from "../../../../hooks/settings/accountForms";
+import { useCurrentUser } from "../../../../hooks/useCurrentUser";
+import { useIsOnline } from "../../../../hooks/useIsOnline";
+
+export default function DeleteAccountScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { email, hasPassword } = useCurrentUser();
+  const isOnline = useIsOnline();
+  const codeRequest = useRequestCodeMutation("deleteAccount");
+  const { form, submit, isSubmitting } = useDeletionPasswordForm();
+
+  if (codeRequest.isSuccess) return <DeletionCodeStep email={email} onBack={codeRequest.reset} />;
+  if (!hasPassword) {
+    return (
+      <FormScreen
+        title={t("settings.deletion.title")}
+        submitLabel={t("settings.deletion.sendCode")}
+        onSubmit={() => codeRequest.mutate(email)}
+        isSubmitting={codeRequest.isPending}
+      >
+        <DeletionSummary />
+      </FormScreen>
+    );
+  }
+  return (
+    <FormScreen
+      title={t("settings.deletion.title")}
+      submitLabel={t("settings.deletion.confirm")}
+      submitVariant="danger"
+      onSubmit={submit}
+      isSubmitting={isSubmitting}
+    >
+      <DeletionSummary />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t("auth.password")}
+        enterKeyHint="done"
+      />
+      <Button
+        variant="text"
+        label={t("settings.deletion.useCode")}
+        isLoading={codeRequest.isPending}
+        isDisabled={!isOnline}
+        onPress={() => codeRequest.mutate(email)}
+      />
+    </FormScreen>
+  );
+}

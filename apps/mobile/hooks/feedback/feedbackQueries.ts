@@ -1,0 +1,38 @@
+import {
+  createFeedback,
+  type Feedback,
+  listFeedbackOptions,
+  zFeedbackKind,
+} from "@crewgrid/api-client";
+import { z } from "zod";
+
+import { t } from "../../i18n";
+import { APP_VERSION } from "../../platform/shared/environment";
+import { requiredChoice, requiredText } from "../../utils/validation";
+import { useApiClient } from "../useApiClient";
+import { type ApiForm, useApiForm } from "../useApiForm";
+import { type PagedQuery, usePagedQuery } from "../usePagedQuery";
+
+export const MAX_FEEDBACK_LENGTH = 4_000;
+
+const feedbackSchema = z.object({
+  kind: requiredChoice(zFeedbackKind),
+  text: requiredText(MAX_FEEDBACK_LENGTH, t("settings.feedback.textRequired")),
+});
+
+export function useFeedbackForm(
+  onSent: () => void,
+): ApiForm<z.input<typeof feedbackSchema>, z.output<typeof feedbackSchema>> {
+  return useApiForm({
+    schema: feedbackSchema,
+    defaultValues: { kind: null, text: "" },
+    draftKey: "feedback",
+    send: (values, request) =>
+      createFeedback({ ...request, body: { ...values, appVersion: APP_VERSION } }),
+    onSuccess: onSent,
+  });
+}
+
+export function useFeedbackQuery(): PagedQuery<Feedback> {
+  return usePagedQuery(listFeedbackOptions({ client: useApiClient() }));
+}
