@@ -1,10 +1,16 @@
 import { createConversation, listMessages } from "@crewgrid/api-client";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { on, once } from "node:events";
+import { useState } from "react";
 import type { WebSocket } from "ws";
 
 import type { TestMember, TestServer } from "../../../../tests/support/TestServer";
 import { nodeRuntime } from "./nodeRuntime";
+
+// The mock's shared values change identity on each render, which remounts every GiftedChat row.
+const reanimated = jest.requireMock("react-native-reanimated");
+const createSharedValue = reanimated.useSharedValue;
+reanimated.useSharedValue = (value: unknown) => useState(() => createSharedValue(value))[0];
 
 export async function startConversation(
   sender: TestMember,
