@@ -60,25 +60,27 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps): 
           {text.slice(leadingName.length)}
         </Text>
         {excerpt ? (
-          <Text variant="caption" color="secondary" numberOfLines={2}>
+          <Text variant="caption" color="secondary" numberOfLines={1}>
             {excerpt}
           </Text>
         ) : null}
-      </Column>
-      <Column gap="sm" align="flex-end" style={styles.age}>
-        <Text variant="caption" color="secondary">
+        <Text variant="small" color="secondary">
           {formatAge(createdAt)}
         </Text>
-        {isNew && <View style={styles.newMark} />}
       </Column>
+      {isNew && <View style={styles.newMark} />}
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, spacing, radius }) => ({
-  row: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md, paddingVertical: 14 },
-  lines: { gap: 2, alignSelf: "center" },
-  age: { paddingTop: 2 },
+  row: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  lines: { gap: 2 },
   topicMark: {
     position: "absolute",
     right: -5,
@@ -88,5 +90,11 @@ const useStyles = createThemedStyles(({ colors, spacing, radius }) => ({
     borderWidth: 2,
     borderColor: colors.card,
   },
-  newMark: { width: 10, height: 10, borderRadius: radius.pill, backgroundColor: colors.accent },
+  newMark: {
+    marginTop: 6,
+    width: 10,
+    height: 10,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
 }));

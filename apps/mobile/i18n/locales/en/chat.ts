@@ -51,7 +51,7 @@ export const chat = {
     photoAttached: "Photo ready to send",
     tooLong: "Shorten this message to send it.",
     reconnecting: "Reconnecting",
-    offline: "Reconnecting when you’re back online. Your draft is saved.",
+    offline: "Reconnecting when you’re back online",
     connectionsOnly: "{{name}} takes messages from connections only. Connect to keep talking.",
     peerCannotReply:
       "You take messages from connections only, so {{name}} can’t reply until you connect.",
