@@ -4,8 +4,10 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useForumCategoriesQuery } from "../../hooks/forum/threadQueries";
+import { useIsNarrowWindow } from "../../theme/useIsNarrowWindow";
 import { CATEGORY_STYLES, getCategoryName } from "../../utils/categories";
 import { formatThreadCount } from "../../utils/forum";
+import { joinDetails } from "../../utils/text";
 import { formatAge } from "../../utils/time";
 import { RowsSkeleton } from "../skeletons/RowsSkeleton";
 import { PagedList } from "../states/PagedList";
@@ -21,18 +23,21 @@ function ForumCategoryRow({
   lastActivityAt,
 }: ForumCategory): ReactElement {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
+  const age = lastActivityAt && formatAge(lastActivityAt);
   return (
     <ListRow
       {...CATEGORY_STYLES[category]}
       title={getCategoryName(category)}
       trailing={
-        lastActivityAt && (
+        age &&
+        !isNarrowWindow && (
           <Column align="flex-end" style={{ gap: 2, paddingTop: 2 }}>
             <Text variant="small" weight="semibold">
               {formatThreadCount(threadCount)}
             </Text>
             <Text variant="small" color="secondary">
-              {formatAge(lastActivityAt)}
+              {age}
             </Text>
           </Column>
         )
@@ -42,6 +47,11 @@ function ForumCategoryRow({
       <Text variant="caption" color="secondary" numberOfLines={1}>
         {latestThreadTitle ?? t("forum.list.emptyTitle")}
       </Text>
+      {age && isNarrowWindow && (
+        <Text variant="small" weight="medium">
+          {joinDetails(formatThreadCount(threadCount), age)}
+        </Text>
+      )}
     </ListRow>
   );
 }

@@ -1,5 +1,6 @@
 import type { ForumThread } from "@crewgrid/api-client";
 import { router } from "expo-router";
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -7,12 +8,13 @@ import { StyleSheet } from "react-native";
 import { formatReplyCount } from "../../utils/forum";
 import { collapseWhitespace, joinDetails } from "../../utils/text";
 import { formatAge } from "../../utils/time";
+import { CategoryBadge } from "../categories/CategoryBadge";
 import { Avatar } from "../media/Avatar";
 import { HiddenBanner } from "../states/HiddenBanner";
+import { Badge } from "../ui/Badge";
 import { Card } from "../ui/Card";
 import { Column, Row } from "../ui/Stack";
 import { Text } from "../ui/Text";
-import { ThreadBadges } from "./ThreadBadges";
 
 type ThreadCardProps = { thread: ForumThread; showsCategory: boolean };
 
@@ -21,7 +23,14 @@ export function ThreadCard({ thread, showsCategory }: ThreadCardProps): ReactEle
   return (
     <Card onPress={() => router.push(`/forum/threads/${thread.id}`)} style={styles.card}>
       {thread.hidden && <HiddenBanner />}
-      <ThreadBadges thread={thread} showsCategory={showsCategory} />
+      {(showsCategory || thread.answer) && (
+        <Row wrap gap="sm">
+          {showsCategory && <CategoryBadge category={thread.category} />}
+          {thread.answer && (
+            <Badge tone="success" icon={CircleCheck} label={t("forum.answer.answered")} />
+          )}
+        </Row>
+      )}
       <Column gap="xs">
         <Text variant="heading" numberOfLines={3}>
           {thread.title}

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { createThemedStyles } from "../../theme/createThemedStyles";
+import { CategoryBadge } from "../categories/CategoryBadge";
 import { AuthorLine } from "../members/AuthorLine";
 import { HiddenBanner } from "../states/HiddenBanner";
 import { Card } from "../ui/Card";
@@ -12,8 +13,9 @@ import { Icon } from "../ui/Icon";
 import { LinkedText } from "../ui/LinkedText";
 import { Column, Row } from "../ui/Stack";
 import { Text } from "../ui/Text";
-import { ThreadBadges } from "./ThreadBadges";
 import { ThreadMenu } from "./ThreadMenu";
+
+const COLLAPSED_ANSWER_LENGTH = 400;
 
 function AnswerPanel({ answer }: { answer: ForumReply }): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +28,7 @@ function AnswerPanel({ answer }: { answer: ForumReply }): ReactElement {
           {t("forum.answer.answeredBy", { name: answer.author?.name ?? t("common.deletedMember") })}
         </Text>
       </Row>
-      <ExpandableText text={answer.body} />
+      <ExpandableText text={answer.body} maxLength={COLLAPSED_ANSWER_LENGTH} />
     </Column>
   );
 }
@@ -48,7 +50,9 @@ export function ThreadHeader({ thread }: { thread: ForumThread }): ReactElement 
         </Text>
         <LinkedText selectable text={thread.body} />
       </Column>
-      <ThreadBadges showsCategory thread={thread} />
+      <Row>
+        <CategoryBadge category={thread.category} />
+      </Row>
       {thread.answer && thread.replyCount > 1 && <AnswerPanel answer={thread.answer} />}
     </Card>
   );

@@ -25,19 +25,23 @@ export function ComposerOptions({ control }: { control: PostControl }): ReactEle
   const categoryName = selectedOption?.label ?? t("forms.chooseCategory");
   return (
     <Column gap="xs">
-      <Row wrap style={{ columnGap: spacing.sm }}>
+      <Row gap="sm" align="flex-start">
         <Avatar member={profile} />
-        <Chip
-          label={categoryName}
-          accessibilityLabel={t("common.labelWithValue", {
-            label: t("forms.category"),
-            value: categoryName,
-          })}
-          icon={selectedOption?.icon}
-          trailingIcon={ChevronDown}
-          onPress={() => setIsChoosingCategory(true)}
-        />
-        <ProjectPicker projectId={projectId.field.value} onChange={projectId.field.onChange} />
+        <Row fill wrap style={{ columnGap: spacing.sm, marginTop: -2 }}>
+          <Chip
+            label={
+              selectedOption ? t(`categories.${selectedOption.value}.shortName`) : categoryName
+            }
+            accessibilityLabel={t("common.labelWithValue", {
+              label: t("forms.category"),
+              value: categoryName,
+            })}
+            icon={selectedOption?.icon}
+            trailingIcon={ChevronDown}
+            onPress={() => setIsChoosingCategory(true)}
+          />
+          <ProjectPicker projectId={projectId.field.value} onChange={projectId.field.onChange} />
+        </Row>
       </Row>
       <FieldError message={(category.fieldState.error ?? projectId.fieldState.error)?.message} />
       <OptionSheet

@@ -2,6 +2,7 @@ import type { Project } from "@crewgrid/api-client";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useIsNarrowWindow } from "../../theme/useIsNarrowWindow";
 import { CATEGORY_STYLES, getCategoryName } from "../../utils/categories";
 import { formatDate } from "../../utils/time";
 import { HiddenBanner } from "../states/HiddenBanner";
@@ -16,6 +17,8 @@ const COLLAPSED_DESCRIPTION_LENGTH = 500;
 
 export function ProjectHeader({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
+  const statusBadge = <ProjectStatusBadge status={project.status} />;
   return (
     <Card>
       {project.hidden && <HiddenBanner />}
@@ -27,8 +30,9 @@ export function ProjectHeader({ project }: { project: Project }): ReactElement {
             {t("projects.detail.started", { date: formatDate(project.createdAt) })}
           </Text>
         </Column>
-        <ProjectStatusBadge status={project.status} />
+        {!isNarrowWindow && statusBadge}
       </Row>
+      {isNarrowWindow && <Row>{statusBadge}</Row>}
       <Column gap="sm">
         <Text selectable role="heading" aria-level={2} variant="title">
           {project.title}
