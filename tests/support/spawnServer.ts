@@ -19,6 +19,9 @@ export type ServerProcess = {
   stop: () => Promise<void>;
 };
 
+/** Leaves out the warning of a news feed that a test makes fail. */
+const LOG_FILTER = "warn,sqlx=error,crewgrid_api::features::news=error";
+
 const serverDirectory = path.resolve(__dirname, "../../services/api");
 const targetDirectory = path.resolve(serverDirectory, process.env.CARGO_TARGET_DIR ?? "target");
 const binaryPath = path.join(targetDirectory, "debug/crewgrid-dev");
@@ -35,7 +38,10 @@ function formatArguments({ isDemo, appUrl, newsFeedUrl, instanceCount }: ServerO
 
 /** Starts the real server on a free port, with a database that it drops when its stdin closes. */
 export async function spawnServer(options: ServerOptions): Promise<ServerProcess> {
-  const child = spawn(binaryPath, formatArguments(options), { stdio: ["pipe", "pipe", "inherit"] });
+  const child = spawn(binaryPath, formatArguments(options), {
+    env: { RUST_LOG: LOG_FILTER, ...process.env },
+    stdio: ["pipe", "pipe", "inherit"],
+  });
   await once(child, "spawn").catch((cause) => {
     throw new Error(`Cannot start ${binaryPath}; run "npm run build:server"`, { cause });
   });
