@@ -52,7 +52,7 @@ pub async fn get_visible_comment(
     .ok_or_else(|| ApiError::not_found("comment"))
 }
 
-/// Returns false if a comment with `comment_id` exists.
+/// Stores nothing if a comment with `comment_id` exists.
 pub async fn insert_comment(
     connection: &mut PgConnection,
     comment_id: Uuid,
@@ -60,8 +60,8 @@ pub async fn insert_comment(
     author_id: Uuid,
     text: &str,
     now: DateTime<Utc>,
-) -> sqlx::Result<bool> {
-    let result = sqlx::query!(
+) -> sqlx::Result<()> {
+    sqlx::query!(
         "INSERT INTO comments (id, post_id, author_id, text, created_at) VALUES ($1, $2, $3, $4, $5)
          ON CONFLICT (id) DO NOTHING",
         comment_id,
@@ -72,7 +72,7 @@ pub async fn insert_comment(
     )
     .execute(connection)
     .await?;
-    Ok(result.rows_affected() == 1)
+    Ok(())
 }
 
 pub async fn update_comment(
@@ -92,20 +92,27 @@ pub async fn update_comment(
     Ok(())
 }
 
+/// Locks the post first, for the same reason as `delete_like`.
 pub async fn delete_comment(connection: &mut PgConnection, comment_id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM comments WHERE id = $1", comment_id)
-        .execute(connection)
-        .await?;
+    sqlx::query!(
+        "DELETE FROM comments
+         WHERE id = $1 AND EXISTS (SELECT FROM posts WHERE id = post_id FOR KEY SHARE)",
+        comment_id
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }
 
+/// Locks the post first, for the same reason as `delete_like`.
 pub async fn set_comment_hidden(
     connection: &mut PgConnection,
     comment_id: Uuid,
     hidden: bool,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "UPDATE comments SET hidden = $2 WHERE id = $1",
+        "UPDATE comments SET hidden = $2
+         WHERE id = $1 AND EXISTS (SELECT FROM posts WHERE id = post_id FOR KEY SHARE)",
         comment_id,
         hidden
     )

@@ -153,13 +153,16 @@ pub async fn insert_like(
     Ok(result.rows_affected() == 1)
 }
 
+/// The counter trigger updates the post, so the post is locked before the like. That is the lock
+/// order of [`delete_post`], with which the statement would otherwise deadlock.
 pub async fn delete_like(
     connection: &mut PgConnection,
     post_id: Uuid,
     user_id: Uuid,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "DELETE FROM likes WHERE post_id = $1 AND user_id = $2",
+        "DELETE FROM likes WHERE post_id = $1 AND user_id = $2
+           AND EXISTS (SELECT FROM posts WHERE id = post_id FOR KEY SHARE)",
         post_id,
         user_id
     )

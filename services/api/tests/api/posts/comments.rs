@@ -4,7 +4,7 @@ use uuid::Uuid;
 use crate::support::*;
 
 /// Returns the comment's path.
-async fn create_comment(author: &ApiClient, post_id: &str, text: &str) -> String {
+pub async fn create_comment(author: &ApiClient, post_id: &str, text: &str) -> String {
     let comment = author
         .post(
             format!("/posts/{post_id}/comments"),
@@ -15,7 +15,7 @@ async fn create_comment(author: &ApiClient, post_id: &str, text: &str) -> String
     format!("/comments/{}", comment.get_str("id"))
 }
 
-async fn spawn_app_with_post() -> (TestApp, SignedInMember, String) {
+pub async fn spawn_app_with_post() -> (TestApp, SignedInMember, String) {
     let app = spawn_app().await;
     let author = app.create_member().await;
     let post_id = create_post(&author, json!({})).await;

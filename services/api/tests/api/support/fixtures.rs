@@ -91,6 +91,20 @@ pub async fn wait_until(condition: impl AsyncFn() -> bool) {
     }
 }
 
+/// Waits until a query on the database of `app` is waiting for a lock.
+pub async fn wait_for_blocked_query(app: &TestApp) {
+    let query = "SELECT EXISTS (
+        SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'
+    )";
+    wait_until(async || {
+        sqlx::query_scalar::<_, bool>(query)
+            .fetch_one(&app.state.pool)
+            .await
+            .unwrap()
+    })
+    .await;
+}
+
 /// Sends 20 requests at the same time and returns their responses.
 pub async fn send_concurrently(send: impl AsyncFn() -> ApiResponse) -> Vec<ApiResponse> {
     join_all((0..20).map(|_| send())).await
