@@ -14,18 +14,39 @@ const CONCURRENT_TASK_COUNT: usize = 4;
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(15);
 /// After this long without a heartbeat, another worker takes over a killed worker's tasks.
 const HEARTBEAT_TIMEOUT: Duration = Duration::from_secs(90);
+// The queue runs the task with the lowest value first.
+const URGENT_PRIORITY: i16 = -1;
+const DEFAULT_PRIORITY: i16 = 0;
 
 /// Enqueues `tasks` on `connection`, so that they commit or roll back with the caller's transaction.
 pub async fn enqueue_tasks<Task: TaskHandler>(
     connection: &mut PgConnection,
     tasks: &[Task],
 ) -> sqlx::Result<()> {
+    enqueue_with_priority(connection, tasks, DEFAULT_PRIORITY).await
+}
+
+/// As [`enqueue_tasks`], ahead of any backlog, for a `task` whose result a user is waiting for.
+pub async fn enqueue_urgent_task<Task: TaskHandler>(
+    connection: &mut PgConnection,
+    task: Task,
+) -> sqlx::Result<()> {
+    enqueue_with_priority(connection, &[task], URGENT_PRIORITY).await
+}
+
+async fn enqueue_with_priority<Task: TaskHandler>(
+    connection: &mut PgConnection,
+    tasks: &[Task],
+    priority: i16,
+) -> sqlx::Result<()> {
     if tasks.is_empty() {
         return Ok(());
     }
     let specs: Vec<_> = tasks
         .iter()
-        .map(|task| json!({ "identifier": Task::IDENTIFIER, "payload": task }))
+        .map(
+            |task| json!({ "identifier": Task::IDENTIFIER, "payload": task, "priority": priority }),
+        )
         .collect();
     // Outside a worker, `WorkerUtils::add_jobs` logs a warning for each task; the SQL API does not.
     sqlx::query(

@@ -8,7 +8,7 @@ use super::{challenge_queries, rules, tasks::SendChallengeMail, types::Challenge
 use crate::{
     http::{ApiError, ApiResult, StoredRateLimit},
     state::AppState,
-    tasks::enqueue_tasks,
+    tasks::enqueue_urgent_task,
 };
 
 const MAILS_PER_RECIPIENT: StoredRateLimit = StoredRateLimit {
@@ -43,7 +43,7 @@ pub async fn start_challenge(
 ) -> ApiResult<()> {
     let challenge_id =
         challenge_queries::replace_challenge(connection, email, purpose, requester_id).await?;
-    Ok(enqueue_tasks(connection, &[SendChallengeMail { challenge_id }]).await?)
+    Ok(enqueue_urgent_task(connection, SendChallengeMail { challenge_id }).await?)
 }
 
 /// Returns the id of the challenge that `code` answers. It uses a connection of its own, so that
