@@ -40,7 +40,7 @@ CREATE TABLE email_challenges (
 
 CREATE FUNCTION delete_email_challenges() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-    DELETE FROM email_challenges WHERE email = OLD.email;
+    DELETE FROM email_challenges WHERE email = OLD.email AND email IS DISTINCT FROM NEW.email;
     RETURN NULL;
 END
 $$;

@@ -159,3 +159,20 @@ async fn link_for_a_confirmed_address_keeps_the_earlier_credentials() {
     assert_eq!(session["passwordRevoked"], false);
     assert_eq!(member.get("/me").await.body["hasPassword"], true);
 }
+
+#[tokio::test]
+async fn link_stays_valid_when_a_code_confirms_the_address() {
+    let app = spawn_app().await;
+    let user = create_session_client(&app, register(&app, EMAIL).await);
+    let confirmation_code = app.read_mailed_code(EMAIL).await;
+    let token = request_token(&app, EMAIL).await;
+
+    user.post(
+        "/me/email-confirmation",
+        json!({ "code": confirmation_code }),
+    )
+    .await
+    .expect_success();
+
+    assert_eq!(submit_token(&app, &token).await.status, 200);
+}
