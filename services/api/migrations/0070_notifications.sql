@@ -41,12 +41,14 @@ $$;
 
 CREATE TYPE delivery_channel AS ENUM ('push', 'mail');
 
+-- A suspended member has no channel: suspension deletes their push tokens with their access tokens.
 CREATE FUNCTION list_enabled_channels(member_id uuid, topic notification_topic)
 RETURNS TABLE (channel delivery_channel) LANGUAGE sql STABLE AS $$
     SELECT 'push'::delivery_channel FROM get_notification_preference(member_id, topic)
     WHERE push AND EXISTS (SELECT FROM push_tokens WHERE user_id = member_id)
     UNION ALL
-    SELECT 'mail' FROM get_notification_preference(member_id, topic) WHERE mail
+    SELECT 'mail' FROM get_notification_preference(member_id, topic)
+    WHERE mail AND NOT is_suspended(member_id)
 $$;
 
 -- A row holds no name or title: the view visible_notifications reads them from their own tables.

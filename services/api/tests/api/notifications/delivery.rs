@@ -7,6 +7,7 @@ use async_trait::async_trait;
 use crewgrid_api::gateways::{Mail, Mailer};
 
 use super::*;
+use crate::applications::fixtures::Hiring;
 
 async fn set_comment_preference(member: &ApiClient, push: bool, mail: bool) {
     let preference = json!({ "topic": "comments", "push": push, "mail": mail });
@@ -85,6 +86,16 @@ async fn enabled_mail_links_the_subject_and_the_preferences() {
             mail.text
         );
     }
+}
+
+#[tokio::test]
+async fn suspended_member_gets_no_mail() {
+    let hiring = Hiring::create_free().await;
+    insert_suspension(&hiring.app, &hiring.admin).await;
+
+    hiring.create_applicant().await;
+
+    assert!(hiring.app.list_mails(&hiring.admin.email).await.is_empty());
 }
 
 #[tokio::test]
