@@ -13,7 +13,10 @@ BEGIN
     WHEN 'connection' THEN
         SELECT notification.actor_id INTO link_id
         FROM find_connection(viewer_id, notification.actor_id)
-        WHERE status IN ('pending', 'accepted');
+        WHERE status = 'accepted' OR (
+            status = 'pending' AND addressee_id = viewer_id
+            AND notification.event ->> 'kind' = 'connection_requested'
+        );
     WHEN 'follow' THEN
         SELECT follower_id INTO link_id FROM member_follows
         WHERE follower_id = notification.actor_id AND followee_id = viewer_id;

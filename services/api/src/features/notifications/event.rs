@@ -99,7 +99,7 @@ pub enum ApplicationOutcome {
 #[derive(Clone, Copy, Debug, Serialize, Deserialize)]
 #[serde(tag = "type", content = "id", rename_all = "snake_case")]
 pub enum Subject {
-    /// The pending or accepted connection between the actor and the recipient.
+    /// The connection between the actor and the recipient, or the actor's pending request for it.
     Connection,
     /// The actor's follow of the recipient.
     Follow,

@@ -1,3 +1,4 @@
+mod connections;
 mod delivery;
 mod likes;
 mod list;
