@@ -39,8 +39,7 @@ RETURNS TABLE (job_view_id uuid, job_view job_view) LANGUAGE sql STABLE AS $$
                 (SELECT count(*) FROM list_undecided_applications(job.id)),
                 CASE WHEN is_company_premium(company, now) THEN company.plan_expires_at END
             )::job_management
-            FROM applications WHERE job_id = job.id AND withdrawn_at IS NULL
-              AND user_id NOT IN (SELECT user_id FROM suspensions)
+            FROM list_job_applications(viewer_id, job.id) WHERE withdrawn_at IS NULL
         ) END,
         job.hidden OR company.hidden, job.created_at, job.published_at
     )::job_view

@@ -111,6 +111,19 @@ async fn only_admins_see_the_applicant_counts() {
 }
 
 #[tokio::test]
+async fn applicant_count_leaves_out_a_blocked_applicant() {
+    let app = spawn_app().await;
+    let (employer, applicant) = (create_employer(&app).await, app.create_member().await);
+    let job_id = employer.create_job(json!({})).await;
+    apply_to_job(&applicant, &job_id).await;
+
+    insert_block(&app, &applicant, &employer.admin).await;
+
+    let job = get_job(&employer.admin, &job_id).await.expect_success();
+    assert_eq!(job["management"]["applicantCount"], 0);
+}
+
+#[tokio::test]
 async fn only_the_companys_admins_can_manage_its_jobs() {
     let app = spawn_app().await;
     let employer = create_premium_employer(&app).await;
