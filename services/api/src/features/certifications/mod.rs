@@ -7,7 +7,7 @@ mod rules;
 mod tasks;
 mod types;
 
-pub use queries::{delete_certification, list_all_certifications, upsert_certification};
+pub use queries::{delete_certification, upsert_certification};
 pub use tasks::{SendExpiryReminders, register_tasks};
 pub use types::{Certification, CertificationContent};
 use utoipa_actix_web::service_config::ServiceConfig;

@@ -4,7 +4,7 @@ use uuid::Uuid;
 
 use super::{
     rules,
-    types::{CatalogueCertification, Certification, CertificationContent, DueReminder},
+    types::{CatalogueCertification, CertificationContent, DueReminder},
 };
 use crate::domain::{Category, PartialDate};
 
@@ -16,21 +16,6 @@ pub async fn list_catalogue(
         r#"SELECT id, name, issuer, aliases, validity_months, satisfies_ids, is_bundle, is_medical,
                   category AS "category: Category"
            FROM catalogue_certifications ORDER BY lower(name)"#
-    )
-    .fetch_all(connection)
-    .await
-}
-
-/// Includes medicals, so the caller must check that its reader may see them.
-pub async fn list_all_certifications(
-    connection: &mut PgConnection,
-    user_id: Uuid,
-) -> sqlx::Result<Vec<Certification>> {
-    sqlx::query_scalar!(
-        r#"SELECT certification_view AS "certification!: Certification"
-           FROM list_certification_views($1, true)
-           ORDER BY lower((certification_view).name), certification_id"#,
-        user_id
     )
     .fetch_all(connection)
     .await

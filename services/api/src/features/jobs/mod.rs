@@ -18,7 +18,7 @@ mod tasks;
 mod terms;
 mod types;
 
-pub use match_types::{CertificationMatch, RequirementMatch, RequirementStatus};
+pub use match_types::CertificationMatch;
 pub use queries::{close_company_jobs, get_job_summary, lock_open_job, set_job_hidden};
 pub use tasks::register_tasks;
 pub use terms::JobStatus;

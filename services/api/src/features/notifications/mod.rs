@@ -16,7 +16,6 @@ pub use delivery::{Alert, Channel, send_alert};
 pub use event::{ApplicationOutcome, NotificationEvent, Subject};
 pub use queries::count_unread_notifications;
 pub use tasks::{DeleteOldNotifications, register_tasks};
-pub use types::NotificationTopic;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub fn configure_routes(config: &mut ServiceConfig) {

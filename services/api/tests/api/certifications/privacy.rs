@@ -1,4 +1,3 @@
-use crewgrid_api::features::certifications::list_all_certifications;
 use serde_json::{Value, json};
 
 use crate::{profiles::fixtures::*, support::*};
@@ -80,18 +79,4 @@ async fn completeness_does_not_reveal_a_private_certification() {
     create_entry(&owner, "certifications", json!({ "name": "ENG1" })).await;
 
     assert_eq!(get_profile(&viewer, &owner).await, expected_profile);
-}
-
-#[tokio::test]
-async fn list_all_certifications_includes_medicals() {
-    let app = spawn_app().await;
-    let owner = app.create_member().await;
-    let medical = create_entry(&owner, "certifications", json!({ "name": "ENG1" })).await;
-
-    let mut connection = app.state.pool.acquire().await.unwrap();
-    let certifications = list_all_certifications(&mut connection, owner.id)
-        .await
-        .unwrap();
-
-    assert_eq!(json!(certifications), json!([medical]));
 }
