@@ -1,5 +1,4 @@
 import type { CompanyOverview } from "@crewgrid/api-client";
-import { openURL } from "expo-linking";
 import { router } from "expo-router";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import Globe from "lucide-react-native/icons/globe";
@@ -14,6 +13,7 @@ import { createThemedStyles } from "../../theme/createThemedStyles";
 import { useIsWideWindow } from "../../theme/useIsWideWindow";
 import { getCategoryName } from "../../utils/categories";
 import { formatLocation } from "../../utils/countries";
+import { openWebPage } from "../../utils/openWebPage";
 import { joinDetails } from "../../utils/text";
 import { CompanyLogo } from "../media/CompanyLogo";
 import { RemoteImage } from "../media/RemoteImage";
@@ -95,7 +95,7 @@ export function CompanyHeader({ company, followerCount }: CompanyHeaderProps): R
               size="small"
               icon={Globe}
               label={t("companies.website")}
-              onPress={() => void openURL(website)}
+              onPress={() => openWebPage(website)}
             />
           )}
         </Row>

@@ -19,4 +19,8 @@ export function LabelledValue({ label, value }: LabelledValueProps): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ label: { width: "28%", maxWidth: 140 }, value: { flex: 1 } });
+const styles = StyleSheet.create({
+  label: { width: "28%", minWidth: 84, maxWidth: 140 },
+  // Without `minWidth`, a browser does not wrap a long address.
+  value: { flex: 1, minWidth: 0 },
+});

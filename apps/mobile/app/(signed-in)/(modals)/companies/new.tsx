@@ -1,5 +1,4 @@
-import type { Company } from "@crewgrid/api-client";
-import { router, useNavigation } from "expo-router";
+import { router } from "expo-router";
 import MailCheck from "lucide-react-native/icons/mail-check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,17 +8,16 @@ import { DetailScreen } from "../../../../components/layout/DetailScreen";
 import { ScrollContent } from "../../../../components/layout/ScrollContent";
 import { EmptyState } from "../../../../components/states/EmptyState";
 import { useCurrentUser } from "../../../../hooks/useCurrentUser";
+import { useReplaceScreen } from "../../../../hooks/useReplaceScreen";
 
 export default function NewCompanyScreen(): ReactElement {
   const { t } = useTranslation();
   const { email, emailConfirmed } = useCurrentUser();
-  const navigation = useNavigation();
+  const replaceScreen = useReplaceScreen();
 
-  function openConsole({ id }: Company): void {
-    if (navigation.isFocused()) router.replace(`/companies/${id}/console`);
+  if (emailConfirmed) {
+    return <CompanyEditor onSaved={({ id }) => replaceScreen(`/companies/${id}/console`)} />;
   }
-
-  if (emailConfirmed) return <CompanyEditor onSaved={openConsole} />;
   return (
     <DetailScreen title={t("companies.form.createTitle")} backButton="close">
       <ScrollContent>
