@@ -23,6 +23,23 @@ CREATE TABLE report_cases (
 CREATE INDEX report_cases_by_status ON report_cases (status, status_changed_at, id);
 CREATE INDEX report_cases_by_author ON report_cases (author_id);
 
+-- Content that outlives its author's account keeps its case, so that it can still be decided.
+CREATE FUNCTION detach_cases_of_retained_content() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE report_cases SET author_id = NULL
+    WHERE author_id = OLD.id AND EXISTS (
+        SELECT FROM forum_threads WHERE id = target_id
+        UNION ALL SELECT FROM forum_replies WHERE id = target_id
+        UNION ALL SELECT FROM messages WHERE id = target_id
+        UNION ALL SELECT FROM projects WHERE id = target_id AND owner_id <> OLD.id
+    );
+    RETURN OLD;
+END
+$$;
+
+CREATE TRIGGER users_detach_report_cases BEFORE DELETE ON users
+FOR EACH ROW EXECUTE FUNCTION detach_cases_of_retained_content();
+
 CREATE TABLE reports (
     id uuid PRIMARY KEY,
     case_id uuid NOT NULL REFERENCES report_cases ON DELETE CASCADE,

@@ -97,7 +97,7 @@ pub async fn find_report(
     sqlx::query_as!(
         Report,
         r#"SELECT reports.id, target_type AS "target_type: _", target_id, reason,
-                  status AS "status: _"
+                  reporter_id AS "reporter_id!", status AS "status: _"
            FROM reports JOIN report_cases ON report_cases.id = case_id WHERE reports.id = $1"#,
         report_id,
     )

@@ -46,6 +46,7 @@ pub struct Report {
     pub id: Uuid,
     pub target_type: ReportTargetType,
     pub target_id: Uuid,
+    pub reporter_id: Uuid,
     pub reason: String,
     pub status: ReportStatus,
 }
