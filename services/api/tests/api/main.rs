@@ -22,5 +22,6 @@ mod posts;
 mod profiles;
 mod projects;
 mod search;
+mod security;
 mod support;
 mod tasks;

@@ -1,1 +1,4 @@
-
+mod deletion;
+mod deletion_proof;
+mod export;
+mod fixtures;
