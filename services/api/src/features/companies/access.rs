@@ -8,7 +8,6 @@ use crate::http::{ApiError, ApiResult, ErrorCode};
 /// A company whose admin is the caller.
 pub struct AdministeredCompany {
     pub id: Uuid,
-    pub hidden: bool,
     plan_expires_at: Option<DateTime<Utc>>,
 }
 
@@ -39,7 +38,7 @@ pub async fn require_company_admin(
     company_id: Uuid,
 ) -> ApiResult<AdministeredCompany> {
     let row = sqlx::query!(
-        r#"SELECT hidden AS "hidden!", plan_expires_at,
+        r#"SELECT plan_expires_at,
                   EXISTS (SELECT FROM company_admins WHERE company_id = $2 AND user_id = $1)
                       AS "is_admin!"
            FROM list_visible_companies($1) WHERE id = $2"#,
@@ -57,7 +56,6 @@ pub async fn require_company_admin(
     }
     Ok(AdministeredCompany {
         id: company_id,
-        hidden: row.hidden,
         plan_expires_at: row.plan_expires_at,
     })
 }

@@ -107,13 +107,16 @@ pub async fn update_status(connection: &mut PgConnection, order: &PlanOrder) -> 
     Ok(())
 }
 
-pub async fn find_user_email(
+pub async fn find_orderer_email(
     connection: &mut PgConnection,
-    user_id: Uuid,
+    order_id: Uuid,
 ) -> sqlx::Result<Option<String>> {
-    sqlx::query_scalar!("SELECT email FROM users WHERE id = $1", user_id)
-        .fetch_optional(connection)
-        .await
+    sqlx::query_scalar!(
+        "SELECT email FROM users WHERE id = (SELECT orderer_id FROM plan_orders WHERE id = $1)",
+        order_id
+    )
+    .fetch_optional(connection)
+    .await
 }
 
 pub async fn list_expiring_plans(

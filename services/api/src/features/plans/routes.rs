@@ -88,7 +88,7 @@ pub async fn create_plan_order(
 
     let recipients = [
         OrderMailRecipient::BillingEmail,
-        OrderMailRecipient::Admin(member.id),
+        OrderMailRecipient::Orderer,
     ];
     let mail_tasks = recipients.map(|recipient| SendPlanOrderMail {
         order_id,

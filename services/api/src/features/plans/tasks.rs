@@ -21,7 +21,7 @@ pub fn register_tasks(options: WorkerOptions) -> anyhow::Result<WorkerOptions> {
 pub enum OrderMailRecipient {
     BillingEmail,
     /// The admin who placed the order. They get no second mail if theirs is the billing address.
-    Admin(Uuid),
+    Orderer,
 }
 
 /// There is one task for each recipient, so that a retry does not mail the other again.
@@ -43,11 +43,9 @@ impl TaskHandler for SendPlanOrderMail {
         };
         let address = match self.recipient {
             OrderMailRecipient::BillingEmail => Some(order.billing_email.clone()),
-            OrderMailRecipient::Admin(user_id) => {
-                queries::find_user_email(&mut connection, user_id)
-                    .await?
-                    .filter(|email| *email != order.billing_email)
-            }
+            OrderMailRecipient::Orderer => queries::find_orderer_email(&mut connection, order.id)
+                .await?
+                .filter(|email| *email != order.billing_email),
         };
         drop(connection);
 
