@@ -37,7 +37,7 @@ export const moderation = {
     earlierReports_other: "And {{count}} earlier reports",
     snapshot: "As it was when reported",
     earlierSnapshot: "Before it was edited",
-    messageSnapshot: "Only this message is shown; its conversation stays private",
+    messageSnapshot: "The rest of the conversation stays private",
     suspended: "Suspended",
     companyAdmin: "Admin of {{name}}",
     menu: "Report options",
@@ -111,7 +111,7 @@ export const moderation = {
   },
   feedback: {
     title: "Feedback",
-    hint: "Bugs, questions and requests from members",
+    hint: "Bugs, questions and requests",
     version: "Version {{version}}",
     emptyTitle: "No feedback yet",
     emptyMessage: "What members send from Settings appears here.",

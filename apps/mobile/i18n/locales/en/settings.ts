@@ -12,11 +12,11 @@ export const settings = {
     privacy: "Privacy and your data",
     help: "Help and legal",
   },
-  notificationsHint: "Choose what reaches you by push and email",
+  notificationsHint: "Push and email, topic by topic",
   blockedHint: "People who can’t see or contact you",
   appearance: { title: "Appearance", system: "Match my device", light: "Light", dark: "Dark" },
-  haptics: { title: "Haptics", hint: "A light tap when you like, follow or save" },
-  dataSaver: { title: "Data saver", hint: "Photos load only when you tap them" },
+  haptics: { title: "Haptics", hint: "On like, follow and save" },
+  dataSaver: { title: "Data saver", hint: "Photos load on a tap" },
   email: {
     title: "Change email",
     summary: "You sign in with {{email}}. It stays that way until you confirm the new address.",
@@ -25,6 +25,7 @@ export const settings = {
     sent: "Type the code that we sent to {{email}}.",
     save: "Use this address",
     saved: "Your email is now {{email}}.",
+    passwordNeededTitle: "Set a password first",
     passwordNeeded: "Changing your email takes a password, and your account has none yet.",
   },
   password: {
@@ -53,7 +54,7 @@ export const settings = {
   },
   feedback: {
     title: "Send feedback",
-    hint: "Report a bug, ask a question or suggest an idea",
+    hint: "A bug, a question or an idea",
     kind: "What is it about?",
     kinds: { bug: "Bug", question: "Question", request: "Request" },
     text: "Your message",

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { FormScreen } from "../../../../components/layout/FormScreen";
 import { ChangeEmailFlow } from "../../../../components/settings/ChangeEmailFlow";
-import { Banner } from "../../../../components/ui/Banner";
+import { EmptyState } from "../../../../components/states/EmptyState";
 import { useCurrentUser } from "../../../../hooks/useCurrentUser";
 
 export default function EmailScreen(): ReactElement {
@@ -19,7 +19,11 @@ export default function EmailScreen(): ReactElement {
       submitLabel={t("settings.password.set")}
       onSubmit={() => router.push("/settings/password")}
     >
-      <Banner icon={KeyRound} message={t("settings.email.passwordNeeded")} />
+      <EmptyState
+        icon={KeyRound}
+        title={t("settings.email.passwordNeededTitle")}
+        message={t("settings.email.passwordNeeded")}
+      />
     </FormScreen>
   );
 }
