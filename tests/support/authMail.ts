@@ -6,6 +6,8 @@ const SUBJECT_PATTERNS = {
   signIn: /sign.in/i,
   resetPassword: /password/i,
   confirmEmail: /confirm/i,
+  changeEmail: /new email/i,
+  deleteAccount: /delete/i,
 };
 
 function extractText(text: string, pattern: RegExp): string {

@@ -1,6 +1,11 @@
-import { completeOnboarding, register } from "@crewgrid/api-client";
+import {
+  completeOnboarding,
+  consumeMagicLink,
+  register,
+  requestMagicLink,
+} from "@crewgrid/api-client";
 
-import { createEmailAddress } from "./authMail";
+import { createEmailAddress, waitForCode } from "./authMail";
 import type { TestMember, TestServer } from "./TestServer";
 
 /** Signs up an account that has neither confirmed its address nor finished onboarding. */
@@ -29,4 +34,14 @@ export async function createUnconfirmedMember(
     },
   });
   return server.signIn(account);
+}
+
+/** A sign-in link that is the first proof of an address removes the password. */
+export async function createPasswordlessMember(server: TestServer): Promise<TestMember> {
+  const member = await createUnconfirmedMember(server);
+  const { client, email } = member;
+  await requestMagicLink({ client, body: { email } });
+  const code = await waitForCode(server, email, "signIn");
+  const { accessToken, user } = (await consumeMagicLink({ client, body: { email, code } })).data;
+  return { ...member, accessToken, user, client: server.createClient(accessToken) };
 }
