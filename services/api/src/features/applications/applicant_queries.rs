@@ -104,6 +104,7 @@ pub async fn list_requirement_names(
     .await
 }
 
+/// An applicant who has since become an admin gets no notes on their own application.
 pub async fn load_export_rows(
     connection: &mut PgConnection,
     admin_id: Uuid,
@@ -115,7 +116,8 @@ pub async fn load_export_rows(
         r#"SELECT application_view AS "application!: _", email AS "email!", phone, city,
                   country AS "country!: _", available_from, ARRAY(
                       SELECT text FROM application_notes
-                      WHERE application_id = applications.id ORDER BY created_at, id
+                      WHERE application_id = applications.id AND applications.user_id <> $1
+                      ORDER BY created_at, id
                   ) AS "notes!"
            FROM unnest($2::uuid[]) WITH ORDINALITY AS selected (id)
            JOIN applications USING (id)
