@@ -1,4 +1,5 @@
 use chrono::{DateTime, Months, Utc};
+use reqwest::Method;
 use serde_json::json;
 use uuid::Uuid;
 
@@ -242,4 +243,24 @@ async fn deleting_the_orderer_erases_the_billing_details_and_cancels_the_order()
     let values =
         ["status", "billingName", "billingEmail", "billingAddress"].map(|name| order.get_str(name));
     assert_eq!(values, ["cancelled", "", "", ""]);
+}
+
+#[tokio::test]
+async fn queued_order_mail_retains_no_id_of_a_deleted_orderer() {
+    let order = PendingOrder::create().await;
+    let deletion = order.admin.build_request(Method::DELETE, "/me");
+
+    send_request(deletion.json(&json!({ "password": PASSWORD })))
+        .await
+        .expect_success();
+
+    let query = "SELECT string_agg(payload::text, ' ') FROM graphile_worker._private_jobs";
+    let payloads: String = sqlx::query_scalar(query)
+        .fetch_one(&order.app.state.pool)
+        .await
+        .unwrap();
+    assert!(
+        !payloads.contains(&order.admin.id.to_string()),
+        "{payloads}"
+    );
 }
