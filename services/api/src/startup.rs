@@ -13,6 +13,8 @@ const SHUTDOWN_TIMEOUT_SECONDS: u64 = 20;
 const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(75);
 const REQUEST_HEAD_TIMEOUT: Duration = Duration::from_secs(20);
 const WORKER_RESTART_DELAY: Duration = Duration::from_secs(2);
+/// Lets the events of the last requests and tasks reach the other instances.
+const RELAY_FLUSH_DELAY: Duration = Duration::from_secs(1);
 
 /// Logs to standard error. `RUST_LOG` overrides `default_filter`.
 pub fn init_logging(default_filter: &str) {
@@ -35,11 +37,17 @@ pub async fn run_instance(state: AppState, listener: TcpListener) -> anyhow::Res
         state.shutdown.cancel();
         result
     };
-    let relay_events = state
-        .shutdown
-        .run_until_cancelled(features::run_realtime(&state));
-    let (result, _, ()) = tokio::join!(serve_http, relay_events, run_task_worker(&state));
-    Ok(result?)
+    let serve_until_shutdown = async {
+        let (result, ()) = tokio::join!(serve_http, run_task_worker(&state));
+        tokio::time::sleep(RELAY_FLUSH_DELAY).await;
+        result
+    };
+    tokio::select! {
+        result = serve_until_shutdown => result?,
+        () = features::run_realtime(&state) => {}
+        () = state.database_monitor.run(&state.config.database) => {}
+    }
+    Ok(())
 }
 
 pub fn create_http_server(state: &AppState, listener: TcpListener) -> std::io::Result<Server> {
@@ -52,7 +60,11 @@ pub fn create_http_server(state: &AppState, listener: TcpListener) -> std::io::R
     let create_app = move || {
         let config = &shared_state.config;
         let worker_state = AppState {
-            pool: database::create_request_pool(&config.database, config.database_pool_size),
+            pool: database::create_request_pool(
+                &config.database,
+                config.database_pool_size,
+                shared_state.database_monitor.clone(),
+            ),
             ..shared_state.clone()
         };
         App::new()
@@ -88,8 +100,17 @@ pub async fn create_task_worker(state: &AppState) -> anyhow::Result<Worker> {
 /// The worker returns an error when it loses the database, so it is restarted until shutdown.
 async fn run_task_worker(state: &AppState) {
     while !state.shutdown.is_cancelled() {
-        let run_worker = async { anyhow::Ok(create_task_worker(state).await?.run().await?) };
-        if let Err(error) = run_worker.await {
+        // Each run has its own pool, since the previous run's tasks can be blocked on lost connections.
+        let worker_state = AppState {
+            pool: database::create_background_pool(&state.config.database, tasks::WORKER_POOL_SIZE),
+            shutdown: state.shutdown.child_token(),
+            ..state.clone()
+        };
+        let run_worker =
+            async { anyhow::Ok(create_task_worker(&worker_state).await?.run().await?) };
+        let result = state.database_monitor.cancel_on_timeout(run_worker).await;
+        worker_state.shutdown.cancel();
+        if let Err(error) = result.flatten() {
             tracing::error!(%error, "task worker stopped");
             tokio::time::sleep(WORKER_RESTART_DELAY).await;
         }

@@ -7,6 +7,7 @@ use tokio_util::sync::CancellationToken;
 
 use crate::{
     config::Config,
+    database::DatabaseMonitor,
     gateways::{Clock, Gateways, Mailer, PushGateway},
     http::{AccessTokenCodec, BlockingPool, MemberRateLimiter},
     realtime::Realtime,
@@ -18,11 +19,12 @@ const MESSAGES_PER_MINUTE: u32 = 300;
 const MAX_CONCURRENT_PASSWORD_HASHES: usize = 2;
 const MAX_CONCURRENT_FILE_DECODES: usize = 2;
 
-/// What handlers and tasks share. Each HTTP worker has a clone with its own `pool`.
+/// What handlers and tasks share. Each worker has a clone with its own `pool`.
 #[derive(Clone)]
 pub struct AppState {
     pub config: Arc<Config>,
     pub pool: PgPool,
+    pub database_monitor: Arc<DatabaseMonitor>,
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
     pub push_gateway: Arc<dyn PushGateway>,
@@ -44,6 +46,7 @@ impl AppState {
             access_tokens: Arc::new(AccessTokenCodec::new(&config.jwt_secret)),
             config: Arc::new(config),
             pool,
+            database_monitor: Arc::default(),
             started_at: gateways.clock.now(),
             clock: gateways.clock,
             mailer: gateways.mailer,

@@ -4,13 +4,14 @@ use actix_web::{
     Error,
     body::BoxBody,
     dev::{ServiceRequest, ServiceResponse},
+    error::InternalError,
     http::header::{self, HeaderValue},
     middleware::Next,
 };
 use anyhow::anyhow;
 use uuid::Uuid;
 
-use super::ApiError;
+use super::{ApiError, get_state};
 
 /// Writes the error envelope, adds the default headers and logs the request. The log omits the
 /// query string, which can hold an access token or a search.
@@ -20,7 +21,12 @@ pub async fn finalize_response(
 ) -> Result<ServiceResponse, Error> {
     let start_time = Instant::now();
     let request_id = Uuid::new_v4();
-    let (request, mut response) = next.call(request).await?.into_parts();
+    let database_monitor = get_state(request.request()).database_monitor.clone();
+    let (request, mut response) = database_monitor
+        .cancel_on_timeout(next.call(request))
+        .await
+        .map_err(|cause| create_cancellation_error(cause, request_id))??
+        .into_parts();
 
     if let Some(error) = response.error() {
         let api_error = match error.as_error::<ApiError>() {
@@ -53,4 +59,12 @@ pub async fn finalize_response(
         duration_us = start_time.elapsed().as_micros(),
     );
     Ok(ServiceResponse::new(request, response))
+}
+
+/// A cancelled handler has dropped the request, so its 503 cannot be a `ServiceResponse`.
+fn create_cancellation_error(cause: anyhow::Error, request_id: Uuid) -> Error {
+    tracing::error!(%request_id, "request cancelled: {cause}");
+    let error = ApiError::unavailable(cause);
+    let response = error.to_response(request_id);
+    InternalError::from_response(error, response).into()
 }

@@ -4,6 +4,7 @@
 use std::time::Duration;
 
 use sqlx::PgPool;
+use tokio::time::{sleep, timeout};
 use uuid::Uuid;
 
 use super::registry::SocketRegistry;
@@ -38,9 +39,12 @@ pub async fn delete_lease(pool: &PgPool, socket_id: Uuid) -> sqlx::Result<()> {
 
 pub async fn renew_leases_periodically(pool: &PgPool, registry: &SocketRegistry) {
     loop {
-        tokio::time::sleep(RENEWAL_INTERVAL).await;
-        if let Err(error) = renew_leases(pool, &registry.list_socket_ids()).await {
-            tracing::warn!(%error, "renewal of socket leases failed");
+        sleep(RENEWAL_INTERVAL).await;
+        let socket_ids = registry.list_socket_ids();
+        match timeout(RENEWAL_INTERVAL, renew_leases(pool, &socket_ids)).await {
+            Ok(Ok(())) => {}
+            Ok(Err(error)) => tracing::warn!(%error, "renewal of socket leases failed"),
+            Err(_) => tracing::warn!("renewal of socket leases timed out"),
         }
     }
 }

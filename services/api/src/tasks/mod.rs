@@ -4,13 +4,15 @@
 
 use std::time::Duration;
 
-use graphile_worker::{CronBuilder, TaskHandler, WorkerContext, WorkerOptions};
+use graphile_worker::{Cron, CrontabFill, TaskHandler, WorkerContext, WorkerOptions};
 use serde_json::json;
 use sqlx::{PgConnection, types::Json};
 
 use crate::state::AppState;
 
 const CONCURRENT_TASK_COUNT: usize = 4;
+/// One connection for each task, one for `LISTEN`, and one for the heartbeat and the schedules.
+pub const WORKER_POOL_SIZE: u32 = CONCURRENT_TASK_COUNT as u32 + 2;
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(15);
 /// After this long without a heartbeat, another worker takes over a killed worker's tasks.
 const HEARTBEAT_TIMEOUT: Duration = Duration::from_secs(90);
@@ -60,15 +62,32 @@ async fn enqueue_with_priority<Task: TaskHandler>(
     Ok(())
 }
 
+/// Times are in UTC.
+pub enum Schedule {
+    EveryMinutes(u32),
+    Hourly { minute: u32 },
+    Daily { hour: u32, minute: u32 },
+}
+
 /// Registers `Task` and runs its default value on `schedule`, once across all instances.
 pub fn schedule_task<Task: TaskHandler + Default>(
     options: WorkerOptions,
-    schedule: CronBuilder<Task>,
+    schedule: Schedule,
 ) -> anyhow::Result<WorkerOptions> {
+    // With a `fill` of one period, a worker that starts enqueues the latest run if it was missed.
+    let cron = match schedule {
+        Schedule::EveryMinutes(count) => {
+            Cron::every_n_minutes(count)?.fill(CrontabFill::minutes(count))
+        }
+        Schedule::Hourly { minute } => Cron::hourly_at(minute)?.fill(CrontabFill::hours(1)),
+        Schedule::Daily { hour, minute } => {
+            Cron::daily_at(hour, minute)?.fill(CrontabFill::days(1))
+        }
+    };
     // Without a payload the scheduler enqueues null, which a struct cannot deserialize.
     Ok(options
         .define_job::<Task>()
-        .with_cron(schedule.payload(Task::default())?))
+        .with_cron(cron.payload(Task::default())?))
 }
 
 pub fn get_state(context: &WorkerContext) -> &AppState {

@@ -1,12 +1,12 @@
 use base64::{Engine, prelude::BASE64_URL_SAFE_NO_PAD};
-use graphile_worker::{Cron, IntoTaskHandlerResult, TaskHandler, WorkerContext, WorkerOptions};
+use graphile_worker::{IntoTaskHandlerResult, TaskHandler, WorkerContext, WorkerOptions};
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
 use super::{challenge_queries, mail::compose_challenge_mail, queries, rules};
 use crate::{
     http::{TOKEN_IDLE_TTL, delete_expired_rate_limits},
-    tasks::{get_state, schedule_task},
+    tasks::{Schedule, get_state, schedule_task},
 };
 
 const CODE_LENGTH: usize = 8;
@@ -15,7 +15,7 @@ const CODE_ALPHABET: &[u8] = b"ABCDEFGHJKMNPQRSTUVWXYZ23456789";
 
 pub fn register_tasks(options: WorkerOptions) -> anyhow::Result<WorkerOptions> {
     let options = options.define_job::<SendChallengeMail>();
-    schedule_task::<DeleteExpiredCredentials>(options, Cron::hourly_at(10)?)
+    schedule_task::<DeleteExpiredCredentials>(options, Schedule::Hourly { minute: 10 })
 }
 
 /// Generates a challenge's token and code, stores their hashes and mails them.

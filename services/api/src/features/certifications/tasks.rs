@@ -1,18 +1,18 @@
-use graphile_worker::{Cron, IntoTaskHandlerResult, TaskHandler, WorkerContext, WorkerOptions};
+use graphile_worker::{IntoTaskHandlerResult, TaskHandler, WorkerContext, WorkerOptions};
 use serde::{Deserialize, Serialize};
 
 use super::queries;
 use crate::{
     features::notifications::{NotificationEvent, create_notifications},
     state::AppState,
-    tasks::{get_state, schedule_task},
+    tasks::{Schedule, get_state, schedule_task},
 };
 
 const REMINDER_LEAD_DAYS: [i32; 3] = [90, 30, 7];
 const REMINDER_BATCH_SIZE: i64 = 200;
 
 pub fn register_tasks(options: WorkerOptions) -> anyhow::Result<WorkerOptions> {
-    schedule_task::<SendExpiryReminders>(options, Cron::hourly_at(25)?)
+    schedule_task::<SendExpiryReminders>(options, Schedule::Hourly { minute: 25 })
 }
 
 #[derive(Default, Serialize, Deserialize)]

@@ -1,5 +1,5 @@
 use chrono::TimeDelta;
-use graphile_worker::{Cron, IntoTaskHandlerResult, TaskHandler, WorkerContext, WorkerOptions};
+use graphile_worker::{IntoTaskHandlerResult, TaskHandler, WorkerContext, WorkerOptions};
 use object_store::ObjectStoreExt;
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
@@ -7,13 +7,13 @@ use uuid::Uuid;
 use super::{queries, types::FileVariant};
 use crate::{
     state::AppState,
-    tasks::{get_state, schedule_task},
+    tasks::{Schedule, get_state, schedule_task},
 };
 
 pub const UNUSED_UPLOAD_TTL: TimeDelta = TimeDelta::days(1);
 
 pub fn register_tasks(options: WorkerOptions) -> anyhow::Result<WorkerOptions> {
-    schedule_task::<DeleteUnusedMedia>(options, Cron::hourly_at(20)?)
+    schedule_task::<DeleteUnusedMedia>(options, Schedule::Hourly { minute: 20 })
 }
 
 /// Deletes the uploads that nothing refers to, then the files of all deleted uploads.

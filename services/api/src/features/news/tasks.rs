@@ -1,7 +1,7 @@
 use anyhow::Result;
 use chrono::{DateTime, TimeDelta, Utc};
 use futures_util::future::try_join_all;
-use graphile_worker::{Cron, IntoTaskHandlerResult, TaskHandler, WorkerContext, WorkerOptions};
+use graphile_worker::{IntoTaskHandlerResult, TaskHandler, WorkerContext, WorkerOptions};
 use reqwest::Client;
 use serde::{Deserialize, Serialize};
 use url::Url;
@@ -9,14 +9,14 @@ use url::Url;
 use super::{fetch, parse::parse_feed, queries, types::CacheValidators};
 use crate::{
     state::AppState,
-    tasks::{enqueue_tasks, get_state, schedule_task},
+    tasks::{Schedule, enqueue_tasks, get_state, schedule_task},
 };
 
 const INGESTION_INTERVAL_MINUTES: u32 = 15;
 const UNSEEN_ITEM_TTL: TimeDelta = TimeDelta::days(90);
 
 pub fn register_tasks(options: WorkerOptions) -> Result<WorkerOptions> {
-    schedule_task::<IngestNews>(options, Cron::every_n_minutes(INGESTION_INTERVAL_MINUTES)?)
+    schedule_task::<IngestNews>(options, Schedule::EveryMinutes(INGESTION_INTERVAL_MINUTES))
 }
 
 pub async fn enqueue_startup_ingestion(state: &AppState) -> sqlx::Result<()> {

@@ -1,5 +1,5 @@
 use chrono::TimeDelta;
-use graphile_worker::{Cron, IntoTaskHandlerResult, TaskHandler, WorkerContext, WorkerOptions};
+use graphile_worker::{IntoTaskHandlerResult, TaskHandler, WorkerContext, WorkerOptions};
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
@@ -8,14 +8,20 @@ use super::{
     queries,
     text::render_notification,
 };
-use crate::tasks::{get_state, schedule_task};
+use crate::tasks::{Schedule, get_state, schedule_task};
 
 /// Longer than any reminder period, since the stored row is what prevents a second reminder.
 const RETENTION_PERIOD: TimeDelta = TimeDelta::days(180);
 
 pub fn register_tasks(options: WorkerOptions) -> anyhow::Result<WorkerOptions> {
     let options = options.define_job::<DeliverNotification>();
-    schedule_task::<DeleteOldNotifications>(options, Cron::daily_at(3, 20)?)
+    schedule_task::<DeleteOldNotifications>(
+        options,
+        Schedule::Daily {
+            hour: 3,
+            minute: 20,
+        },
+    )
 }
 
 /// One task for each channel, so that retrying a mail does not repeat the push.

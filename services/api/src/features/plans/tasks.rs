@@ -1,5 +1,5 @@
 use chrono::TimeDelta;
-use graphile_worker::{Cron, IntoTaskHandlerResult, TaskHandler, WorkerContext, WorkerOptions};
+use graphile_worker::{IntoTaskHandlerResult, TaskHandler, WorkerContext, WorkerOptions};
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
@@ -9,12 +9,12 @@ use crate::{
         companies,
         notifications::{NotificationEvent, create_notifications},
     },
-    tasks::{get_state, schedule_task},
+    tasks::{Schedule, get_state, schedule_task},
 };
 
 pub fn register_tasks(options: WorkerOptions) -> anyhow::Result<WorkerOptions> {
     let options = options.define_job::<SendPlanOrderMail>();
-    schedule_task::<SendPlanExpiryReminders>(options, Cron::hourly_at(25)?)
+    schedule_task::<SendPlanExpiryReminders>(options, Schedule::Hourly { minute: 25 })
 }
 
 #[derive(Serialize, Deserialize)]
