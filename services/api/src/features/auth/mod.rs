@@ -4,6 +4,7 @@ mod account_routes;
 mod challenge_queries;
 mod challenges;
 mod mail;
+mod password_hash;
 mod passwords;
 mod queries;
 mod recovery_routes;

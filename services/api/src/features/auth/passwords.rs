@@ -1,14 +1,13 @@
 use std::net::IpAddr;
 
-use argon2::{
-    Argon2,
-    password_hash::{PasswordHasher, PasswordVerifier, phc::PasswordHash},
-};
 use chrono::TimeDelta;
 
-use super::types::Account;
+use super::{
+    password_hash::{create_hash, verify_hash},
+    types::Account,
+};
 use crate::{
-    http::{ApiError, ApiResult, StoredRateLimit},
+    http::{ApiError, ApiResult, BlockingPermit, StoredRateLimit},
     state::AppState,
 };
 
@@ -28,23 +27,20 @@ const FAILURES_PER_ADDRESS: StoredRateLimit = StoredRateLimit {
 
 pub async fn hash_password(state: &AppState, password: String) -> anyhow::Result<String> {
     let permit = state.password_pool.acquire().await;
-    Ok(permit
-        .run(move || Argon2::default().hash_password(password.as_bytes()))
-        .await??
-        .to_string())
+    permit.run(move || create_hash(&password)).await?
 }
 
 /// Returns whether `password` matches, and counts a failure against `email` and `client_address`.
 pub async fn check_password(
     state: &AppState,
+    permit: BlockingPermit,
     email: &str,
     client_address: Option<IpAddr>,
     password: String,
     password_hash: Option<String>,
 ) -> ApiResult<bool> {
-    // An attempt counts as a failure until it succeeds. Taking the permit first keeps a queue of
-    // correct sign-ins from filling the limit.
-    let permit = state.password_pool.acquire().await;
+    // An attempt counts as a failure until it succeeds. Holding `permit` keeps a queue of correct
+    // sign-ins from filling the limit.
     let mut counters = vec![(FAILURES_PER_ACCOUNT, email.to_owned())];
     counters.extend(client_address.map(|address| (FAILURES_PER_ADDRESS, address.to_string())));
 
@@ -83,6 +79,7 @@ pub async fn require_current_password(
     }
     if !check_password(
         state,
+        state.password_pool.acquire().await,
         &account.email,
         None,
         password,
@@ -96,15 +93,4 @@ pub async fn require_current_password(
         ));
     }
     Ok(())
-}
-
-fn verify_hash(password: &str, password_hash: Option<&str>) -> anyhow::Result<bool> {
-    let Some(password_hash) = password_hash else {
-        // Hash anyway, so that the response time does not show whether the account has a password.
-        Argon2::default().hash_password(password.as_bytes())?;
-        return Ok(false);
-    };
-    Ok(Argon2::default()
-        .verify_password(password.as_bytes(), &PasswordHash::new(password_hash)?)
-        .is_ok())
 }

@@ -58,11 +58,14 @@ pub async fn login(
     body: ValidJson<Credentials>,
 ) -> ApiResult<HttpResponse> {
     let Credentials { email, password } = body.0;
+    // A burst of sign-ins queues here, and not for the connections that other requests need.
+    let permit = state.password_pool.acquire().await;
     let account =
         queries::lock_account_by_email(&mut *state.pool.acquire().await?, email.as_str()).await?;
     let password_hash = account.and_then(|account| account.password_hash);
     if !passwords::check_password(
         &state,
+        permit,
         email.as_str(),
         Some(client_address.0),
         password,

@@ -1,3 +1,5 @@
+use argon2::{Argon2, PasswordVerifier};
+use crewgrid_api::features::auth::hash_password;
 use serde_json::json;
 
 use super::{create_session_client, register};
@@ -102,4 +104,19 @@ async fn grant_moderator_rejects_an_unconfirmed_address() {
         result.unwrap_err().to_string(),
         "no account has the confirmed email address tech@rig.example"
     );
+}
+
+#[tokio::test]
+async fn consecutive_password_hashes_pass_the_standard_argon2_verifier() {
+    let app = spawn_app().await;
+
+    for password in ["first-password", "second-password"] {
+        let password_hash = hash_password(&app.state, password.to_owned())
+            .await
+            .unwrap();
+
+        Argon2::default()
+            .verify_password(password.as_bytes(), password_hash.as_str())
+            .unwrap();
+    }
 }
