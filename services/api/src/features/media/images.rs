@@ -3,13 +3,16 @@ use std::io::Cursor;
 use actix_web::web::Bytes;
 use image::{
     DynamicImage, ImageDecoder, ImageError, ImageFormat, ImageReader, codecs::jpeg::JpegEncoder,
-    imageops::FilterType,
+    imageops::FilterType, metadata::Orientation,
 };
+use parking_lot::Mutex;
 
 use super::types::{ImageDetails, MediaPurpose, ProcessedFile};
 use crate::http::{ApiError, ApiResult};
 
 const MAX_PIXEL_COUNT: u64 = 40_000_000;
+/// Above this, a filtered resize would need hundreds of MiB for its floating-point buffer.
+const LARGE_PIXEL_COUNT: u64 = 13_000_000;
 const MAX_WIDTH: u32 = 1600;
 /// Height as a multiple of the width limit. It bounds the memory that resizing needs.
 const MAX_HEIGHT_RATIO: u32 = 4;
@@ -18,6 +21,9 @@ const AVATAR_THUMBNAIL_WIDTH: u32 = 216;
 const JPEG_QUALITY: u8 = 82;
 const THUMBNAIL_JPEG_QUALITY: u8 = 70;
 const BLURHASH_SOURCE_SIZE: u32 = 32;
+
+/// A large image takes up to 320 MB once decoded, so only one is in memory at a time.
+static LARGE_IMAGE_LOCK: Mutex<()> = Mutex::new(());
 
 /// Turns the image upright, limits its size and re-encodes it, which drops all metadata.
 pub fn process_image(content: &[u8], purpose: MediaPurpose) -> ApiResult<ProcessedFile> {
@@ -58,14 +64,32 @@ fn decode_upright(content: &[u8]) -> ApiResult<DynamicImage> {
         .into_decoder()
         .map_err(convert_decode_error)?;
     let (width, height) = decoder.dimensions();
-    if u64::from(width) * u64::from(height) > MAX_PIXEL_COUNT {
+    let pixel_count = u64::from(width) * u64::from(height);
+    if pixel_count > MAX_PIXEL_COUNT {
         return Err(create_pixel_limit_error());
     }
 
     let orientation = decoder.orientation().map_err(convert_decode_error)?;
-    let mut image = DynamicImage::from_decoder(decoder).map_err(convert_decode_error)?;
+    let large_image_guard = (pixel_count > LARGE_PIXEL_COUNT).then(|| LARGE_IMAGE_LOCK.lock());
+    let mut image =
+        image::load_from_memory_with_format(content, format).map_err(convert_decode_error)?;
+    if large_image_guard.is_some() {
+        image = shrink_large_image(&image, orientation);
+    }
     image.apply_orientation(orientation);
     Ok(image)
+}
+
+/// Averages pixels, which needs no buffer, down to the size limit that applies after `orientation`.
+fn shrink_large_image(image: &DynamicImage, orientation: Orientation) -> DynamicImage {
+    let max_height = MAX_WIDTH * MAX_HEIGHT_RATIO;
+    match orientation {
+        Orientation::Rotate90
+        | Orientation::Rotate270
+        | Orientation::Rotate90FlipH
+        | Orientation::Rotate270FlipH => image.thumbnail(max_height, MAX_WIDTH),
+        _ => image.thumbnail(MAX_WIDTH, max_height),
+    }
 }
 
 fn create_pixel_limit_error() -> ApiError {

@@ -1,4 +1,4 @@
-use image::{DynamicImage, ImageEncoder, ImageFormat, codecs::jpeg::JpegEncoder};
+use image::{DynamicImage, ImageEncoder, ImageFormat, Rgb, RgbImage, codecs::jpeg::JpegEncoder};
 use reqwest::{
     Method,
     multipart::{Form, Part},
@@ -10,11 +10,12 @@ use crate::support::*;
 /// A little-endian TIFF block with one entry: orientation 6, a quarter turn clockwise.
 const ROTATED_EXIF: &[u8] = b"II*\0\x08\0\0\0\x01\0\x12\x01\x03\0\x01\0\0\0\x06\0\0\0\0\0\0\0";
 
-fn create_rotated_jpeg(width: u32, height: u32) -> Vec<u8> {
+/// Creates a mid-grey JPEG.
+pub fn create_rotated_jpeg(width: u32, height: u32) -> Vec<u8> {
     let mut content = Vec::new();
     let mut encoder = JpegEncoder::new(&mut content);
     encoder.set_exif_metadata(ROTATED_EXIF.to_vec()).unwrap();
-    DynamicImage::new_rgb8(width, height)
+    RgbImage::from_pixel(width, height, Rgb([128; 3]))
         .write_with_encoder(encoder)
         .unwrap();
     content

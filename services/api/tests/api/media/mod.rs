@@ -1,4 +1,4 @@
 mod access;
 mod cleanup;
 mod cvs;
-mod images;
+pub mod images;
