@@ -9,7 +9,7 @@ use tokio::sync::oneshot;
 use crate::api_client::ApiClient;
 
 /// The real HTTP server and realtime relay, on a thread of their own, without a task worker.
-/// Dropping the value closes every connection at once.
+/// Dropping the value shuts the server down and waits for it.
 pub struct ServerInstance {
     pub url: String,
     pub state: AppState,
@@ -62,13 +62,15 @@ async fn serve_until_stopped(
     stop_receiver: oneshot::Receiver<()>,
 ) {
     let server = startup::create_http_server(&state, listener).expect("the listener is bound");
-    let server_handle = server.handle();
-    actix_web::rt::spawn(server);
+    let server_task = actix_web::rt::spawn(server);
     tokio::select! {
         () = features::run_realtime(&state) => {}
         _ = stop_receiver => {}
     }
-    server_handle.stop(false).await;
+    // A forced stop drops the handlers outside their runtime, where a pooled connection panics.
+    state.shutdown.cancel();
+    let result = server_task.await.expect("the server task panicked");
+    result.expect("the server failed");
 }
 
 impl Drop for ServerInstance {
