@@ -11,4 +11,5 @@ pub mod instance;
 pub mod members;
 pub mod moderation;
 pub mod network;
+pub mod process;
 pub mod socket_client;

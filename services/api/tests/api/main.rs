@@ -8,6 +8,8 @@ mod certifications;
 mod chat;
 mod companies;
 mod connections;
+#[cfg(unix)]
+mod faults;
 mod feedback;
 mod follows;
 mod forum;
