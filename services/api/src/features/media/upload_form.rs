@@ -1,6 +1,7 @@
 use actix_multipart::{Field, Multipart, MultipartError};
 use actix_web::web::{Bytes, BytesMut};
 use futures_util::TryStreamExt;
+use percent_encoding::percent_decode_str;
 use serde_json::Value;
 use utoipa::ToSchema;
 
@@ -83,7 +84,11 @@ fn get_file_name(field: &Field) -> String {
         .content_disposition()
         .and_then(|header| header.get_filename())
         .unwrap_or_default();
-    name.chars()
+    // React Native percent-encodes the name.
+    percent_decode_str(name)
+        .decode_utf8()
+        .unwrap_or(name.into())
+        .chars()
         .filter(|character| !character.is_control())
         .take(MAX_FILE_NAME_LENGTH)
         .collect()

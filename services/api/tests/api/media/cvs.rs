@@ -167,3 +167,15 @@ async fn deleted_cv_leaves_the_saved_list() {
 
     assert!(owner.get("/me/cvs").await.body.get_items().is_empty());
 }
+
+#[tokio::test]
+async fn percent_encoded_file_name_is_decoded() {
+    let app = spawn_app().await;
+    let owner = app.create_member().await;
+
+    let response = owner
+        .upload_file("cv", "S%C3%B8ren%20CV.pdf", create_pdf(&["CV"]))
+        .await;
+
+    assert_eq!(response.expect_success()["fileName"], "Søren CV.pdf");
+}
