@@ -46,10 +46,14 @@ BEGIN
         SELECT thread.id, thread.title, reply.body INTO link_id, subject_title, subject_body
         FROM list_visible_replies(viewer_id) AS reply
         JOIN list_visible_threads(viewer_id) AS thread ON thread.id = reply.thread_id
-        WHERE reply.id = subject_id;
+        WHERE reply.id = subject_id
+          AND (notification.event ->> 'kind' <> 'reply_marked_as_answer' OR answer_id = reply.id);
     WHEN 'project' THEN
         SELECT id, title INTO link_id, subject_title
-        FROM list_visible_projects(viewer_id) WHERE id = subject_id;
+        FROM list_visible_projects(viewer_id)
+        WHERE id = subject_id AND (notification.event ->> 'kind' <> 'project_joined' OR EXISTS (
+            SELECT FROM project_members WHERE user_id = notification.actor_id AND project_id = id
+        ));
     WHEN 'company' THEN
         SELECT id, name, id INTO link_id, subject_title, subject_company_id
         FROM list_visible_companies(viewer_id) WHERE id = subject_id;

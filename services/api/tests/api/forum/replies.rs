@@ -154,3 +154,29 @@ async fn deleting_a_thread_while_its_replies_are_deleted_does_not_deadlock() {
         assert!(matches!(response.status, 204 | 404), "{}", response.body);
     }
 }
+
+#[tokio::test]
+async fn unmarking_an_answer_removes_its_notification() {
+    let (_app, author, member, thread_id) = spawn_app_with_thread().await;
+    let reply_id = create_reply(&member, &thread_id, "Answer").await;
+    set_answer(&author, &thread_id, &reply_id)
+        .await
+        .expect_success();
+
+    author
+        .put(
+            format!("/forum/threads/{thread_id}/answer"),
+            json!({ "replyId": null }),
+        )
+        .await
+        .expect_success();
+
+    assert!(
+        member
+            .get("/notifications")
+            .await
+            .body
+            .get_items()
+            .is_empty()
+    );
+}

@@ -110,3 +110,23 @@ async fn suspended_member_leaves_the_count() {
         1
     );
 }
+
+#[tokio::test]
+async fn leaving_removes_the_join_notification() {
+    let (_app, owner, member, project_id) = spawn_app_with_project("active").await;
+    join_project(&member, &project_id).await.expect_success();
+
+    member
+        .delete(format!("/projects/{project_id}/membership"))
+        .await
+        .expect_success();
+
+    assert!(
+        owner
+            .get("/notifications")
+            .await
+            .body
+            .get_items()
+            .is_empty()
+    );
+}
