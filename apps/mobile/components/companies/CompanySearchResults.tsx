@@ -3,7 +3,7 @@ import Building2 from "lucide-react-native/icons/building-2";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useCompanySearchQuery } from "../../hooks/companies/companyQueries";
+import { type CompanySearch, useCompanySearchQuery } from "../../hooks/companies/companyQueries";
 import { getCategoryName } from "../../utils/categories";
 import { formatLocation } from "../../utils/countries";
 import { joinDetails } from "../../utils/text";
@@ -14,11 +14,14 @@ import { PagedList } from "../states/PagedList";
 import { Text } from "../ui/Text";
 import { CompanyRow } from "./CompanyRow";
 
-type CompanySearchResultsProps = { q: string; header?: ReactNode };
+type CompanySearchResultsProps = CompanySearch & { header?: ReactNode };
 
-export function CompanySearchResults({ q, header }: CompanySearchResultsProps): ReactElement {
+export function CompanySearchResults({
+  header,
+  ...search
+}: CompanySearchResultsProps): ReactElement {
   const { t } = useTranslation();
-  const query = useCompanySearchQuery(q);
+  const query = useCompanySearchQuery(search);
   return (
     <PagedList
       query={query}

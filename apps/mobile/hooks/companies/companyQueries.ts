@@ -1,4 +1,5 @@
 import {
+  type Category,
   type Company,
   type CompanyConsole,
   type CompanyOverview,
@@ -33,8 +34,10 @@ export function useCompanyConsoleQuery(id: string): UseQueryResult<CompanyConsol
   return useQuery(getCompanyConsoleOptions({ client: useApiClient(), path: { id } }));
 }
 
-export function useCompanySearchQuery(q: string): PagedQuery<CompanyOverview> {
-  return usePagedQuery(listCompaniesOptions({ client: useApiClient(), query: { q } }), {
+export type CompanySearch = { q: string; category?: Category; country?: string };
+
+export function useCompanySearchQuery(search: CompanySearch): PagedQuery<CompanyOverview> {
+  return usePagedQuery(listCompaniesOptions({ client: useApiClient(), query: search }), {
     shouldKeepPreviousData: true,
   });
 }

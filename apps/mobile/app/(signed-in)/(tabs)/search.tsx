@@ -17,7 +17,7 @@ import { useSearchScreen } from "../../../hooks/search/useSearchScreen";
 const SECTION_FILTERS = {
   people: ["category", "country", "memberType", "employer", "school"],
   jobs: ["category", "country"],
-  companies: [],
+  companies: ["category", "country"],
   projects: ["category"],
 } as const;
 
@@ -75,7 +75,14 @@ export default function SearchScreen(): ReactElement {
           header={header}
         />
       )}
-      {section === "companies" && <CompanySearchResults q={q} header={header} />}
+      {section === "companies" && (
+        <CompanySearchResults
+          q={q}
+          category={filters.category}
+          country={filters.country}
+          header={header}
+        />
+      )}
       {section === "projects" && <ProjectList q={q} category={filters.category} header={header} />}
     </TabScreen>
   );

@@ -2,7 +2,8 @@ use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::types::{CompanyCursor, CompanyOverview};
+use super::types::{CompanyCursor, CompanyOverview, CompanySearch};
+use crate::domain::{Category, CountryCode};
 
 pub struct RankedCompany {
     /// Lower comes first.
@@ -20,12 +21,14 @@ pub struct CompanyPageRequest {
 pub async fn list_all_companies(
     connection: &mut PgConnection,
     request: &CompanyPageRequest,
+    filter: &CompanySearch,
 ) -> sqlx::Result<Vec<RankedCompany>> {
     sqlx::query_as!(
         RankedCompany,
         r#"SELECT -verified::integer AS "rank!", overview AS "overview!: _"
            FROM list_visible_companies($1) AS company, build_company_overview($1, company, $2)
            WHERE (-verified::integer, name, id) > ($3, $4, $5)
+             AND ($7::category IS NULL OR category = $7) AND ($8::text IS NULL OR country = $8)
            ORDER BY -verified::integer, name, id LIMIT $6"#,
         request.viewer_id,
         request.now,
@@ -33,6 +36,8 @@ pub async fn list_all_companies(
         request.after.name,
         request.after.id,
         request.row_limit,
+        filter.category as Option<Category>,
+        filter.country.as_ref().map(CountryCode::as_str),
     )
     .fetch_all(connection)
     .await
@@ -43,6 +48,7 @@ pub async fn search_companies(
     connection: &mut PgConnection,
     request: &CompanyPageRequest,
     search_text: &str,
+    filter: &CompanySearch,
 ) -> sqlx::Result<Vec<RankedCompany>> {
     sqlx::query_as!(
         RankedCompany,
@@ -52,6 +58,7 @@ pub async fn search_companies(
                    SELECT -2 * rank_search_match(search_vector, search) - verified::integer AS rank
                ) AS ranking
            WHERE search_vector @@ search.expanded AND (rank, name, id) > ($3, $4, $5)
+             AND ($8::category IS NULL OR category = $8) AND ($9::text IS NULL OR country = $9)
            ORDER BY rank, name, id LIMIT $6"#,
         request.viewer_id,
         request.now,
@@ -60,6 +67,8 @@ pub async fn search_companies(
         request.after.id,
         request.row_limit,
         search_text,
+        filter.category as Option<Category>,
+        filter.country.as_ref().map(CountryCode::as_str),
     )
     .fetch_all(connection)
     .await

@@ -24,8 +24,8 @@ pub async fn list_companies(
     let request = build_page_request(&state, member, &page)?;
     let mut connection = state.pool.acquire().await?;
     let companies = match search.q.as_deref().unwrap_or_default().trim() {
-        "" => list_queries::list_all_companies(&mut connection, &request).await?,
-        text => list_queries::search_companies(&mut connection, &request, text).await?,
+        "" => list_queries::list_all_companies(&mut connection, &request, &search).await?,
+        text => list_queries::search_companies(&mut connection, &request, text, &search).await?,
     };
     Ok(HttpResponse::Ok().json(build_company_page(&page, companies)))
 }

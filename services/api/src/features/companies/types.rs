@@ -152,6 +152,8 @@ pub struct CompanySearch {
     #[validate(length(max = 150))]
     #[param(max_length = 150)]
     pub q: Option<String>,
+    pub category: Option<Category>,
+    pub country: Option<CountryCode>,
 }
 
 /// The sort key of a company list, ascending in each field.

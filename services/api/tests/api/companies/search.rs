@@ -72,3 +72,28 @@ async fn paging_over_companies_with_equal_names_returns_each_once() {
         assert_eq!(ids, expected_ids, "{path}");
     }
 }
+
+#[tokio::test]
+async fn category_and_country_filters_apply_with_and_without_text() {
+    let app = spawn_app().await;
+    let member = app.create_member().await;
+    for (name, category, country) in [
+        ("Grid A", Some("upstream"), "NO"),
+        ("Grid B", Some("upstream"), "GB"),
+        ("Grid C", None, "NO"),
+    ] {
+        create_company_with(
+            &member,
+            json!({ "name": name, "category": category, "country": country }),
+        )
+        .await;
+    }
+
+    for text in ["", "grid"] {
+        let page = member
+            .get(format!("/companies?q={text}&category=upstream&country=NO"))
+            .await
+            .expect_success();
+        assert_eq!(page.collect_field("name"), ["Grid A"]);
+    }
+}
