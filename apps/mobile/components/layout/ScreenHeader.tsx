@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import { useAndroidBack } from "../../hooks/useAndroidBack";
 import { useGoBack } from "../../hooks/useGoBack";
 import { createThemedStyles } from "../../theme/createThemedStyles";
 import { IconButton } from "../ui/IconButton";
@@ -17,6 +18,7 @@ export type ScreenHeaderProps = {
   titleContent?: ReactNode;
   /** `close` suits a modal editor. */
   backButton?: "back" | "close" | "none";
+  /** Replaces closing the screen, also for Android's back button. */
   onBack?: () => void;
   /** `IconButton`s or an `ActionMenu`. */
   actions?: ReactNode;
@@ -37,6 +39,7 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const goBack = useGoBack();
   const styles = useStyles();
+  useAndroidBack(backButton === "none" ? undefined : onBack);
   return (
     <SafeAreaView edges={["top"]} style={[styles.header, hasBorder && styles.bordered]}>
       <ContentColumn>

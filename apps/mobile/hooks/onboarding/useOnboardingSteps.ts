@@ -1,5 +1,4 @@
 import { useEffect, useState } from "react";
-import { BackHandler, Platform } from "react-native";
 
 import type { OnboardingForm } from "./useOnboardingForm";
 
@@ -48,15 +47,6 @@ export function useOnboardingSteps({ form, submit }: OnboardingForm): Onboarding
       }),
     [form],
   );
-
-  useEffect(() => {
-    if (Platform.OS !== "android" || stepIndex === 0) return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return (): void => subscription.remove();
-  }, [stepIndex]);
 
   async function completeStep(): Promise<void> {
     if (stepIndex === ONBOARDING_STEPS.length - 1) submit();
