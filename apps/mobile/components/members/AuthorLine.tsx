@@ -4,9 +4,9 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useAge } from "../../hooks/useAge";
 import { sizes, spacing } from "../../theme/tokens";
 import { joinDetails } from "../../utils/text";
-import { formatAge } from "../../utils/time";
 import { Avatar } from "../media/Avatar";
 import { Column, Row } from "../ui/Stack";
 import { Text } from "../ui/Text";
@@ -31,6 +31,7 @@ export function AuthorLine({
   menu,
 }: AuthorLineProps): ReactElement {
   const { t } = useTranslation();
+  const age = useAge(createdAt);
   return (
     <Row align="flex-start">
       <Touchable
@@ -47,7 +48,7 @@ export function AuthorLine({
             <Text
               variant="caption"
               color="secondary"
-            >{`· ${joinDetails(formatAge(createdAt), isEdited && t("common.edited"))}`}</Text>
+            >{`· ${joinDetails(age, isEdited && t("common.edited"))}`}</Text>
           </Row>
           {author?.headline ? (
             <Text variant="caption" color="secondary" numberOfLines={1}>
