@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { buildImportBody } from "../../profile-import/buildImportBody";
 import type { PreviewEntry } from "../../profile-import/buildImportPreview";
+import { CERTIFICATE_MATCH_OPERATIONS } from "../profiles/sections/certificationSection";
 import { useApiClient } from "../useApiClient";
 import { useInvalidateQueries } from "../useInvalidateQueries";
 
@@ -15,6 +16,6 @@ export function useImportProfileMutation(): UseMutationResult<number, Error, Pre
       const { data: result } = await importProfile({ client, body: buildImportBody(entries) });
       return Object.values(result).reduce((sum, { addedCount }) => sum + addedCount, 0);
     },
-    onSuccess: () => invalidateQueries("getProfile", "getMe"),
+    onSuccess: () => invalidateQueries("getProfile", "getMe", ...CERTIFICATE_MATCH_OPERATIONS),
   });
 }

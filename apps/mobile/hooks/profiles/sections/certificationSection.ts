@@ -3,6 +3,7 @@ import {
   type CertificationContent,
   createCertification,
   deleteCertification,
+  type OperationName,
   updateCertification,
 } from "@crewgrid/api-client";
 import { z } from "zod";
@@ -13,6 +14,14 @@ import { MAX_NAME_LENGTH, optionalDateSchema, requiredText } from "../../../util
 import { createDateSchema, createTextSchema } from "./entryRules";
 import { createRecordStore } from "./entryStores";
 import type { FormOf, SectionDefinition } from "./SectionDefinition";
+
+/** The operations whose jobs are matched against the member's certifications. */
+export const CERTIFICATE_MATCH_OPERATIONS: OperationName[] = [
+  "getJob",
+  "listJobs",
+  "listSavedJobs",
+  "listCompanyJobs",
+];
 
 type Values = Required<CertificationContent>;
 
@@ -25,7 +34,7 @@ export const certificationSection: SectionDefinition<Certification, Values, Cert
       update: updateCertification,
       remove: deleteCertification,
     }),
-    staleOperations: ["getJob", "listJobs", "listSavedJobs", "listCompanyJobs"],
+    staleOperations: CERTIFICATE_MATCH_OPERATIONS,
     getEntryName: ({ name }) => name,
     toFormValues: (entry) => ({
       name: entry?.name ?? "",
