@@ -41,6 +41,8 @@ export function TextField<Values extends FieldValues, Output>({
       <Input
         aria-label={label}
         accessibilityHint={fieldState.error?.message ?? hint}
+        // The default blurs first, which closes and reopens the keyboard between two fields.
+        submitBehavior={inputProps.enterKeyHint === "next" ? "submit" : undefined}
         {...inputProps}
         ref={ref}
         value={text}
