@@ -1,5 +1,4 @@
 import type { Profile } from "@crewgrid/api-client";
-import { openURL } from "expo-linking";
 import Download from "lucide-react-native/icons/download";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
@@ -9,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { useExportFileMutation } from "../../hooks/useExportFileMutation";
 import { exportJsonResume } from "../../profile-import/exportJsonResume";
+import { openWebPage } from "../../utils/openWebPage";
 import { ScrollContent } from "../layout/ScrollContent";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
@@ -54,7 +54,7 @@ export function ImportIntroduction({ profile }: { profile: Profile }): ReactElem
           size="small"
           icon={ExternalLink}
           label={t("profileImport.start.openLinkedIn")}
-          onPress={() => void openURL(LINKEDIN_DATA_URL)}
+          onPress={() => void openWebPage(LINKEDIN_DATA_URL)}
         />
       </Card>
       <Banner
