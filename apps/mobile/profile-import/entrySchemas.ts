@@ -3,7 +3,7 @@ import { z } from "zod";
 import { t } from "../i18n";
 import { formatPartialDate, isEndBeforeStart } from "../utils/partialDate";
 import { MAX_CAREER_GOALS_LENGTH, MAX_TRAINING_HOURS } from "../utils/profileSections";
-import { countCodePoints } from "../utils/text";
+import { collapseWhitespace, countCodePoints } from "../utils/text";
 import { MAX_DESCRIPTION_LENGTH, MAX_HEADLINE_LENGTH, MAX_NAME_LENGTH } from "../utils/validation";
 import { parseImportedDate } from "./parseImportedDate";
 import { parseLanguageLevel, parseSkillLevel } from "./parseLevels";
@@ -17,7 +17,7 @@ const paragraphs = z
   .default("")
   .transform((text) => text.replace(CONTROL_CHARACTERS, "").trim());
 
-const line = paragraphs.transform((text) => text.replace(/\s+/g, " "));
+const line = paragraphs.transform(collapseWhitespace);
 
 function limitLength(schema: z.ZodType<string>, maxLength: number): z.ZodType<string> {
   return schema.refine(

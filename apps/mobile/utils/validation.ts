@@ -87,11 +87,10 @@ export const categoriesSchema = z
   .min(1, t("forms.errors.tooFewCategories"))
   .max(MAX_CATEGORY_COUNT, t("forms.errors.tooManyCategories"));
 
-const partialDateSchema = z.string().refine(isPartialDate, t("forms.errors.date"));
-
-export const optionalDateSchema = partialDateSchema.nullable();
-
-export const requiredDateSchema = requiredChoice(partialDateSchema, t("forms.errors.date"));
+export const optionalDateSchema = z
+  .string()
+  .refine(isPartialDate, t("forms.errors.date"))
+  .nullable();
 
 /** The media URL of a photo that is already uploaded, or an attachment that was just picked. */
 export const photoSchema = z.union([z.string(), attachmentSchema]);

@@ -73,7 +73,10 @@ export function Composer(source: PostSource): ReactElement {
   return (
     <FormScreen
       title={t(isEditing ? "posts.edit" : "posts.composer.title")}
-      actions={isDirty && !isSubmitting && <DiscardDraftButton onDiscard={() => form.reset()} />}
+      actions={
+        isDirty &&
+        !isSubmitting && <DiscardDraftButton isEdit={isEditing} onDiscard={() => form.reset()} />
+      }
       submitLabel={t(isEditing ? "common.save" : "posts.composer.submit")}
       onSubmit={submit}
       isSubmitting={isSubmitting}

@@ -5,17 +5,17 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { sizes, spacing } from "../../theme/tokens";
+import { useIsNarrowWindow } from "../../theme/useIsNarrowWindow";
 import { formatCount } from "../../utils/counts";
 import { Row } from "../ui/Stack";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
-import { useIsNarrowHeader } from "./useIsNarrowHeader";
 
 type CountProps = { tab: "connections" | "followers" | "following"; count: number };
 
 function CountText({ tab, count }: CountProps): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowHeader();
+  const isNarrow = useIsNarrowWindow();
   return (
     <Text variant="caption" color="secondary">
       <Text variant="caption" weight="semibold">

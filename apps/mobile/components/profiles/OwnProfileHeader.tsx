@@ -5,17 +5,17 @@ import Settings from "lucide-react-native/icons/settings";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useIsNarrowWindow } from "../../theme/useIsNarrowWindow";
 import { hasCareerHistory } from "../../utils/profileSections";
 import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";
 import { Row } from "../ui/Stack";
 import { ProfileHeader } from "./ProfileHeader";
 import { ShareProfileButton } from "./ShareProfileButton";
-import { useIsNarrowHeader } from "./useIsNarrowHeader";
 
 export function OwnProfileHeader({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowHeader();
+  const isNarrow = useIsNarrowWindow();
   const cornerActions = (
     <>
       <IconButton

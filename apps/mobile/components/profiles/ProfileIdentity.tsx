@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { spacing } from "../../theme/tokens";
+import { useIsNarrowWindow } from "../../theme/useIsNarrowWindow";
 import { Avatar } from "../media/Avatar";
 import { Column, Row } from "../ui/Stack";
 import { Text } from "../ui/Text";
-import { useIsNarrowHeader } from "./useIsNarrowHeader";
 
 /** A longer headline takes the card's full width, under the photo. */
 const MAX_HEADLINE_LENGTH_BESIDE_PHOTO = 70;
@@ -24,7 +24,7 @@ export function ProfileIdentity({
   cornerActions,
 }: ProfileIdentityProps): ReactElement {
   const isStacked =
-    useIsNarrowHeader() || member.headline.length > MAX_HEADLINE_LENGTH_BESIDE_PHOTO;
+    useIsNarrowWindow() || member.headline.length > MAX_HEADLINE_LENGTH_BESIDE_PHOTO;
   const details = (
     <Column>
       {member.headline !== "" && (

@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 
 import { useHeaderForm } from "../../../hooks/profiles/useHeaderForm";
 import { MEMBER_TYPE_OPTIONS } from "../../../utils/memberTypes";
-import { MAX_HEADLINE_LENGTH } from "../../../utils/validation";
 import { CategoryGridField } from "../../forms/CategoryGridField";
 import { CountryField } from "../../forms/CountryField";
 import { DateField } from "../../forms/DateField";
 import { DiscardDraftButton } from "../../forms/DiscardDraftButton";
+import { NameAndHeadlineFields } from "../../forms/NameAndHeadlineFields";
 import { PhotoField } from "../../forms/PhotoField";
 import { PickerField } from "../../forms/PickerField";
 import { TextField } from "../../forms/TextField";
@@ -25,29 +25,14 @@ export function HeaderEditor({ profile }: { profile: Profile }): ReactElement {
   return (
     <FormScreen
       title={t("profiles.header.title")}
-      actions={isDirty && <DiscardDraftButton onDiscard={() => form.reset()} />}
+      actions={isDirty && <DiscardDraftButton isEdit onDiscard={() => form.reset()} />}
       footer={<UploadProgress progress={upload.progress} onCancel={upload.cancelUpload} />}
       submitLabel={t("common.save")}
       isSubmitting={isSubmitting}
       onSubmit={submit}
     >
       <PhotoField isOptional control={control} name="photo" label={t("profiles.header.photo")} />
-      <TextField
-        control={control}
-        name="name"
-        label={t("onboarding.details.name")}
-        autoCapitalize="words"
-        autoComplete="name"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus("headline")}
-      />
-      <TextField
-        control={control}
-        name="headline"
-        label={t("onboarding.details.headline")}
-        placeholder={t("onboarding.details.headlinePlaceholder")}
-        maxLength={MAX_HEADLINE_LENGTH}
-      />
+      <NameAndHeadlineFields form={form} />
       <PickerField
         control={control}
         name="memberType"

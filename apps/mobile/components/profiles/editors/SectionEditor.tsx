@@ -37,7 +37,11 @@ function EntryForm<Entry, Values extends FieldValues, Content>({
   return (
     <FormScreen
       title={t(`profiles.sections.${section.name}.${entry ? "edit" : "add"}`)}
-      actions={isDirty && <DiscardDraftButton onDiscard={() => form.reset()} />}
+      actions={
+        isDirty && (
+          <DiscardDraftButton isEdit={entry !== undefined} onDiscard={() => form.reset()} />
+        )
+      }
       submitLabel={t("common.save")}
       isSubmitting={isSubmitting}
       isSubmitDisabled={isDeleting}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EditorFallback } from "../../../../components/profiles/editors/EditorFallback";
+import { QueryScreen } from "../../../../components/layout/QueryScreen";
 import { HeaderEditor } from "../../../../components/profiles/editors/HeaderEditor";
 import { useOwnProfileQuery } from "../../../../hooks/profiles/useOwnProfileQuery";
 
@@ -9,8 +9,9 @@ export default function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const profileQuery = useOwnProfileQuery();
 
-  if (!profileQuery.data) {
-    return <EditorFallback title={t("profiles.header.title")} query={profileQuery} />;
-  }
-  return <HeaderEditor profile={profileQuery.data} />;
+  return (
+    <QueryScreen title={t("profiles.header.title")} query={profileQuery}>
+      {(profile) => <HeaderEditor profile={profile} />}
+    </QueryScreen>
+  );
 }
