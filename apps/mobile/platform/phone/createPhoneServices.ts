@@ -24,6 +24,9 @@ function createLinkUrl(path: string): string {
 }
 
 async function shareLink(url: string): Promise<"shared"> {
+  // A menu that has just unmounted stays presented until the current task ends, and iOS would
+  // present the share sheet on it.
+  await new Promise((resolve) => requestAnimationFrame(resolve));
   await Share.share(Platform.OS === "ios" ? { url } : { message: url });
   return "shared";
 }
