@@ -35,6 +35,17 @@ async function pickDirectory(): Promise<Directory | null> {
   }
 }
 
+/** iOS refuses to create a file that exists. Android numbers the new file's name itself. */
+function findUnusedName(directory: Directory, name: string): string {
+  const extension = Paths.extname(name);
+  const baseName = Paths.basename(name, extension);
+  let candidate = name;
+  for (let copyNumber = 2; new File(directory, candidate).exists; copyNumber += 1) {
+    candidate = `${baseName} (${copyNumber})${extension}`;
+  }
+  return candidate;
+}
+
 export const files: FileService = {
   readBytes: (uri) => new File(uri).bytes(),
 
@@ -68,7 +79,11 @@ export const files: FileService = {
 
   async saveFile({ uri, name, type }) {
     const directory = await pickDirectory();
-    directory?.createFile(name, type).write(await new File(uri).bytes());
-    return directory !== null;
+    if (!directory) {
+      return false;
+    }
+    const fileName = Platform.OS === "ios" ? findUnusedName(directory, name) : name;
+    directory.createFile(fileName, type).write(await new File(uri).bytes());
+    return true;
   },
 };
