@@ -14,6 +14,15 @@ function toPushPermission({
   return canAskAgain ? "undetermined" : "denied";
 }
 
+async function createAndroidChannel(): Promise<void> {
+  if (Platform.OS === "android") {
+    await Notifications.setNotificationChannelAsync("default", {
+      name: t("system.notificationChannel"),
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
+}
+
 export function createPushService(): PushService {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -29,16 +38,13 @@ export function createPushService(): PushService {
 
     async requestPermission() {
       // Android 13 and later show the permission prompt only after a channel exists.
-      if (Platform.OS === "android") {
-        await Notifications.setNotificationChannelAsync("default", {
-          name: t("system.notificationChannel"),
-          importance: Notifications.AndroidImportance.HIGH,
-        });
-      }
+      await createAndroidChannel();
       return toPushPermission(await Notifications.requestPermissionsAsync());
     },
 
     async getDeviceToken() {
+      // Android 12 and earlier grant the permission without a call to `requestPermission`.
+      await createAndroidChannel();
       const { data } = await Notifications.getDevicePushTokenAsync();
       return { token: data, platform: Platform.OS === "ios" ? "ios" : "android" };
     },
