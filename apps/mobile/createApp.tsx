@@ -25,8 +25,11 @@ import { fonts } from "./theme/fonts";
 
 type RouterOptions = Pick<ComponentProps<typeof ExpoRoot>, "context" | "location">;
 
+// iOS reports "inactive" under a permission alert or Control Center, while the app is still in use.
 function subscribeToForeground(listener: (isForeground: boolean) => void): Unsubscribe {
-  const subscription = AppState.addEventListener("change", (state) => listener(state === "active"));
+  const subscription = AppState.addEventListener("change", (state) =>
+    listener(state !== "background"),
+  );
   return () => subscription.remove();
 }
 
