@@ -4,11 +4,11 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useForumCategoriesQuery } from "../../hooks/forum/threadQueries";
+import { useAge } from "../../hooks/useAge";
 import { useIsNarrowWindow } from "../../theme/useIsNarrowWindow";
 import { CATEGORY_STYLES, getCategoryName } from "../../utils/categories";
 import { formatThreadCount } from "../../utils/forum";
 import { joinDetails } from "../../utils/text";
-import { formatAge } from "../../utils/time";
 import { RowsSkeleton } from "../skeletons/RowsSkeleton";
 import { PagedList } from "../states/PagedList";
 import { ListRow } from "../ui/ListRow";
@@ -24,7 +24,7 @@ function ForumCategoryRow({
 }: ForumCategory): ReactElement {
   const { t } = useTranslation();
   const isNarrowWindow = useIsNarrowWindow();
-  const age = lastActivityAt && formatAge(lastActivityAt);
+  const age = useAge(lastActivityAt);
   return (
     <ListRow
       {...CATEGORY_STYLES[category]}

@@ -5,9 +5,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useAge } from "../../hooks/useAge";
 import { formatReplyCount } from "../../utils/forum";
 import { collapseWhitespace, joinDetails } from "../../utils/text";
-import { formatAge } from "../../utils/time";
 import { CategoryBadge } from "../categories/CategoryBadge";
 import { Avatar } from "../media/Avatar";
 import { HiddenBanner } from "../states/HiddenBanner";
@@ -20,6 +20,7 @@ type ThreadCardProps = { thread: ForumThread; showsCategory: boolean };
 
 export function ThreadCard({ thread, showsCategory }: ThreadCardProps): ReactElement {
   const { t } = useTranslation();
+  const age = useAge(thread.lastActivityAt);
   return (
     <Card onPress={() => router.push(`/forum/threads/${thread.id}`)} style={styles.card}>
       {thread.hidden && <HiddenBanner />}
@@ -45,7 +46,7 @@ export function ThreadCard({ thread, showsCategory }: ThreadCardProps): ReactEle
           {thread.author?.name ?? t("common.deletedMember")}
         </Text>
         <Text variant="caption" color="secondary">
-          {joinDetails(formatReplyCount(thread.replyCount), formatAge(thread.lastActivityAt))}
+          {joinDetails(formatReplyCount(thread.replyCount), age)}
         </Text>
       </Row>
     </Card>

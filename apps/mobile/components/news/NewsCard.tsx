@@ -7,9 +7,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useAge } from "../../hooks/useAge";
 import { sizes, spacing } from "../../theme/tokens";
 import { openWebPage } from "../../utils/openWebPage";
-import { formatAge } from "../../utils/time";
 import { CompanyLogo } from "../media/CompanyLogo";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
@@ -32,6 +32,7 @@ function NewsAction({ icon, label, onPress }: NewsActionProps): ReactElement {
 
 export function NewsCard({ item }: { item: NewsItem }): ReactElement {
   const { t } = useTranslation();
+  const age = useAge(item.publishedAt);
   const openArticle = (): void => void openWebPage(item.url);
   const shareInPost = (): void =>
     router.push({ pathname: "/posts/new", params: { text: `${item.title}\n${item.url}` } });
@@ -44,7 +45,9 @@ export function NewsCard({ item }: { item: NewsItem }): ReactElement {
             <Text variant="caption" weight="semibold" numberOfLines={1} style={styles.source}>
               {item.source}
             </Text>
-            <Text variant="caption" color="secondary">{`· ${formatAge(item.publishedAt)}`}</Text>
+            <Text variant="caption" color="secondary">
+              · {age}
+            </Text>
           </Row>
         </Row>
         <Text variant="heading">{item.title}</Text>
