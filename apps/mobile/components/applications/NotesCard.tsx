@@ -14,12 +14,10 @@ import { spacing } from "../../theme/tokens";
 import { joinDetails } from "../../utils/text";
 import { formatAge } from "../../utils/time";
 import { ConfirmWriteSheet } from "../forms/ConfirmWriteSheet";
-import { SubmitButton } from "../forms/SubmitButton";
-import { TextField } from "../forms/TextField";
+import { EditTextSheet } from "../forms/EditTextSheet";
 import { IconButton } from "../ui/IconButton";
 import { LinkedText } from "../ui/LinkedText";
 import { RowGroup } from "../ui/RowGroup";
-import { Sheet } from "../ui/Sheet";
 import { Column, Row } from "../ui/Stack";
 import { Text } from "../ui/Text";
 
@@ -31,23 +29,17 @@ function NoteSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { form, submit, isSubmitting } = useNoteForm(applicationId, onClose);
+  const apiForm = useNoteForm(applicationId, onClose);
   return (
-    <Sheet
-      isOpen
-      onClose={onClose}
+    <EditTextSheet
+      apiForm={apiForm}
+      name="text"
       title={t("applications.notes.add")}
-      footer={<SubmitButton label={t("common.save")} isLoading={isSubmitting} onPress={submit} />}
-    >
-      <TextField
-        multiline
-        control={form.control}
-        name="text"
-        label={t("applications.notes.label")}
-        hint={t("applications.notes.hint")}
-        maxLength={MAX_NOTE_LENGTH}
-      />
-    </Sheet>
+      label={t("applications.notes.label")}
+      hint={t("applications.notes.hint")}
+      maxLength={MAX_NOTE_LENGTH}
+      onClose={onClose}
+    />
   );
 }
 

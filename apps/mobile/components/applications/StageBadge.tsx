@@ -23,7 +23,7 @@ export const STAGE_STYLES: Record<ApplicationStage, { icon: LucideIcon; tone: To
   withdrawn: { icon: Undo2, tone: "neutral" },
 };
 
-export function getApplicationStage({ status, withdrawnAt }: Application): ApplicationStage {
+function getApplicationStage({ status, withdrawnAt }: Application): ApplicationStage {
   return withdrawnAt === null ? status : "withdrawn";
 }
 

@@ -9,6 +9,7 @@ import { useMessageDraft } from "../../hooks/chat/useMessageComposer";
 import { useOutbox } from "../../hooks/chat/useOutbox";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { spacing } from "../../theme/tokens";
+import { collapseWhitespace } from "../../utils/text";
 import { formatAge, formatTimeAgo } from "../../utils/time";
 import { Avatar } from "../media/Avatar";
 import { CountBadge } from "../ui/CountBadge";
@@ -40,7 +41,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   const { prefix, text } = usePreview(conversation);
   const name = peer?.name ?? t("common.deletedMember");
   const prefixText = prefix ? t(`chat.list.prefixes.${prefix}`) : "";
-  const previewText = text.replace(/\s+/g, " ") || t("chat.photo");
+  const previewText = collapseWhitespace(text) || t("chat.photo");
   const isUnread = unreadCount > 0;
   const labelParts = [
     t("chat.list.conversationWith", { name }),

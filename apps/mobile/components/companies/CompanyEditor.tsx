@@ -42,7 +42,11 @@ export function CompanyEditor({ companyConsole, onSaved }: CompanyEditorProps): 
       submitLabel={t(company ? "common.save" : "companies.form.create")}
       onSubmit={submit}
       isSubmitting={isSubmitting}
-      actions={isDirty && <DiscardDraftButton onDiscard={() => form.reset()} />}
+      actions={
+        isDirty && (
+          <DiscardDraftButton isEdit={company !== undefined} onDiscard={() => form.reset()} />
+        )
+      }
       footer={
         <>
           {hasVerification && hasNewIdentity && (

@@ -32,7 +32,7 @@ export function CompanySearchResults({
         <CompanyRow
           company={company}
           subtitle={company.category && getCategoryName(company.category)}
-          action={!company.isAdmin && <CompanyFollowButton company={company} />}
+          action={!company.isAdmin && <CompanyFollowButton key={company.id} company={company} />}
         >
           <Text variant="caption" color="secondary" numberOfLines={1}>
             {joinDetails(

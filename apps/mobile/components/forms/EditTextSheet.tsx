@@ -13,6 +13,7 @@ type EditTextSheetProps<Values extends FieldValues> = {
   onClose: () => void;
   name: FieldPath<Values>;
   label: string;
+  hint?: string;
   maxLength: number;
 };
 

@@ -45,7 +45,6 @@ export function ThreadEditor(source: ThreadSource): ReactElement {
         placeholder={t("forum.editor.titlePlaceholder")}
         maxLength={MAX_NAME_LENGTH}
         enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus("body")}
       />
       <TextField
