@@ -14,22 +14,22 @@ export const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_LENGTH = 128;
 
 /** Trimmed text, possibly empty, of at most `maxLength` code points. */
-export function optionalText(maxLength: number): z.ZodString {
+export function createOptionalTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
     .refine((text) => countCodePoints(text) <= maxLength, t("forms.errors.tooLong", { maxLength }));
 }
 
-export function requiredText(
+export function createRequiredTextSchema(
   maxLength: number,
   message: string = t("forms.errors.required"),
 ): z.ZodString {
-  return optionalText(maxLength).min(1, message);
+  return createOptionalTextSchema(maxLength).min(1, message);
 }
 
 /** A field that starts as `null`, such as a picker or a date, and must be set before submitting. */
-export function requiredChoice<Output, Input>(
+export function createRequiredChoiceSchema<Output, Input>(
   schema: z.ZodType<Output, Input>,
   message: string = t("forms.errors.choiceRequired"),
 ): z.ZodType<Output, Input | null> {
@@ -41,7 +41,10 @@ export function requiredChoice<Output, Input>(
 }
 
 /** The text of a number field: empty becomes `null`, and "12,000" or "12 000" becomes 12000. */
-export function optionalWholeNumber(min: number, max: number): z.ZodType<number | null, string> {
+export function createOptionalIntegerSchema(
+  min: number,
+  max: number,
+): z.ZodType<number | null, string> {
   const message = t("forms.errors.wholeNumber", { min, max });
   return z
     .string()
@@ -75,12 +78,12 @@ export const codeSchema = z
   .overwrite((code) => code.replace(/[\s-]/g, "").toUpperCase())
   .regex(/^[A-Z0-9]{8}$/, t("forms.errors.code"));
 
-export const countrySchema = requiredChoice(
+export const countrySchema = createRequiredChoiceSchema(
   z.string().min(1, t("forms.errors.country")),
   t("forms.errors.country"),
 );
 
-export const categorySchema = requiredChoice(zCategory, t("forms.errors.category"));
+export const categorySchema = createRequiredChoiceSchema(zCategory, t("forms.errors.category"));
 
 export const categoriesSchema = z
   .array(zCategory)

@@ -16,7 +16,7 @@ import {
 } from "@tanstack/react-query";
 import { z } from "zod";
 
-import { optionalText } from "../../utils/validation";
+import { createOptionalTextSchema } from "../../utils/validation";
 import { cvUrlSchema } from "../cvs/cvUrlSchema";
 import { useApiClient } from "../useApiClient";
 import { type ApiForm, useApiForm } from "../useApiForm";
@@ -28,7 +28,7 @@ export const MAX_COVER_NOTE_LENGTH = 2_000;
 
 const applicationSchema = z.object({
   cvUrl: cvUrlSchema,
-  coverNote: optionalText(MAX_COVER_NOTE_LENGTH),
+  coverNote: createOptionalTextSchema(MAX_COVER_NOTE_LENGTH),
 });
 
 type ApplicationForm = ApiForm<

@@ -9,7 +9,7 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { z } from "zod";
 
 import { t } from "../../i18n";
-import { requiredText } from "../../utils/validation";
+import { createRequiredTextSchema } from "../../utils/validation";
 import { useApiClient } from "../useApiClient";
 import { type ApiForm, useApiForm } from "../useApiForm";
 import { useRecordCache } from "../useRecordCache";
@@ -17,7 +17,7 @@ import { useRecordCache } from "../useRecordCache";
 export const MAX_NOTE_LENGTH = 2_000;
 
 const noteSchema = z.object({
-  text: requiredText(MAX_NOTE_LENGTH, t("applications.notes.required")),
+  text: createRequiredTextSchema(MAX_NOTE_LENGTH, t("applications.notes.required")),
 });
 
 type UpdateNotes = (update: (notes: ApplicationNote[]) => ApplicationNote[]) => void;

@@ -15,7 +15,7 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { z } from "zod";
 
 import { t } from "../../i18n";
-import { requiredText } from "../../utils/validation";
+import { createRequiredTextSchema } from "../../utils/validation";
 import { useApiClient } from "../useApiClient";
 import { type ApiForm, useApiForm } from "../useApiForm";
 import { useInvalidateQueries } from "../useInvalidateQueries";
@@ -33,7 +33,10 @@ export type DecisionTarget = { kind: keyof typeof DECISION_ROUTES; id: string };
 export const MAX_REJECTION_REASON_LENGTH = 1_000;
 
 const rejectionSchema = z.object({
-  reason: requiredText(MAX_REJECTION_REASON_LENGTH, t("companies.decisions.reasonRequired")),
+  reason: createRequiredTextSchema(
+    MAX_REJECTION_REASON_LENGTH,
+    t("companies.decisions.reasonRequired"),
+  ),
 });
 
 const queueItemSchema = z.union([zPlanOrder, zVerificationRequest]);

@@ -16,9 +16,9 @@ import { parseBrandColor } from "../../theme/brandColor";
 import {
   MAX_DESCRIPTION_LENGTH,
   MAX_NAME_LENGTH,
-  optionalText,
+  createOptionalTextSchema,
   photoSchema,
-  requiredText,
+  createRequiredTextSchema,
 } from "../../utils/validation";
 import { type ApiForm, useApiForm } from "../useApiForm";
 import { useInvalidateQueries } from "../useInvalidateQueries";
@@ -28,9 +28,9 @@ import { useRecordCache } from "../useRecordCache";
 export const MAX_WEBSITE_LENGTH = 300;
 
 const companySchema = z.object({
-  name: requiredText(MAX_NAME_LENGTH, t("companies.form.nameRequired")),
-  about: optionalText(MAX_DESCRIPTION_LENGTH),
-  website: optionalText(MAX_WEBSITE_LENGTH).transform((text) => text || null),
+  name: createRequiredTextSchema(MAX_NAME_LENGTH, t("companies.form.nameRequired")),
+  about: createOptionalTextSchema(MAX_DESCRIPTION_LENGTH),
+  website: createOptionalTextSchema(MAX_WEBSITE_LENGTH).transform((text) => text || null),
   country: z.string().nullable(),
   category: zCategory.nullable(),
   logoUrl: photoSchema.nullable(),

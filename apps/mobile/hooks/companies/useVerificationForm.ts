@@ -5,14 +5,14 @@ import {
 } from "@crewgrid/api-client";
 import { z } from "zod";
 
-import { MAX_NAME_LENGTH, requiredText } from "../../utils/validation";
+import { MAX_NAME_LENGTH, createRequiredTextSchema } from "../../utils/validation";
 import { type ApiForm, useApiForm } from "../useApiForm";
 import { useInvalidateQueries } from "../useInvalidateQueries";
 import { MAX_WEBSITE_LENGTH } from "./useCompanyForm";
 
 const evidenceSchema = z.object({
-  website: requiredText(MAX_WEBSITE_LENGTH),
-  registrationNumber: requiredText(MAX_NAME_LENGTH),
+  website: createRequiredTextSchema(MAX_WEBSITE_LENGTH),
+  registrationNumber: createRequiredTextSchema(MAX_NAME_LENGTH),
 });
 
 export function useVerificationForm(

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { t } from "../../i18n";
-import { requiredChoice } from "../../utils/validation";
+import { createRequiredChoiceSchema } from "../../utils/validation";
 
 /** The value of `CvField`: the media URL of one of the member's saved CVs. */
-export const cvUrlSchema = requiredChoice(z.string(), t("passport.cv.required"));
+export const cvUrlSchema = createRequiredChoiceSchema(z.string(), t("passport.cv.required"));

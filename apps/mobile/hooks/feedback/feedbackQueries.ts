@@ -8,7 +8,7 @@ import { z } from "zod";
 
 import { t } from "../../i18n";
 import { APP_VERSION } from "../../platform/shared/environment";
-import { requiredChoice, requiredText } from "../../utils/validation";
+import { createRequiredChoiceSchema, createRequiredTextSchema } from "../../utils/validation";
 import { useApiClient } from "../useApiClient";
 import { type ApiForm, useApiForm } from "../useApiForm";
 import { type PagedQuery, usePagedQuery } from "../usePagedQuery";
@@ -16,8 +16,8 @@ import { type PagedQuery, usePagedQuery } from "../usePagedQuery";
 export const MAX_FEEDBACK_LENGTH = 4_000;
 
 const feedbackSchema = z.object({
-  kind: requiredChoice(zFeedbackKind),
-  text: requiredText(MAX_FEEDBACK_LENGTH, t("settings.feedback.textRequired")),
+  kind: createRequiredChoiceSchema(zFeedbackKind),
+  text: createRequiredTextSchema(MAX_FEEDBACK_LENGTH, t("settings.feedback.textRequired")),
 });
 
 export function useFeedbackForm(

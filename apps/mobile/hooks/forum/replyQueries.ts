@@ -12,7 +12,7 @@ import { useState } from "react";
 import { z } from "zod";
 
 import { t } from "../../i18n";
-import { requiredText } from "../../utils/validation";
+import { createRequiredTextSchema } from "../../utils/validation";
 import { useApiClient } from "../useApiClient";
 import { type ApiForm, useApiForm } from "../useApiForm";
 import { useInsertListItem } from "../useInsertListItem";
@@ -22,7 +22,9 @@ import { useRecordCache } from "../useRecordCache";
 
 export const MAX_REPLY_LENGTH = 10_000;
 
-const replySchema = z.object({ body: requiredText(MAX_REPLY_LENGTH, t("forum.replies.required")) });
+const replySchema = z.object({
+  body: createRequiredTextSchema(MAX_REPLY_LENGTH, t("forum.replies.required")),
+});
 
 type ReplyForm = ApiForm<z.infer<typeof replySchema>>;
 

@@ -14,7 +14,7 @@ import {
   categorySchema,
   MAX_DESCRIPTION_LENGTH,
   MAX_NAME_LENGTH,
-  requiredText,
+  createRequiredTextSchema,
 } from "../../utils/validation";
 import { useApiClient } from "../useApiClient";
 import { type ApiForm, useApiForm } from "../useApiForm";
@@ -23,8 +23,8 @@ import { useRecordCache } from "../useRecordCache";
 
 const threadSchema = z.object({
   category: categorySchema,
-  title: requiredText(MAX_NAME_LENGTH, t("forum.editor.titleRequired")),
-  body: requiredText(MAX_DESCRIPTION_LENGTH, t("forum.editor.bodyRequired")),
+  title: createRequiredTextSchema(MAX_NAME_LENGTH, t("forum.editor.titleRequired")),
+  body: createRequiredTextSchema(MAX_DESCRIPTION_LENGTH, t("forum.editor.bodyRequired")),
 });
 
 /** The thread to edit, or the category that a new thread starts in. */

@@ -19,10 +19,10 @@ import {
   MAX_DESCRIPTION_LENGTH,
   MAX_NAME_LENGTH,
   optionalDateSchema,
-  optionalText,
-  optionalWholeNumber,
-  requiredChoice,
-  requiredText,
+  createOptionalTextSchema,
+  createOptionalIntegerSchema,
+  createRequiredChoiceSchema,
+  createRequiredTextSchema,
 } from "../../utils/validation";
 
 export const MAX_REQUIREMENT_COUNT = 20;
@@ -37,7 +37,7 @@ function rejectField(context: z.RefinementCtx, fieldName: string, errorName: Err
   return z.NEVER;
 }
 
-const dayCountSchema = optionalWholeNumber(1, MAX_ROTATION_DAYS);
+const dayCountSchema = createOptionalIntegerSchema(1, MAX_ROTATION_DAYS);
 
 const rotationSchema = z
   .object({ daysOn: dayCountSchema, daysOff: dayCountSchema })
@@ -82,13 +82,13 @@ const requirementSchema = z
 
 export const jobFormSchema = z
   .object({
-    title: requiredText(MAX_NAME_LENGTH),
+    title: createRequiredTextSchema(MAX_NAME_LENGTH),
     category: categorySchema,
-    type: requiredChoice(zJobType),
+    type: createRequiredChoiceSchema(zJobType),
     experienceLevel: zExperienceLevel.nullable(),
-    description: optionalText(MAX_DESCRIPTION_LENGTH),
+    description: createOptionalTextSchema(MAX_DESCRIPTION_LENGTH),
     country: countrySchema,
-    location: optionalText(MAX_NAME_LENGTH),
+    location: createOptionalTextSchema(MAX_NAME_LENGTH),
     workSite: zWorkSite.nullable(),
     remote: z.boolean(),
     visaSponsorship: z.boolean(),

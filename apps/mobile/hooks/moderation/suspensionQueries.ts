@@ -12,7 +12,7 @@ import { z } from "zod";
 
 import { t } from "../../i18n";
 import { showSuccessToast } from "../../utils/toast";
-import { requiredText } from "../../utils/validation";
+import { createRequiredTextSchema } from "../../utils/validation";
 import { useApiClient } from "../useApiClient";
 import { type ApiForm, useApiForm } from "../useApiForm";
 import { useInvalidateQueries } from "../useInvalidateQueries";
@@ -24,7 +24,10 @@ export const MAX_SUSPENSION_REASON_LENGTH = 500;
 const AFFECTED_QUERIES = ["listSuspensions", "listReportCases", "listModerationActions"] as const;
 
 const suspensionSchema = z.object({
-  reason: requiredText(MAX_SUSPENSION_REASON_LENGTH, t("moderation.suspensions.reasonRequired")),
+  reason: createRequiredTextSchema(
+    MAX_SUSPENSION_REASON_LENGTH,
+    t("moderation.suspensions.reasonRequired"),
+  ),
 });
 
 export function useSuspensionsQuery(): PagedQuery<Suspension> {

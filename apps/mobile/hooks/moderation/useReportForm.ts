@@ -2,7 +2,7 @@ import { createReport, type ReportTargetType } from "@crewgrid/api-client";
 import { z } from "zod";
 
 import { t } from "../../i18n";
-import { optionalText, requiredChoice } from "../../utils/validation";
+import { createOptionalTextSchema, createRequiredChoiceSchema } from "../../utils/validation";
 import { type ApiForm, useApiForm } from "../useApiForm";
 
 export const REPORT_REASONS = [
@@ -17,8 +17,8 @@ export const MAX_REPORT_DETAILS_LENGTH = 500;
 
 const reportSchema = z
   .object({
-    reason: requiredChoice(z.enum(REPORT_REASONS), t("reports.reasonRequired")),
-    details: optionalText(MAX_REPORT_DETAILS_LENGTH),
+    reason: createRequiredChoiceSchema(z.enum(REPORT_REASONS), t("reports.reasonRequired")),
+    details: createOptionalTextSchema(MAX_REPORT_DETAILS_LENGTH),
   })
   .refine(({ reason, details }) => reason !== "other" || details !== "", {
     path: ["details"],

@@ -8,15 +8,15 @@ import {
   MAX_HEADLINE_LENGTH,
   MAX_NAME_LENGTH,
   photoSchema,
-  requiredText,
+  createRequiredTextSchema,
 } from "../../utils/validation";
 import { type ApiForm, useApiForm } from "../useApiForm";
 import { type PhotoUpload, usePhotoUpload } from "../usePhotoUpload";
 import { useSession } from "../useSession";
 
 const onboardingSchema = z.object({
-  name: requiredText(MAX_NAME_LENGTH, t("onboarding.details.nameRequired")),
-  headline: requiredText(MAX_HEADLINE_LENGTH, t("onboarding.details.headlineRequired")),
+  name: createRequiredTextSchema(MAX_NAME_LENGTH, t("onboarding.details.nameRequired")),
+  headline: createRequiredTextSchema(MAX_HEADLINE_LENGTH, t("onboarding.details.headlineRequired")),
   country: countrySchema,
   memberType: zMemberType,
   categories: categoriesSchema,

@@ -15,7 +15,7 @@ import {
 } from "@tanstack/react-query";
 import { z } from "zod";
 
-import { emailSchema, MAX_NAME_LENGTH, requiredText } from "../../utils/validation";
+import { emailSchema, MAX_NAME_LENGTH, createRequiredTextSchema } from "../../utils/validation";
 import { useApiClient } from "../useApiClient";
 import { type ApiForm, useApiForm } from "../useApiForm";
 import { useCurrentUser } from "../useCurrentUser";
@@ -25,9 +25,9 @@ export const MAX_BILLING_ADDRESS_LENGTH = 500;
 
 const orderSchema = z.object({
   termMonths: z.number(),
-  billingName: requiredText(MAX_NAME_LENGTH),
+  billingName: createRequiredTextSchema(MAX_NAME_LENGTH),
   billingEmail: emailSchema,
-  billingAddress: requiredText(MAX_BILLING_ADDRESS_LENGTH),
+  billingAddress: createRequiredTextSchema(MAX_BILLING_ADDRESS_LENGTH),
 });
 
 export function usePlanQuery(companyId: string): UseQueryResult<PlanDetails> {

@@ -11,7 +11,7 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { z } from "zod";
 
 import { t } from "../../i18n";
-import { requiredText } from "../../utils/validation";
+import { createRequiredTextSchema } from "../../utils/validation";
 import { useApiClient } from "../useApiClient";
 import { type ApiForm, useApiForm } from "../useApiForm";
 import { useInsertListItem } from "../useInsertListItem";
@@ -21,7 +21,7 @@ import { useRecordCache } from "../useRecordCache";
 export const MAX_COMMENT_LENGTH = 1_000;
 
 const commentSchema = z.object({
-  text: requiredText(MAX_COMMENT_LENGTH, t("posts.comments.required")),
+  text: createRequiredTextSchema(MAX_COMMENT_LENGTH, t("posts.comments.required")),
 });
 
 type CommentForm = ApiForm<z.infer<typeof commentSchema>>;

@@ -8,7 +8,7 @@ import {
 import { z } from "zod";
 
 import { t } from "../../i18n";
-import { categorySchema, optionalText, photoSchema } from "../../utils/validation";
+import { categorySchema, createOptionalTextSchema, photoSchema } from "../../utils/validation";
 import { useApiClient } from "../useApiClient";
 import { type ApiForm, useApiForm } from "../useApiForm";
 import { useCurrentUser } from "../useCurrentUser";
@@ -22,7 +22,7 @@ export const MAX_POST_IMAGES = 4;
 
 const postSchema = z
   .object({
-    text: optionalText(MAX_POST_LENGTH),
+    text: createOptionalTextSchema(MAX_POST_LENGTH),
     imageUrls: z.array(photoSchema).max(MAX_POST_IMAGES),
     category: categorySchema,
     projectId: z.string().nullable(),

@@ -9,10 +9,10 @@ import {
   MAX_HEADLINE_LENGTH,
   MAX_NAME_LENGTH,
   optionalDateSchema,
-  optionalText,
+  createOptionalTextSchema,
   photoSchema,
-  requiredChoice,
-  requiredText,
+  createRequiredChoiceSchema,
+  createRequiredTextSchema,
 } from "../../utils/validation";
 import { type ApiForm, useApiForm } from "../useApiForm";
 import { useGoBack } from "../useGoBack";
@@ -23,12 +23,12 @@ const MAX_PHONE_LENGTH = 40;
 
 const headerSchema = z.object({
   photo: photoSchema.nullable(),
-  name: requiredText(MAX_NAME_LENGTH),
-  headline: optionalText(MAX_HEADLINE_LENGTH),
-  memberType: requiredChoice(zMemberType),
+  name: createRequiredTextSchema(MAX_NAME_LENGTH),
+  headline: createOptionalTextSchema(MAX_HEADLINE_LENGTH),
+  memberType: createRequiredChoiceSchema(zMemberType),
   country: countrySchema,
-  city: optionalText(MAX_NAME_LENGTH),
-  phone: optionalText(MAX_PHONE_LENGTH),
+  city: createOptionalTextSchema(MAX_NAME_LENGTH),
+  phone: createOptionalTextSchema(MAX_PHONE_LENGTH),
   availableFrom: optionalDateSchema,
   categories: categoriesSchema,
 });

@@ -6,17 +6,17 @@ import {
   categorySchema,
   MAX_DESCRIPTION_LENGTH,
   MAX_NAME_LENGTH,
-  optionalText,
-  requiredText,
+  createOptionalTextSchema,
+  createRequiredTextSchema,
 } from "../../utils/validation";
 import { type ApiForm, useApiForm } from "../useApiForm";
 import { useCacheProject } from "./projectMutations";
 
 const projectSchema = z.object({
-  title: requiredText(MAX_NAME_LENGTH, t("projects.editor.titleRequired")),
+  title: createRequiredTextSchema(MAX_NAME_LENGTH, t("projects.editor.titleRequired")),
   category: categorySchema,
   status: zProjectStatus,
-  description: optionalText(MAX_DESCRIPTION_LENGTH),
+  description: createOptionalTextSchema(MAX_DESCRIPTION_LENGTH),
 });
 
 /** Edits `project`, or creates one if it is undefined. */

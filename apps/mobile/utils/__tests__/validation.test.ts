@@ -2,27 +2,27 @@ import {
   categorySchema,
   codeSchema,
   emailSchema,
-  optionalWholeNumber,
-  requiredText,
+  createOptionalIntegerSchema,
+  createRequiredTextSchema,
 } from "../validation";
 
-describe("requiredText", () => {
+describe("createRequiredTextSchema", () => {
   it("refuses text that is only whitespace", () => {
-    expect(requiredText(10).safeParse(" \n").success).toBe(false);
+    expect(createRequiredTextSchema(10).safeParse(" \n").success).toBe(false);
   });
 
   it("measures length in code points", () => {
-    expect(requiredText(2).safeParse("𠮷𠮷").success).toBe(true);
+    expect(createRequiredTextSchema(2).safeParse("𠮷𠮷").success).toBe(true);
   });
 
   it("names the limit in its message", () => {
-    const { error } = requiredText(3_000).safeParse("a".repeat(3_001));
+    const { error } = createRequiredTextSchema(3_000).safeParse("a".repeat(3_001));
     expect(error?.issues[0]?.message).toBe("Use at most 3,000 characters.");
   });
 });
 
-describe("optionalWholeNumber", () => {
-  const schema = optionalWholeNumber(1, 100_000);
+describe("createOptionalIntegerSchema", () => {
+  const schema = createOptionalIntegerSchema(1, 100_000);
 
   it.each([
     ["", null],

@@ -10,7 +10,11 @@ import { z } from "zod";
 
 import { t } from "../../../i18n";
 import { isEndBeforeStart } from "../../../utils/partialDate";
-import { MAX_NAME_LENGTH, optionalDateSchema, requiredText } from "../../../utils/validation";
+import {
+  MAX_NAME_LENGTH,
+  optionalDateSchema,
+  createRequiredTextSchema,
+} from "../../../utils/validation";
 import { createDateSchema, createTextSchema } from "./entryRules";
 import { createRecordStore } from "./entryStores";
 import type { FormOf, SectionDefinition } from "./SectionDefinition";
@@ -46,7 +50,7 @@ export const certificationSection: SectionDefinition<Certification, Values, Cert
     createSchema: ({ entry }) =>
       z
         .object({
-          name: requiredText(MAX_NAME_LENGTH),
+          name: createRequiredTextSchema(MAX_NAME_LENGTH),
           issuer: createTextSchema(entry?.issuer),
           issueDate: createDateSchema(entry?.issueDate),
           expiryDate: optionalDateSchema,

@@ -7,7 +7,7 @@ import {
 } from "@crewgrid/api-client";
 import { z } from "zod";
 
-import { requiredChoice } from "../../../utils/validation";
+import { createRequiredChoiceSchema } from "../../../utils/validation";
 import { createUniqueNameSchema } from "./entryRules";
 import { createRecordStore } from "./entryStores";
 import type { SectionDefinition } from "./SectionDefinition";
@@ -33,6 +33,7 @@ export const competencySection: SectionDefinition<Competency, Values, Competency
         profile.competencies.map(({ name }) => name),
         entry?.name,
       ),
-      level: entry?.level === null ? levelSchema.nullable() : requiredChoice(levelSchema),
+      level:
+        entry?.level === null ? levelSchema.nullable() : createRequiredChoiceSchema(levelSchema),
     }),
 };

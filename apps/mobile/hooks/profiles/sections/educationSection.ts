@@ -11,8 +11,8 @@ import { joinDetails } from "../../../utils/text";
 import {
   MAX_NAME_LENGTH,
   optionalDateSchema,
-  optionalText,
-  requiredText,
+  createOptionalTextSchema,
+  createRequiredTextSchema,
 } from "../../../utils/validation";
 import {
   checkPeriod,
@@ -46,9 +46,9 @@ export const educationSection: SectionDefinition<Education, Values, EducationCon
   createSchema: ({ entry }) =>
     z
       .object({
-        school: requiredText(MAX_NAME_LENGTH),
+        school: createRequiredTextSchema(MAX_NAME_LENGTH),
         degree: createTextSchema(entry?.degree),
-        field: optionalText(MAX_NAME_LENGTH),
+        field: createOptionalTextSchema(MAX_NAME_LENGTH),
         startDate: createDateSchema(entry?.startDate),
         endDate: optionalDateSchema,
         isCurrent: z.boolean(),

@@ -6,8 +6,8 @@ import { normalizeForSearch } from "../../../utils/text";
 import {
   MAX_NAME_LENGTH,
   optionalDateSchema,
-  optionalText,
-  requiredText,
+  createOptionalTextSchema,
+  createRequiredTextSchema,
 } from "../../../utils/validation";
 
 type Period = { startDate: string | null; endDate: string | null };
@@ -16,7 +16,9 @@ export type PeriodValues = Period & { isCurrent: boolean };
 
 /** Required text, unless an import left `storedText` empty. */
 export function createTextSchema(storedText: string | undefined): z.ZodString {
-  return storedText === "" ? optionalText(MAX_NAME_LENGTH) : requiredText(MAX_NAME_LENGTH);
+  return storedText === ""
+    ? createOptionalTextSchema(MAX_NAME_LENGTH)
+    : createRequiredTextSchema(MAX_NAME_LENGTH);
 }
 
 /** A required date, unless an import left `storedDate` null. */
@@ -28,7 +30,7 @@ export function createDateSchema(storedDate: string | null | undefined): typeof 
 /** A name that no other entry of the section has. `storedName` is the edited entry's own. */
 export function createUniqueNameSchema(names: string[], storedName?: string): z.ZodString {
   const takenNames = names.filter((name) => name !== storedName).map(normalizeForSearch);
-  return requiredText(MAX_NAME_LENGTH).refine(
+  return createRequiredTextSchema(MAX_NAME_LENGTH).refine(
     (name) => !takenNames.includes(normalizeForSearch(name)),
     t("profiles.editor.duplicate"),
   );

@@ -12,8 +12,8 @@ import {
   MAX_DESCRIPTION_LENGTH,
   MAX_NAME_LENGTH,
   optionalDateSchema,
-  optionalText,
-  requiredText,
+  createOptionalTextSchema,
+  createRequiredTextSchema,
 } from "../../../utils/validation";
 import {
   checkPeriod,
@@ -49,9 +49,9 @@ export const experienceSection: SectionDefinition<Experience, Values, Experience
     z
       .object({
         title: createTextSchema(entry?.title),
-        employer: requiredText(MAX_NAME_LENGTH),
+        employer: createRequiredTextSchema(MAX_NAME_LENGTH),
         companyId: z.string().nullable(),
-        description: optionalText(MAX_DESCRIPTION_LENGTH),
+        description: createOptionalTextSchema(MAX_DESCRIPTION_LENGTH),
         startDate: createDateSchema(entry?.startDate),
         endDate: optionalDateSchema,
         isCurrent: z.boolean(),

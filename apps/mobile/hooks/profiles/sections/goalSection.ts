@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { t } from "../../../i18n";
 import { MAX_CAREER_GOALS_LENGTH, NEW_ENTRY_ID } from "../../../utils/profileSections";
-import { requiredText } from "../../../utils/validation";
+import { createRequiredTextSchema } from "../../../utils/validation";
 import type { SectionDefinition } from "./SectionDefinition";
 
 async function saveCareerGoals(careerGoals: string, client: Client): Promise<Profile> {
@@ -24,6 +24,6 @@ export const goalSection: SectionDefinition<string, { careerGoals: string }, str
   toFormValues: (careerGoals = "") => ({ careerGoals }),
   createSchema: () =>
     z
-      .object({ careerGoals: requiredText(MAX_CAREER_GOALS_LENGTH) })
+      .object({ careerGoals: createRequiredTextSchema(MAX_CAREER_GOALS_LENGTH) })
       .transform(({ careerGoals }) => careerGoals),
 };

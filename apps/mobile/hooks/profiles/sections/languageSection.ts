@@ -1,7 +1,7 @@
 import { type Language, zLanguageLevel } from "@crewgrid/api-client";
 import { z } from "zod";
 
-import { requiredChoice } from "../../../utils/validation";
+import { createRequiredChoiceSchema } from "../../../utils/validation";
 import { createUniqueNameSchema } from "./entryRules";
 import { createListStore } from "./entryStores";
 import type { SectionDefinition } from "./SectionDefinition";
@@ -16,6 +16,9 @@ export const languageSection: SectionDefinition<Language, Language, Language> = 
   createSchema: ({ profile, entry }) =>
     z.object({
       name: createUniqueNameSchema(profile.languages.map(getLanguageName), entry?.name),
-      level: entry?.level === null ? zLanguageLevel.nullable() : requiredChoice(zLanguageLevel),
+      level:
+        entry?.level === null
+          ? zLanguageLevel.nullable()
+          : createRequiredChoiceSchema(zLanguageLevel),
     }),
 };

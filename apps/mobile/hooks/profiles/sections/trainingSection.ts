@@ -8,7 +8,11 @@ import {
 import { z } from "zod";
 
 import { MAX_TRAINING_HOURS } from "../../../utils/profileSections";
-import { MAX_NAME_LENGTH, optionalWholeNumber, requiredText } from "../../../utils/validation";
+import {
+  MAX_NAME_LENGTH,
+  createOptionalIntegerSchema,
+  createRequiredTextSchema,
+} from "../../../utils/validation";
 import { createDateSchema, createTextSchema } from "./entryRules";
 import { createRecordStore } from "./entryStores";
 import type { SectionDefinition } from "./SectionDefinition";
@@ -32,9 +36,9 @@ export const trainingSection: SectionDefinition<Training, Values, TrainingConten
   }),
   createSchema: ({ entry }) =>
     z.object({
-      name: requiredText(MAX_NAME_LENGTH),
+      name: createRequiredTextSchema(MAX_NAME_LENGTH),
       provider: createTextSchema(entry?.provider),
-      hours: optionalWholeNumber(1, MAX_TRAINING_HOURS),
+      hours: createOptionalIntegerSchema(1, MAX_TRAINING_HOURS),
       date: createDateSchema(entry?.date),
     }),
 };
