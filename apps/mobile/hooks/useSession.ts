@@ -36,8 +36,10 @@ export function useSession(): SessionControls {
   }
 
   function startSession(session: ActiveSession): void {
-    if (user?.id !== session.user.id) {
+    if (user && user.id !== session.user.id) {
       signOut();
+      // The stack still holds the screens of the previous account.
+      stores.authentication.getState().setPendingLink("/");
     }
     stores.authentication.getState().startSession(session);
   }

@@ -16,7 +16,8 @@ function useOpenPendingLink(): void {
   useEffect(() => {
     if (pendingLink && isFocused) {
       setPendingLink(null);
-      router.navigate(pendingLink);
+      const openLink = pendingLink === "/" ? router.dismissTo : router.navigate;
+      openLink(pendingLink);
     }
   }, [isFocused, pendingLink, router, setPendingLink]);
 }
