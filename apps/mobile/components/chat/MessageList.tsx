@@ -100,7 +100,8 @@ export function MessageList({ items, history, renderItem }: MessageListProps): R
         }}
         renderFooter={() => null}
         renderInputToolbar={() => null}
-        disableKeyboardProvider
+        // Only the phone has a KeyboardProvider at the root.
+        disableKeyboardProvider={Platform.OS !== "web"}
         keyboardAvoidingViewProps={{ enabled: false }}
       />
       {isScrolledUp && (
