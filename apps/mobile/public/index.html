@@ -21,7 +21,7 @@
 
       /* The splash screen, shown until the bundle and the fonts have loaded. */
       #root:empty {
-        background: #0f172a url("/favicon.ico") center / 48px no-repeat;
+        background: #0f172a url("/logo.svg") center / 56px no-repeat;
       }
       #root:empty::after {
         content: "Loading Crewgrid…";

@@ -36,3 +36,6 @@ for (const { fileName, svg, width } of icons) {
   const png = await sharp(Buffer.from(sizedSvg)).png().toBuffer();
   writeFileSync(new URL(fileName, assetsDirectory), png);
 }
+
+// The splash screen of the web version.
+writeFileSync(new URL("../public/logo.svg", import.meta.url), logo);
