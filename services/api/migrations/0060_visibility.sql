@@ -22,16 +22,25 @@ LANGUAGE sql STABLE AS $$
     SELECT blocker_id FROM blocks WHERE blocked_id = member_id
 $$;
 
+CREATE FUNCTION is_moderator(member_id uuid) RETURNS boolean LANGUAGE plpgsql STABLE AS $$
+BEGIN
+    RETURN EXISTS (SELECT FROM users WHERE id = member_id AND role = 'moderator');
+END
+$$;
+
 -- The visibility rule for every kind of content: one row if viewer_id may see it, none otherwise.
 -- author_id is null for content without an author. The function returns a set, to be joined
 -- laterally, because PostgreSQL does not inline a scalar function that contains a subquery.
+--
+-- With EXISTS or IN, every query would build a hash table, of all suspensions or of the blocks.
 CREATE FUNCTION check_visibility(viewer_id uuid, author_id uuid, hidden boolean)
 RETURNS SETOF boolean LANGUAGE sql STABLE AS $$
     SELECT true WHERE CASE
         WHEN author_id = viewer_id THEN true
-        WHEN hidden OR EXISTS (SELECT FROM suspensions WHERE user_id = author_id)
-            THEN EXISTS (SELECT FROM users WHERE id = viewer_id AND role = 'moderator')
-        WHEN author_id IN (SELECT user_id FROM list_blocked_member_ids(viewer_id)) THEN false
+        WHEN hidden OR (SELECT true FROM suspensions WHERE user_id = author_id)
+            THEN is_moderator(viewer_id)
+        WHEN author_id = ANY (ARRAY(SELECT user_id FROM list_blocked_member_ids(viewer_id)))
+            THEN false
         ELSE true
     END
 $$;

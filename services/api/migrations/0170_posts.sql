@@ -5,12 +5,13 @@ CREATE TABLE posts (
     category category NOT NULL,
     like_count integer NOT NULL DEFAULT 0,
     comment_count integer NOT NULL DEFAULT 0,
-    -- Lets a list skip the post_images lookup for a text-only post.
-    has_images boolean NOT NULL,
     hidden boolean NOT NULL DEFAULT false,
     project_id uuid REFERENCES projects ON DELETE SET NULL,
     edited_at timestamptz,
-    text text NOT NULL
+    text text NOT NULL,
+    -- A trigger copies both from post_images, which spares a list two lookups for each image.
+    image_ids uuid[] NOT NULL DEFAULT '{}',
+    images image[] NOT NULL DEFAULT '{}'
 ) WITH (fillfactor = 90);
 
 CREATE INDEX posts_by_time ON posts (created_at, id);
@@ -26,6 +27,21 @@ CREATE TABLE post_images (
 );
 
 CREATE INDEX post_images_by_media ON post_images (media_id);
+
+CREATE FUNCTION copy_post_images() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE posts SET (image_ids, images) = (
+        SELECT coalesce(array_agg(media.id ORDER BY position), '{}'),
+            coalesce(array_agg(describe_image(media) ORDER BY position), '{}')
+        FROM post_images JOIN media ON media.id = media_id WHERE post_id = posts.id
+    )
+    WHERE id = coalesce(NEW.post_id, OLD.post_id);
+    RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER post_images_copy_to_post AFTER INSERT OR DELETE ON post_images
+FOR EACH ROW EXECUTE FUNCTION copy_post_images();
 
 CREATE TABLE likes (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -68,6 +84,16 @@ $$;
 
 CREATE TYPE linked_project AS (id uuid, title text);
 
+-- Few posts link a project. A subquery's plan would start for every page; this one starts on a call.
+CREATE FUNCTION find_linked_project(viewer_id uuid, project_id uuid) RETURNS linked_project
+LANGUAGE plpgsql STABLE STRICT AS $$
+BEGIN
+    RETURN (
+        SELECT (id, title)::linked_project FROM list_visible_projects(viewer_id) WHERE id = project_id
+    );
+END
+$$;
+
 CREATE TYPE post_view AS (
     id uuid, author_id uuid, author member_summary, text text, image_ids uuid[], images image[],
     category category, project_id uuid, project linked_project, like_count integer,
@@ -83,23 +109,16 @@ RETURNS TABLE (post_id uuid, post_view post_view) LANGUAGE sql STABLE AS $$
         post.author_id,
         (SELECT summarize_member(profiles) FROM profiles WHERE user_id = post.author_id),
         post.text,
-        CASE WHEN NOT post.has_images THEN '{}' ELSE ARRAY(
-            SELECT media_id FROM post_images WHERE post_id = post.id ORDER BY position
-        ) END,
-        CASE WHEN NOT post.has_images THEN '{}' ELSE ARRAY(
-            SELECT (SELECT describe_image(media) FROM media WHERE id = media_id)
-            FROM post_images WHERE post_id = post.id ORDER BY position
-        ) END,
+        post.image_ids,
+        post.images,
         post.category,
         post.project_id,
-        CASE WHEN post.project_id IS NOT NULL THEN (
-            SELECT (id, title)::linked_project
-            FROM list_visible_projects(viewer_id) WHERE id = post.project_id
-        ) END,
+        find_linked_project(viewer_id, post.project_id),
         post.like_count,
         post.comment_count,
+        -- With EXISTS, the planner may read all of the viewer's likes.
         post.like_count > 0
-            AND EXISTS (SELECT FROM likes WHERE user_id = viewer_id AND post_id = post.id),
+            AND (SELECT true FROM likes WHERE user_id = viewer_id AND post_id = post.id) IS NOT NULL,
         post.hidden,
         post.created_at,
         post.edited_at

@@ -36,7 +36,7 @@ async fn scan_newest_posts(
                SELECT * FROM posts WHERE (created_at, id) < ($2, $3)
                ORDER BY created_at DESC, id DESC LIMIT $5
            ) AS post, check_visibility($1, author_id, hidden)
-           WHERE category IN (SELECT unnest(categories) FROM profiles WHERE user_id = $1)
+           WHERE category = ANY ((SELECT categories FROM profiles WHERE user_id = $1)::category[])
               OR author_id IN (SELECT user_id FROM list_feed_author_ids($1))
            ORDER BY created_at DESC, id DESC LIMIT $4"#,
         viewer_id,

@@ -34,13 +34,12 @@ pub async fn insert_post(
     now: DateTime<Utc>,
 ) -> sqlx::Result<bool> {
     let result = sqlx::query!(
-        "INSERT INTO posts (id, author_id, text, category, has_images, project_id, created_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (id) DO NOTHING",
+        "INSERT INTO posts (id, author_id, text, category, project_id, created_at)
+         VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT (id) DO NOTHING",
         post_id,
         author_id,
         content.text,
         content.category as Category,
-        !content.image_urls.is_empty(),
         content.project_id,
         now,
     )
@@ -63,12 +62,10 @@ pub async fn update_post(
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "UPDATE posts SET text = $2, category = $3, has_images = $4, project_id = $5, edited_at = $6
-         WHERE id = $1",
+        "UPDATE posts SET text = $2, category = $3, project_id = $4, edited_at = $5 WHERE id = $1",
         post_id,
         content.text,
         content.category as Category,
-        !content.image_urls.is_empty(),
         content.project_id,
         now,
     )

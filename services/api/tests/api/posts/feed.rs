@@ -16,8 +16,8 @@ async fn insert_follow(app: &TestApp, follower: &SignedInMember, followee: &Sign
 /// Inserts `row_count` posts that all have the same timestamp.
 async fn insert_posts(app: &TestApp, author: &SignedInMember, category: &str, row_count: i32) {
     sqlx::query(
-        "INSERT INTO posts (id, author_id, created_at, category, has_images, text)
-         SELECT gen_random_uuid(), $1, now(), $2::category, false, 'Generated'
+        "INSERT INTO posts (id, author_id, created_at, category, text)
+         SELECT gen_random_uuid(), $1, now(), $2::category, 'Generated'
          FROM generate_series(1, $3)",
     )
     .bind(author.id)
