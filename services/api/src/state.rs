@@ -9,7 +9,7 @@ use crate::{
     config::Config,
     database::DatabaseMonitor,
     gateways::{Clock, Gateways, Mailer, PushGateway},
-    http::{AccessTokenCodec, BlockingPool, MemberRateLimiter},
+    http::{AccessTokenCodec, BlockingPool, MemberRateLimiter, TokenLoader},
     realtime::Realtime,
 };
 
@@ -31,6 +31,7 @@ pub struct AppState {
     pub media_store: Arc<dyn ObjectStore>,
     pub realtime: Arc<Realtime>,
     pub access_tokens: Arc<AccessTokenCodec>,
+    pub token_loader: Arc<TokenLoader>,
     pub write_limiter: Arc<MemberRateLimiter>,
     pub message_limiter: Arc<MemberRateLimiter>,
     pub password_pool: BlockingPool,
@@ -53,6 +54,7 @@ impl AppState {
             push_gateway: gateways.push_gateway,
             media_store: gateways.media_store,
             realtime: Arc::default(),
+            token_loader: Arc::default(),
             write_limiter: Arc::new(MemberRateLimiter::per_minute(WRITES_PER_MINUTE, "changes")),
             message_limiter: Arc::new(MemberRateLimiter::per_minute(
                 MESSAGES_PER_MINUTE,

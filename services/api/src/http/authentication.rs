@@ -87,20 +87,14 @@ pub async fn authenticate_token(
         .decode(access_token)
         .ok_or_else(ApiError::unauthorized)?;
     let now = state.clock.now();
-    let row = sqlx::query!(
-        r#"SELECT users.id, role AS "role: UserRole", email_confirmed, last_used_at,
-                  EXISTS (SELECT FROM profiles WHERE user_id = users.id) AS "has_profile!"
-           FROM access_tokens JOIN users ON users.id = access_tokens.user_id
-           WHERE access_tokens.id = $1 AND last_used_at > $2
-             AND NOT EXISTS (SELECT FROM suspensions WHERE user_id = users.id)"#,
-        access_token_id,
-        now - TOKEN_IDLE_TTL,
-    )
-    .fetch_optional(&state.pool)
-    .await?
-    .ok_or_else(ApiError::unauthorized)?;
+    let token = state
+        .token_loader
+        .find_token(&state.pool, access_token_id)
+        .await?
+        .filter(|token| token.last_used_at > now - TOKEN_IDLE_TTL)
+        .ok_or_else(ApiError::unauthorized)?;
 
-    if now - row.last_used_at > LAST_USE_RESOLUTION {
+    if now - token.last_used_at > LAST_USE_RESOLUTION {
         sqlx::query!(
             "UPDATE access_tokens SET last_used_at = $2 WHERE id = $1",
             access_token_id,
@@ -110,11 +104,11 @@ pub async fn authenticate_token(
         .await?;
     }
     Ok(AuthenticatedUser {
-        id: row.id,
+        id: token.user_id,
         access_token_id,
-        role: row.role,
-        email_confirmed: row.email_confirmed,
-        has_profile: row.has_profile,
+        role: token.role,
+        email_confirmed: token.email_confirmed,
+        has_profile: token.has_profile,
     })
 }
 

@@ -13,6 +13,7 @@ mod input;
 mod middleware;
 mod pagination;
 mod rate_limit;
+mod token_loader;
 mod validation;
 
 pub use access_token::AccessTokenCodec;
@@ -30,6 +31,7 @@ pub use input::{ValidJson, ValidQuery, parse_json};
 pub use middleware::finalize_response;
 pub use pagination::{Page, PageQuery, TimeCursor};
 pub use rate_limit::{MemberRateLimiter, StoredRateLimit, delete_expired_rate_limits};
+pub use token_loader::TokenLoader;
 pub use validation::create_validation_error;
 
 use crate::state::AppState;

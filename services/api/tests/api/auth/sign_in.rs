@@ -1,4 +1,5 @@
 use chrono::TimeDelta;
+use futures_util::future::join_all;
 use serde_json::json;
 
 use super::{create_session_client, sign_in};
@@ -129,6 +130,38 @@ async fn logout_revokes_only_the_calling_token() {
 
     member.get("/me").await.expect_error(401, "unauthorized");
     other_device.get("/me").await.expect_success();
+}
+
+#[tokio::test]
+async fn concurrent_requests_are_each_authenticated_by_their_own_token() {
+    let app = spawn_app().await;
+    let members = [app.create_member().await, app.create_member().await];
+    let callers: Vec<_> = members.iter().cycle().take(40).collect();
+
+    let responses = join_all(callers.iter().map(async |caller| caller.get("/me").await)).await;
+
+    for (caller, response) in callers.iter().zip(responses) {
+        assert_eq!(response.expect_success()["email"], caller.email);
+    }
+}
+
+#[tokio::test]
+async fn revoked_token_is_refused_among_concurrent_valid_requests() {
+    let app = spawn_app().await;
+    let member = app.create_member().await;
+    let signed_out_member = app.create_member().await;
+    signed_out_member
+        .post("/auth/logout", json!({}))
+        .await
+        .expect_success();
+
+    let send_both = async |_| tokio::join!(member.get("/me"), signed_out_member.get("/me"));
+    let response_pairs = join_all((0..20).map(send_both)).await;
+
+    for (valid_response, revoked_response) in response_pairs {
+        valid_response.expect_success();
+        revoked_response.expect_error(401, "unauthorized");
+    }
 }
 
 #[tokio::test]
