@@ -116,7 +116,7 @@ async fn prepare_template(
     Ok(template_name)
 }
 
-async fn connect_to_server(options: &PgConnectOptions) -> Result<PgConnection> {
+pub async fn connect_to_server(options: &PgConnectOptions) -> Result<PgConnection> {
     options
         .clone()
         .database("postgres")
@@ -146,13 +146,13 @@ async fn create_empty_database(connection: &mut PgConnection, name: &str) -> Res
     execute_statement(connection, statement).await
 }
 
-async fn list_database_names(connection: &mut PgConnection) -> Result<Vec<String>> {
+pub async fn list_database_names(connection: &mut PgConnection) -> Result<Vec<String>> {
     Ok(sqlx::query_scalar("SELECT datname::text FROM pg_database")
         .fetch_all(connection)
         .await?)
 }
 
-async fn execute_statement(connection: &mut PgConnection, statement: String) -> Result<()> {
+pub async fn execute_statement(connection: &mut PgConnection, statement: String) -> Result<()> {
     sqlx::raw_sql(AssertSqlSafe(statement))
         .execute(connection)
         .await?;

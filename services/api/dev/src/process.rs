@@ -82,6 +82,10 @@ impl ServerProcess {
         anyhow::bail!("the server did not start:\n{}", self.read_log())
     }
 
+    pub fn get_process_id(&self) -> u32 {
+        self.child.id()
+    }
+
     pub fn read_log(&self) -> String {
         let content = std::fs::read(&self.log_file).expect("log_file exists");
         String::from_utf8_lossy(&content).into_owned()
