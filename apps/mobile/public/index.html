@@ -2,7 +2,10 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, interactive-widget=resizes-content" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, interactive-widget=resizes-content"
+    />
     <title>Crewgrid</title>
     <style>
       /* react-native-web needs a full-height root, and scrolls inside it. */
@@ -28,7 +31,9 @@
         margin: auto;
         padding-top: 104px;
         color: #b4bcc8;
-        font: 15px system-ui, sans-serif;
+        font:
+          15px system-ui,
+          sans-serif;
       }
     </style>
   </head>

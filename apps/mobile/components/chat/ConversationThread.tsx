@@ -3,7 +3,7 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { buildThreadItems, type ThreadItem } from "../../chat/threadItems";
+import { buildThreadItems } from "../../chat/threadItems";
 import { useMarkConversationRead } from "../../hooks/chat/useMarkConversationRead";
 import type { MessageHistoryState } from "../../hooks/chat/useMessageHistory";
 import { useOutbox } from "../../hooks/chat/useOutbox";
