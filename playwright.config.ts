@@ -6,6 +6,8 @@ import { findChromium } from "./tests/support/findChromium";
 export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
+  // Each worker runs its own server, and PostgreSQL allows 100 connections by default.
+  workers: 2,
   reporter: "list",
   use: {
     launchOptions: { executablePath: findChromium() },

@@ -43,6 +43,8 @@ const acceptanceTests = {
 module.exports = {
   // The first test of a run also compiles the app.
   testTimeout: 180_000,
+  // Each worker runs its own server, and PostgreSQL allows 100 connections by default.
+  maxWorkers: 3,
   projects: [
     createProject({
       displayName: "unit",

@@ -1,9 +1,12 @@
 import { getMe, listFeedback } from "@crewgrid/api-client";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { createUnconfirmedMember } from "../../../tests/support/newAccounts";
 import { APP_VERSION } from "../platform/shared/environment";
 import { fillField, pressButton, pressControl, renderApp, setUpServer } from "./support";
+
+const SWITCH_VALUE_PROP = Platform.select({ android: "on", default: "value" });
 
 const server = setUpServer();
 
@@ -33,7 +36,7 @@ describe("preferences", () => {
     fireEvent(await screen.findByLabelText(label), "valueChange", value);
     await restart("/settings");
 
-    expect(await screen.findByLabelText(label)).toHaveProp("value", value);
+    expect(await screen.findByLabelText(label)).toHaveProp(SWITCH_VALUE_PROP, value);
   });
 });
 
