@@ -7,7 +7,14 @@ import {
   createPremiumEmployer,
   publishJob,
 } from "../../../tests/support/hiring";
-import { fillField, pressButton, pressControl, renderApp, setUpServer } from "./support";
+import {
+  expectToast,
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+  setUpServer,
+} from "./support";
 
 const server = setUpServer();
 
@@ -127,7 +134,7 @@ it("offers to tell the undecided applicants when the job closes", async () => {
 
   await pressButton("Tell them");
 
-  expect(await screen.findByText("We’ve told 2 applicants")).toBeOnTheScreen();
+  await expectToast("We’ve told 2 applicants");
   const { data } = await listNotifications({ client: certified.client });
   expect(data.items.map(({ kind }) => kind)).toEqual(["job_closed"]);
 });

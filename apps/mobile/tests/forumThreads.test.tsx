@@ -3,7 +3,14 @@ import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import { addReply, addThread, hideContent } from "../../../tests/support/community";
-import { fillField, pressButton, pressControl, renderApp, setUpServer } from "./support";
+import {
+  expectToast,
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+  setUpServer,
+} from "./support";
 
 const server = setUpServer();
 
@@ -126,7 +133,7 @@ it("lets another member report a thread", async () => {
   await pressControl("radio", "Spam or advertising");
   await pressButton("Send report");
 
-  expect(await screen.findByText(/A moderator will review your report/)).toBeOnTheScreen();
+  await expectToast(/A moderator will review your report/);
 });
 
 it("shows its author a hidden thread under a banner", async () => {

@@ -3,7 +3,14 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { createEmailAddress } from "../../../tests/support/authMail";
 import { createNewAccount } from "../../../tests/support/newAccounts";
-import { fillField, pressButton, pressControl, renderApp, setUpServer } from "./support";
+import {
+  expectToast,
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+  setUpServer,
+} from "./support";
 
 const server = setUpServer();
 
@@ -103,7 +110,7 @@ it("refuses a sixth category", async () => {
     await pressControl("checkbox", name);
   }
 
-  expect(await screen.findByText(/You can pick up to five/)).toBeOnTheScreen();
+  await expectToast(/You can pick up to five/);
   expect(screen.getByRole("checkbox", { name: "Power generation" })).not.toBeChecked();
 });
 

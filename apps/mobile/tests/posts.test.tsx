@@ -2,6 +2,7 @@ import { createComment, createPost, deletePost, getPost } from "@crewgrid/api-cl
 import { screen, waitFor } from "@testing-library/react-native";
 
 import {
+  expectToast,
   FakeDevice,
   fillField,
   pressButton,
@@ -187,9 +188,7 @@ describe("reporting", () => {
   it("thanks the reporter", async () => {
     await submitReport("Fake job or recruitment scam");
 
-    expect(
-      await screen.findByText("Thanks. A moderator will review your report."),
-    ).toBeOnTheScreen();
+    await expectToast("Thanks. A moderator will review your report.");
   });
 
   it("asks for details when no listed reason applies", async () => {

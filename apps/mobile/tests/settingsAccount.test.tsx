@@ -3,7 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { createEmailAddress, waitForCode } from "../../../tests/support/authMail";
 import { createPasswordlessMember } from "../../../tests/support/newAccounts";
-import { fillField, pressButton, renderApp, setUpServer } from "./support";
+import { expectToast, fillField, pressButton, renderApp, setUpServer } from "./support";
 
 const NEW_PASSWORD = "three weeks on the rig";
 
@@ -88,7 +88,7 @@ describe("deleting the account", () => {
     await fillField("Code", await waitForCode(server, member.email, "deleteAccount"));
     await pressButton("Delete my account");
 
-    expect(await screen.findByText("Your account has been deleted.")).toBeOnTheScreen();
+    await expectToast("Your account has been deleted.");
   });
 
   it("is refused with a wrong password", async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 type Name = string | RegExp;
 
@@ -27,4 +27,9 @@ export async function submitSignIn({
   await fillField("Email", email);
   await fillField("Password", password);
   await pressButton("Sign in");
+}
+
+/** Finds and asserts in one step, because a toast remounts when the sheet that shows it closes. */
+export async function expectToast(message: Name): Promise<void> {
+  await waitFor(() => expect(screen.getByText(message)).toBeOnTheScreen());
 }
