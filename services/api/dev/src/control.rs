@@ -45,6 +45,8 @@ pub fn start_control_server(instance: &ServerInstance, fakes: Fakes) -> anyhow::
         HttpServer::new(create_app)
             .workers(1)
             .disable_signals()
+            // A client could otherwise reuse a connection just as its idle timeout closes it.
+            .keep_alive(None)
             .listen(listener)?
             .run(),
     );

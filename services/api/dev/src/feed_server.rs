@@ -32,6 +32,8 @@ impl FeedServer {
             HttpServer::new(create_app)
                 .workers(1)
                 .disable_signals()
+                // A client could otherwise reuse a connection just as its idle timeout closes it.
+                .keep_alive(None)
                 .listen(listener)?
                 .run(),
         );
