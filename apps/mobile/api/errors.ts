@@ -32,6 +32,14 @@ export function isUnavailableError(error: unknown): boolean {
   return status === 403 || status === 404;
 }
 
+/** Returns a query's data, unless the server has since answered 403 or 404. */
+export function getAvailableData<Data>(query: {
+  data: Data | undefined;
+  error: unknown;
+}): Data | undefined {
+  return isUnavailableError(query.error) ? undefined : query.data;
+}
+
 /** Returns text for the user that names the cause of `error`. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof UserFacingError) {

@@ -1,12 +1,31 @@
 import { focusManager } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 
-import { formatAge } from "../utils/time";
+import type { Unsubscribe } from "../platform/PlatformServices";
+import { formatAge, formatTimeAgo, type Timestamp } from "../utils/time";
 
-/**
- * `formatAge` for an item of a tab, which can stay mounted for days. React Compiler would memoize a
- * direct call; this one is repeated on each render and when the app returns to the foreground.
- */
-export function useAge(timestamp: string | null): string | null {
-  return useSyncExternalStore(focusManager.subscribe, () => timestamp && formatAge(timestamp));
+// React Compiler memoizes a direct call to a formatter, so its text would never change.
+
+const TICK_INTERVAL_MS = 30_000;
+
+function subscribeToClock(onTick: () => void): Unsubscribe {
+  const timer = setInterval(onTick, TICK_INTERVAL_MS);
+  // Timers do not run while the app is in the background.
+  const unsubscribeFromFocus = focusManager.subscribe(onTick);
+  return () => {
+    clearInterval(timer);
+    unsubscribeFromFocus();
+  };
+}
+
+/** The result of `formatTimestamp`, which stays current while the component is mounted. */
+export function useAge(timestamp: Timestamp | null, formatTimestamp = formatAge): string | null {
+  return useSyncExternalStore(subscribeToClock, () =>
+    timestamp === null ? null : formatTimestamp(timestamp),
+  );
+}
+
+/** The result of `formatTimeAgo`, which stays current while the component is mounted. */
+export function useTimeAgo(timestamp: Timestamp): string {
+  return useSyncExternalStore(subscribeToClock, () => formatTimeAgo(timestamp));
 }

@@ -5,19 +5,20 @@ import { isSameYear } from "date-fns/isSameYear";
 import { t } from "../i18n";
 
 /** An RFC 3339 string, milliseconds since the epoch, or a `Date`. */
-type Timestamp = string | number | Date;
+export type Timestamp = string | number | Date;
 
-type Elapsed = { unit: "minutes" | "hours" | "days"; count: number };
+type ElapsedTime = { unit: "minutes" | "hours" | "days"; count: number };
 
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const MAX_RELATIVE_DAYS = 30;
 
-function calculateElapsed(timestamp: Timestamp, now: Timestamp): Elapsed {
+function calculateElapsedTime(timestamp: Timestamp, now: Timestamp): ElapsedTime {
   const minutes = differenceInMinutes(now, timestamp);
   if (minutes < MINUTES_PER_HOUR) return { unit: "minutes", count: minutes };
-  if (minutes < MINUTES_PER_DAY)
+  if (minutes < MINUTES_PER_DAY) {
     return { unit: "hours", count: Math.floor(minutes / MINUTES_PER_HOUR) };
+  }
   return { unit: "days", count: Math.floor(minutes / MINUTES_PER_DAY) };
 }
 
@@ -33,7 +34,7 @@ export function formatTime(timestamp: Timestamp): string {
 
 /** The age of a list item: "now", "5m", "2h", "3d", and its date after 30 days. */
 export function formatAge(timestamp: Timestamp, now: Timestamp = Date.now()): string {
-  const { unit, count } = calculateElapsed(timestamp, now);
+  const { unit, count } = calculateElapsedTime(timestamp, now);
   if (count < 1) return t("time.now");
   if (unit !== "days" || count <= MAX_RELATIVE_DAYS) return t(`time.${unit}`, { count });
   return isSameYear(timestamp, now) ? format(timestamp, "d MMM") : formatDate(timestamp);
@@ -41,6 +42,6 @@ export function formatAge(timestamp: Timestamp, now: Timestamp = Date.now()): st
 
 /** An age inside a sentence: "just now", "an hour ago", "3 days ago". */
 export function formatTimeAgo(timestamp: Timestamp, now: Timestamp = Date.now()): string {
-  const { unit, count } = calculateElapsed(timestamp, now);
+  const { unit, count } = calculateElapsedTime(timestamp, now);
   return count < 1 ? t("time.justNow") : t(`time.${unit}Ago`, { count });
 }

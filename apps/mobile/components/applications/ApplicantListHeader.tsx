@@ -11,10 +11,9 @@ import {
 import type { ApplicantSelection } from "../../hooks/applications/useApplicantSelection";
 import { spacing } from "../../theme/tokens";
 import { joinDetails } from "../../utils/text";
+import { ChoiceChips } from "../ui/ChoiceChips";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
-import { Chip } from "../ui/Chip";
-import { ChipBar } from "../ui/ChipBar";
 import { Row } from "../ui/Stack";
 import { Text } from "../ui/Text";
 import { ApplicantFilterSheet } from "./ApplicantFilterSheet";
@@ -50,20 +49,17 @@ export function ApplicantListHeader({
 
   return (
     <>
-      <ChipBar>
-        {STAGES.map((status) => (
-          <Chip
-            key={status}
-            role="radio"
-            label={t("applications.applicants.stageWithCount", {
-              stage: t(`applications.stages.${status}`),
-              total: counts[status],
-            })}
-            isSelected={status === filter.status}
-            onPress={() => updateFilter({ status })}
-          />
-        ))}
-      </ChipBar>
+      <ChoiceChips
+        values={STAGES}
+        value={filter.status}
+        getLabel={(stage) =>
+          t("applications.applicants.stageWithCount", {
+            stage: t(`applications.stages.${stage}`),
+            total: counts[stage],
+          })
+        }
+        onChange={(status) => updateFilter({ status })}
+      />
       {fullyCertifiedCount > 0 && fullyCertifiedCount < matchingCount && (
         <Banner
           tone="success"

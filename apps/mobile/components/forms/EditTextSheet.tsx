@@ -4,12 +4,17 @@ import { useTranslation } from "react-i18next";
 
 import type { ApiForm } from "../../hooks/useApiForm";
 import { Sheet } from "../ui/Sheet";
+import { Text } from "../ui/Text";
 import { SubmitButton } from "./SubmitButton";
 import { TextField } from "./TextField";
 
 type EditTextSheetProps<Values extends FieldValues> = {
   apiForm: ApiForm<Values>;
   title: string;
+  /** Shown above the field. */
+  message?: string;
+  submitLabel?: string;
+  isDestructive?: boolean;
   onClose: () => void;
   name: FieldPath<Values>;
   label: string;
@@ -21,6 +26,9 @@ type EditTextSheetProps<Values extends FieldValues> = {
 export function EditTextSheet<Values extends FieldValues>({
   apiForm: { form, submit, isSubmitting },
   title,
+  message,
+  submitLabel,
+  isDestructive,
   onClose,
   ...fieldProps
 }: EditTextSheetProps<Values>): ReactElement {
@@ -30,8 +38,16 @@ export function EditTextSheet<Values extends FieldValues>({
       isOpen
       onClose={onClose}
       title={title}
-      footer={<SubmitButton label={t("common.save")} isLoading={isSubmitting} onPress={submit} />}
+      footer={
+        <SubmitButton
+          label={submitLabel ?? t("common.save")}
+          variant={isDestructive ? "danger" : "primary"}
+          isLoading={isSubmitting}
+          onPress={submit}
+        />
+      }
     >
+      {message !== undefined && <Text color="secondary">{message}</Text>}
       <TextField multiline control={form.control} {...fieldProps} />
     </Sheet>
   );

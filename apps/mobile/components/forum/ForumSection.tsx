@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { CategoryFilterChip } from "../categories/CategoryFilterChip";
-import { ChoiceChips } from "../network/ChoiceChips";
+import { ChoiceChips } from "../ui/ChoiceChips";
 import { ChipBar } from "../ui/ChipBar";
 import { FloatingButton } from "../ui/FloatingButton";
 import { ForumCategoryList } from "./ForumCategoryList";

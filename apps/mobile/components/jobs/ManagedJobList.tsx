@@ -4,12 +4,10 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useManagedJobsQuery } from "../../hooks/jobs/jobQueries";
-import { spacing } from "../../theme/tokens";
+import { ChoiceChips } from "../ui/ChoiceChips";
 import { EmptyState } from "../states/EmptyState";
 import { PagedList } from "../states/PagedList";
-import { Chip } from "../ui/Chip";
 import { SectionHeader } from "../ui/SectionHeader";
-import { Column, Row } from "../ui/Stack";
 import { ManagedJobCard } from "./management/ManagedJobCard";
 import { ManageJobMenu } from "./management/ManageJobMenu";
 
@@ -25,27 +23,9 @@ export function ManagedJobList({ companyId, header }: ManagedJobListProps): Reac
   const [menu, setMenu] = useState<{ job: Job; isOpen: boolean }>();
   const query = useManagedJobsQuery(companyId, status);
 
-  const controls = (
-    <Column gap="xs" style={{ marginTop: spacing.xs, marginBottom: -spacing.xs }}>
-      <SectionHeader title={t("jobs.manage.title")} />
-      <Row
-        wrap
-        role="radiogroup"
-        aria-label={t("jobs.manage.title")}
-        style={{ columnGap: spacing.sm }}
-      >
-        {STATUSES.map((value) => (
-          <Chip
-            key={value}
-            role="radio"
-            label={`${t(`jobs.manage.tabs.${value}`)} ${query.data?.counts[value] ?? ""}`.trim()}
-            isSelected={value === status}
-            onPress={() => setStatus(value)}
-          />
-        ))}
-      </Row>
-    </Column>
-  );
+  function formatStatusLabel(value: JobStatus): string {
+    return `${t(`jobs.manage.tabs.${value}`)} ${query.data?.counts[value] ?? ""}`.trim();
+  }
 
   return (
     <>
@@ -55,7 +35,13 @@ export function ManagedJobList({ companyId, header }: ManagedJobListProps): Reac
         header={
           <>
             {header}
-            {controls}
+            <SectionHeader title={t("jobs.manage.title")} />
+            <ChoiceChips
+              values={STATUSES}
+              value={status}
+              getLabel={formatStatusLabel}
+              onChange={setStatus}
+            />
           </>
         }
         getKey={(job) => job.id}

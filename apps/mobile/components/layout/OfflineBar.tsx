@@ -3,6 +3,7 @@ import { type ReactElement, useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useAge } from "../../hooks/useAge";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { createThemedStyles } from "../../theme/createThemedStyles";
 import { formatTimeAgo } from "../../utils/time";
@@ -17,9 +18,10 @@ export function OfflineBar(): ReactElement | null {
   const styles = useStyles();
   const isOnline = useIsOnline();
   const queries = useContext(ScreenQueriesContext);
+  const updateTimes = queries.map((query) => query.dataUpdatedAt).filter((time) => time > 0);
+  const age = useAge(updateTimes.length > 0 ? Math.min(...updateTimes) : null, formatTimeAgo);
   if (isOnline) return null;
 
-  const updateTimes = queries.map((query) => query.dataUpdatedAt).filter((time) => time > 0);
   return (
     <View role="status" style={styles.bar}>
       <ContentColumn style={styles.content}>
@@ -28,9 +30,7 @@ export function OfflineBar(): ReactElement | null {
           <Text variant="caption" weight="semibold" color="warning">
             {t("states.offline.title")}
           </Text>
-          {updateTimes.length > 0
-            ? t("states.offline.savedAt", { age: formatTimeAgo(Math.min(...updateTimes)) })
-            : t("states.offline.noData")}
+          {age ? t("states.offline.savedAt", { age }) : t("states.offline.noData")}
         </Text>
       </ContentColumn>
     </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { isUnavailableError } from "../../api/errors";
+import { getAvailableData } from "../../api/errors";
 import type { QueryState } from "../states/QueryFallback";
 import { QueryView } from "../states/QueryView";
 import { DetailScreen } from "./DetailScreen";
@@ -18,7 +18,8 @@ export function QueryScreen<Data>({
   query,
   children,
 }: QueryScreenProps<Data>): ReactElement {
-  if (query.data !== undefined && !isUnavailableError(query.error)) return children(query.data);
+  const data = getAvailableData(query);
+  if (data !== undefined) return children(data);
   return (
     <DetailScreen title={title} backButton="close">
       <QueryView query={query}>{() => null}</QueryView>

@@ -8,12 +8,11 @@ import {
   useFollowedCompaniesQuery,
   useFollowedMembersQuery,
 } from "../../hooks/network/followQueries";
-import { CompanyLogo } from "../media/CompanyLogo";
+import { CompanyRow } from "../companies/CompanyRow";
 import { RowsSkeleton } from "../skeletons/RowsSkeleton";
 import { EmptyState } from "../states/EmptyState";
 import { PagedList } from "../states/PagedList";
-import { ListRow } from "../ui/ListRow";
-import { ChoiceChips } from "./ChoiceChips";
+import { ChoiceChips } from "../ui/ChoiceChips";
 import { CompanyFollowButton } from "./CompanyFollowButton";
 import { FindPeopleState } from "./FindPeopleState";
 import { MemberFollowList } from "./MemberFollowList";
@@ -47,13 +46,9 @@ function FollowedCompanies({ header }: { header: ReactElement }): ReactElement {
       skeleton={<RowsSkeleton leading="square" />}
       getKey={(company) => company.id}
       renderItem={(company) => (
-        <ListRow
-          title={company.name}
-          subtitle={company.verified ? t("common.verified") : null}
-          numberOfLines={2}
-          leading={<CompanyLogo company={company} size={48} />}
+        <CompanyRow
+          company={company}
           action={<CompanyFollowButton key={company.id} company={company} />}
-          onPress={() => router.push(`/companies/${company.id}`)}
         />
       )}
       emptyState={

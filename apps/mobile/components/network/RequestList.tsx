@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { useRequestsQuery } from "../../hooks/network/connectionQueries";
 import { PagedList } from "../states/PagedList";
-import { ChoiceChips } from "./ChoiceChips";
+import { ChoiceChips } from "../ui/ChoiceChips";
 import { FindPeopleState } from "./FindPeopleState";
 import { RequestRow } from "./RequestRow";
 

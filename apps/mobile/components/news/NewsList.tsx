@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { useNewsQuery, useNewsSourcesQuery } from "../../hooks/news/newsQueries";
 import { useScreenQuery, useScreenRefresh } from "../layout/screenQueries";
-import { ChoiceChips } from "../network/ChoiceChips";
+import { ChoiceChips } from "../ui/ChoiceChips";
 import { CardsSkeleton } from "../skeletons/CardsSkeleton";
 import { EmptyState } from "../states/EmptyState";
 import { PagedList } from "../states/PagedList";

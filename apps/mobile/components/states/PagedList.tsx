@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, type RefObject, useRef } from "react
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Platform, StyleSheet } from "react-native";
 
-import { isUnavailableError } from "../../api/errors";
+import { getAvailableData } from "../../api/errors";
 import { spacing } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";
 import { useScreenQuery } from "../layout/screenQueries";
@@ -77,7 +77,7 @@ export function PagedList<Item>({
   useScrollToTop(listRef ?? ownListRef);
   useScreenQuery(query);
 
-  const data = isUnavailableError(query.error) ? undefined : query.data;
+  const data = getAvailableData(query);
   const items = Array.isArray(data) ? data : data?.items;
   const hasRefreshFailed =
     Boolean(items && query.error) && !query.isFetchNextPageError && query.fetchStatus === "idle";

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { isUnavailableError } from "../../api/errors";
+import { getAvailableData } from "../../api/errors";
 import { spacing } from "../../theme/tokens";
 import { useScreenQuery } from "../layout/screenQueries";
 import { ScrollContent } from "../layout/ScrollContent";
@@ -29,7 +29,8 @@ export function QueryView<Data>({
 }: QueryViewProps<Data>): ReactElement {
   useScreenQuery(query);
 
-  if (query.data === undefined || isUnavailableError(query.error)) {
+  const data = getAvailableData(query);
+  if (data === undefined) {
     const fallback = (
       <QueryFallback
         query={query}
@@ -47,7 +48,7 @@ export function QueryView<Data>({
           <RetryBanner failure="refreshFailed" onRetry={query.refetch} />
         </View>
       ) : null}
-      {children(query.data)}
+      {children(data)}
     </>
   );
 }

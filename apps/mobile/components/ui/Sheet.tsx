@@ -1,5 +1,5 @@
 import X from "lucide-react-native/icons/x";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Platform, ScrollView, StyleSheet } from "react-native";
 
@@ -35,7 +35,10 @@ export function Sheet({
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const { SheetPanel } = usePlatformViews();
-  if (!isOpen) return null;
+  // iOS dismisses whatever a closing modal presents, so a sheet mounts one render after its
+  // predecessor unmounts.
+  const isDeferredOpen = useDeferredValue(isOpen, false);
+  if (!isOpen || !isDeferredOpen) return null;
 
   return (
     <Modal

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { Chip } from "../ui/Chip";
-import { ChipBar } from "../ui/ChipBar";
+import { Chip } from "./Chip";
+import { ChipBar } from "./ChipBar";
 
 type ChoiceChipsProps<Value extends string> = {
   values: readonly Value[];
