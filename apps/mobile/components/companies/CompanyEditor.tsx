@@ -1,7 +1,7 @@
 import type { Company, CompanyConsole } from "@crewgrid/api-client";
 import Crown from "lucide-react-native/icons/crown";
 import type { ReactElement } from "react";
-import { useFormState, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useCompanyForm } from "../../hooks/companies/useCompanyForm";
@@ -30,7 +30,6 @@ export function CompanyEditor({ companyConsole, onSaved }: CompanyEditorProps): 
   const company = companyConsole?.company;
   const { form, submit, isSubmitting, upload } = useCompanyForm(company, onSaved);
   const { control } = form;
-  const { isDirty } = useFormState({ control });
   const [name, logoUrl] = useWatch({ control, name: ["name", "logoUrl"] });
   const hasVerification =
     company?.verified || companyConsole?.verificationRequest?.status === "pending";
@@ -43,9 +42,11 @@ export function CompanyEditor({ companyConsole, onSaved }: CompanyEditorProps): 
       onSubmit={submit}
       isSubmitting={isSubmitting}
       actions={
-        isDirty && (
-          <DiscardDraftButton isEdit={company !== undefined} onDiscard={() => form.reset()} />
-        )
+        <DiscardDraftButton
+          form={form}
+          isSubmitting={isSubmitting}
+          isEdit={company !== undefined}
+        />
       }
       footer={
         <>
@@ -62,6 +63,7 @@ export function CompanyEditor({ companyConsole, onSaved }: CompanyEditorProps): 
         label={t("companies.form.name")}
         autoCapitalize="words"
         autoComplete="organization"
+        enterKeyHint="done"
       />
       <PhotoField
         isOptional
@@ -82,7 +84,13 @@ export function CompanyEditor({ companyConsole, onSaved }: CompanyEditorProps): 
         name="country"
         label={t("companies.form.country")}
       />
-      <WebsiteField isOptional control={control} name="website" />
+      <WebsiteField
+        isOptional
+        control={control}
+        name="website"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("about")}
+      />
       <TextField
         isOptional
         multiline
@@ -93,7 +101,7 @@ export function CompanyEditor({ companyConsole, onSaved }: CompanyEditorProps): 
         maxLength={MAX_DESCRIPTION_LENGTH}
       />
       {company?.plan === "free" && (
-        <Banner tone="primary" icon={Crown} message={t("companies.branding.locked")} />
+        <Banner tone="primary" icon={Crown} message={t("companies.branding.premiumPrompt")} />
       )}
       {company?.plan === "premium" && (
         <>

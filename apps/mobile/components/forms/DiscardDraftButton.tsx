@@ -1,28 +1,36 @@
 import Trash from "lucide-react-native/icons/trash";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { type ReactElement, useState } from "react";
+import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "../ui/ConfirmSheet";
 import { IconButton } from "../ui/IconButton";
 
-type DiscardDraftButtonProps = {
-  onDiscard: () => void;
-  /** For a form that edits a saved record, where a bin would seem to delete that record. */
+type DiscardDraftButtonProps<Values extends FieldValues, Output> = {
+  form: UseFormReturn<Values, unknown, Output>;
+  isSubmitting: boolean;
+  /** For a form that edits a saved record, where a trash icon would suggest deleting the record. */
   isEdit?: boolean;
 };
 
-/** A header action that empties a form after a confirmation. Closing a form keeps its draft. */
-export function DiscardDraftButton({ onDiscard, isEdit }: DiscardDraftButtonProps): ReactElement {
+/** A header action that resets a changed form after a confirmation. Closing keeps the draft. */
+export function DiscardDraftButton<Values extends FieldValues, Output>({
+  form,
+  isSubmitting,
+  isEdit,
+}: DiscardDraftButtonProps<Values, Output>): ReactElement | null {
   const { t } = useTranslation();
+  const { isDirty } = useFormState({ control: form.control });
   const [isConfirming, setIsConfirming] = useState(false);
   const messageKey = isEdit ? "discardChanges" : "discard";
 
   function discardDraft(): void {
     setIsConfirming(false);
-    onDiscard();
+    form.reset();
   }
 
+  if (!isDirty || isSubmitting) return null;
   return (
     <>
       <IconButton

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { type ThreadSource, useThreadForm } from "../../hooks/forum/useThreadForm";
@@ -24,15 +23,11 @@ export function ThreadEditor(source: ThreadSource): ReactElement {
     else replaceScreen(`/forum/threads/${id}`);
   });
   const { control } = form;
-  const { isDirty } = useFormState({ control });
 
   return (
     <FormScreen
       title={t(isEdit ? "forum.thread.menuLabels.edit" : "forum.editor.newTitle")}
-      actions={
-        isDirty &&
-        !isSubmitting && <DiscardDraftButton isEdit={isEdit} onDiscard={() => form.reset()} />
-      }
+      actions={<DiscardDraftButton form={form} isSubmitting={isSubmitting} isEdit={isEdit} />}
       submitLabel={t(isEdit ? "common.save" : "forum.editor.submit")}
       onSubmit={submit}
       isSubmitting={isSubmitting}

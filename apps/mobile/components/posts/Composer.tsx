@@ -1,6 +1,6 @@
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import type { ReactElement } from "react";
-import { useController, useFormState, useWatch } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -39,7 +39,6 @@ export function Composer(source: PostSource): ReactElement {
     goBack();
   });
   const { control } = form;
-  const { isDirty } = useFormState({ control });
   const text = useWatch({ control, name: "text" });
   const { field: photos, fieldState: photosState } = useController({ control, name: "imageUrls" });
   const freeSlotCount = MAX_POST_IMAGES - photos.value.length;
@@ -73,10 +72,7 @@ export function Composer(source: PostSource): ReactElement {
   return (
     <FormScreen
       title={t(isEditing ? "posts.edit" : "posts.composer.title")}
-      actions={
-        isDirty &&
-        !isSubmitting && <DiscardDraftButton isEdit={isEditing} onDiscard={() => form.reset()} />
-      }
+      actions={<DiscardDraftButton form={form} isSubmitting={isSubmitting} isEdit={isEditing} />}
       submitLabel={t(isEditing ? "common.save" : "posts.composer.submit")}
       onSubmit={submit}
       isSubmitting={isSubmitting}

@@ -1,6 +1,6 @@
 import type { Project } from "@crewgrid/api-client";
 import type { ReactElement } from "react";
-import { useFormState, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useProjectForm } from "../../hooks/projects/useProjectForm";
@@ -27,16 +27,12 @@ export function ProjectEditor({ project }: { project?: Project }): ReactElement 
     else replaceScreen(`/projects/${id}`);
   });
   const { control } = form;
-  const { isDirty } = useFormState({ control });
   const status = useWatch({ control, name: "status" });
 
   return (
     <FormScreen
       title={t(isEdit ? "projects.detail.menuLabels.edit" : "projects.editor.newTitle")}
-      actions={
-        isDirty &&
-        !isSubmitting && <DiscardDraftButton isEdit={isEdit} onDiscard={() => form.reset()} />
-      }
+      actions={<DiscardDraftButton form={form} isSubmitting={isSubmitting} isEdit={isEdit} />}
       submitLabel={t(isEdit ? "common.save" : "projects.editor.submit")}
       onSubmit={submit}
       isSubmitting={isSubmitting}

@@ -1,6 +1,5 @@
 import type { JobStatus } from "@crewgrid/api-client";
 import type { ReactElement, ReactNode } from "react";
-import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { type JobSource, useJobForm } from "../../../hooks/jobs/useJobForm";
@@ -32,7 +31,6 @@ export function JobEditor(source: JobSource): ReactElement {
   const goBack = useGoBack(`/companies/${source.companyId}/console`);
   const { form, submit, isSubmitting, isPublished } = useJobForm(source, goBack);
   const { control } = form;
-  const { isDirty } = useFormState({ control });
   const unpublishedTitle = t(source.job ? "jobs.editor.draftTitle" : "jobs.editor.newTitle");
 
   function submitWithStatus(status: JobStatus): void {
@@ -48,9 +46,11 @@ export function JobEditor(source: JobSource): ReactElement {
       isSubmitting={isSubmitting}
       actions={
         <>
-          {isDirty && (
-            <DiscardDraftButton isEdit={Boolean(source.job)} onDiscard={() => form.reset()} />
-          )}
+          <DiscardDraftButton
+            form={form}
+            isSubmitting={isSubmitting}
+            isEdit={Boolean(source.job)}
+          />
           {!isPublished && (
             <Button
               variant="text"

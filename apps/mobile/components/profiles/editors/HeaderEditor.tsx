@@ -1,6 +1,5 @@
 import type { Profile } from "@crewgrid/api-client";
 import type { ReactElement } from "react";
-import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useHeaderForm } from "../../../hooks/profiles/useHeaderForm";
@@ -20,12 +19,11 @@ export function HeaderEditor({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
   const { form, submit, isSubmitting, upload } = useHeaderForm(profile);
   const { control } = form;
-  const { isDirty } = useFormState({ control });
 
   return (
     <FormScreen
       title={t("profiles.header.title")}
-      actions={isDirty && <DiscardDraftButton isEdit onDiscard={() => form.reset()} />}
+      actions={<DiscardDraftButton form={form} isSubmitting={isSubmitting} isEdit />}
       footer={<UploadProgress progress={upload.progress} onCancel={upload.cancelUpload} />}
       submitLabel={t("common.save")}
       isSubmitting={isSubmitting}

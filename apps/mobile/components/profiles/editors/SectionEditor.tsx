@@ -1,6 +1,6 @@
 import type { Profile } from "@crewgrid/api-client";
 import { type ComponentType, type ReactElement, useState } from "react";
-import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
+import { type FieldValues, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { SectionDefinition } from "../../../hooks/profiles/sections/SectionDefinition";
@@ -32,15 +32,12 @@ function EntryForm<Entry, Values extends FieldValues, Content>({
     { profile, entry },
     prefill,
   );
-  const { isDirty } = useFormState({ control: form.control });
 
   return (
     <FormScreen
       title={t(`profiles.sections.${section.name}.${entry ? "edit" : "add"}`)}
       actions={
-        isDirty && (
-          <DiscardDraftButton isEdit={entry !== undefined} onDiscard={() => form.reset()} />
-        )
+        <DiscardDraftButton form={form} isSubmitting={isSubmitting} isEdit={entry !== undefined} />
       }
       submitLabel={t("common.save")}
       isSubmitting={isSubmitting}
