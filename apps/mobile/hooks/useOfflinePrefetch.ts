@@ -20,7 +20,7 @@ import { createHistoryOptions } from "./chat/useMessageHistory";
 import { useApiClient } from "./useApiClient";
 import { useCurrentUser } from "./useCurrentUser";
 
-/** Leaves a slow link to the first screens' own requests. */
+/** Keeps the prefetch from competing with the first screens' requests for bandwidth. */
 const START_DELAY_MS = 30_000;
 const MAX_AGE_MS = 3_600_000;
 const RECENT_CONVERSATION_COUNT = 5;

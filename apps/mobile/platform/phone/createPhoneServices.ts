@@ -1,21 +1,19 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import NetInfo from "@react-native-community/netinfo";
 import { createURL } from "expo-linking";
 import * as SecureStore from "expo-secure-store";
 import { Platform, Share } from "react-native";
 
 import type { PlatformServices } from "../PlatformServices";
 import { createPickerService } from "../shared/createPickerService";
-import { createSentryReporter } from "../shared/createSentryReporter";
-import { getConfiguredApiUrl, removeTrailingSlash } from "../shared/environment";
+import { removeTrailingSlash } from "../shared/environment";
 import * as gestureViews from "../shared/gestureViews";
 import { attachments } from "./attachments";
-import { createPushService } from "./createPushService";
 import { DatePicker } from "./DatePicker";
 import { files } from "./files";
 import { HtmlPreview } from "./HtmlPreview";
 import { loadDocumentFonts } from "./loadDocumentFonts";
 import { pdfRenderer } from "./pdfRenderer";
+import { subscribeToConnectivity } from "./subscribeToConnectivity";
 import { UiProvider } from "./UiProvider";
 
 function createLinkUrl(path: string): string {
@@ -31,21 +29,17 @@ async function shareLink(url: string): Promise<"shared"> {
   return "shared";
 }
 
+/** The arguments are the services that differ between the production and dev entry points. */
 export function createPhoneServices({
-  apiUrl = getConfiguredApiUrl(),
-  crashReporter = createSentryReporter(),
-  push = createPushService(),
-}: Partial<Pick<PlatformServices, "apiUrl" | "crashReporter" | "push">> = {}): PlatformServices {
-  // A rig's Wi-Fi stays connected while its uplink is down, so "online" means that the server answers.
-  NetInfo.configure({ reachabilityUrl: `${apiUrl}/health/live`, useNativeReachability: false });
-
+  apiUrl,
+  crashReporter,
+  push,
+}: Pick<PlatformServices, "apiUrl" | "crashReporter" | "push">): PlatformServices {
   return {
     apiUrl,
     httpAdapter: "xhr",
     createWebSocket: (url) => new WebSocket(url),
-    // `isInternetReachable` is null until the first reachability request settles.
-    subscribeToConnectivity: (listener) =>
-      NetInfo.addEventListener((state) => listener(state.isInternetReachable !== false)),
+    subscribeToConnectivity: (listener) => subscribeToConnectivity(apiUrl, listener),
     storage: AsyncStorage,
     tokenStore: {
       getItem: SecureStore.getItemAsync,

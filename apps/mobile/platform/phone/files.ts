@@ -7,6 +7,8 @@ import { Platform } from "react-native";
 import type { FileService, LocalFile } from "../PlatformServices";
 
 const TEMPORARY_DIRECTORY_NAME = "documents";
+/** Where the pickers and the image encoder leave their output, under `Paths.cache`. */
+const PICKER_DIRECTORY_NAMES = ["DocumentPicker", "ImagePicker", "ImageManipulator"];
 const RESERVED_FILE_NAME_CHARACTERS = /[/\\:*?"<>|#%[\]]/g;
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 /** expo-file-system's error codes for a dismissed picker, on Android and on iOS. */
@@ -16,12 +18,13 @@ function shareFile({ uri, name, type }: LocalFile): Promise<void> {
   return shareAsync(uri, { mimeType: type, dialogTitle: name });
 }
 
-async function openInAndroidViewer({ uri, type }: LocalFile): Promise<void> {
+/** Falls back to the share sheet if no installed app can display `file.type`. */
+async function openInAndroidViewer(file: LocalFile): Promise<void> {
   await startActivityAsync("android.intent.action.VIEW", {
-    data: new File(uri).contentUri,
-    type,
+    data: new File(file.uri).contentUri,
+    type: file.type,
     flags: FLAG_GRANT_READ_URI_PERMISSION,
-  });
+  }).catch(() => shareFile(file));
 }
 
 async function pickDirectory(): Promise<Directory | null> {
@@ -59,9 +62,11 @@ export const files: FileService = {
   },
 
   async deleteTemporaryFiles() {
-    const directory = new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME);
-    if (directory.exists) {
-      directory.delete();
+    for (const name of [TEMPORARY_DIRECTORY_NAME, ...PICKER_DIRECTORY_NAMES]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) {
+        directory.delete();
+      }
     }
   },
 

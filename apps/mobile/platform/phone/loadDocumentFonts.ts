@@ -10,7 +10,7 @@ async function loadDataUrl(fontModule: number): Promise<string> {
   return `data:font/ttf;base64,${await new File(localUri ?? uri).base64()}`;
 }
 
-/** A web view cannot read the app's bundled files, so the fonts travel inside the HTML. */
+/** A web view cannot read the app's bundled files, so the fonts are inlined in the HTML. */
 export async function loadDocumentFonts(): Promise<DocumentFonts> {
   return {
     regularUrl: await loadDataUrl(Inter_400Regular),

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
+import { Platform } from "react-native";
 
 import type { FileService, LocalImage, PickerService } from "../PlatformServices";
 
@@ -15,11 +16,14 @@ export function createPickerService({ readBytes }: FileService): PickerService {
   // Every image is re-encoded, because iOS returns HEIC, which the server does not accept.
   async function encodeImage(sourceUri: string, format: SaveFormat): Promise<LocalImage> {
     const context = ImageManipulator.manipulate(sourceUri);
-    let image = await context.renderAsync();
-    if (image.width > MAX_IMAGE_WIDTH) {
-      image = await context.resize({ width: MAX_IMAGE_WIDTH }).renderAsync();
+    const originalImage = await context.renderAsync();
+    if (originalImage.width > MAX_IMAGE_WIDTH) {
+      context.resize({ width: MAX_IMAGE_WIDTH });
     }
+    const image = await context.renderAsync();
     const { uri, width, height } = await image.saveAsync({ format, compress: JPEG_QUALITY });
+    // A decoded camera photo holds up to 200 MB of native memory until it is released.
+    [context, originalImage, image].forEach((nativeObject) => nativeObject.release());
     const byteSize = await getByteSize(uri);
     return { uri, name: `photo.${format}`, type: `image/${format}`, byteSize, width, height };
   }
@@ -47,6 +51,9 @@ export function createPickerService({ readBytes }: FileService): PickerService {
         type: mimeTypes,
         multiple: isMultiple,
         base64: false,
+        // Expo Go on Android puts the copy outside the directories that expo-file-system may read.
+        // The original `content://` URI is readable in every build.
+        copyToCacheDirectory: Platform.OS !== "android",
       });
       return Promise.all(
         (assets ?? []).map(async ({ uri, name, mimeType, size }) => ({

@@ -5,7 +5,7 @@ import { plainViews, PlatformViewsContext } from "../../components/ui/platformVi
 import { pulseKeyframes, pulseTiming } from "../shared/pulseAnimation";
 import { prefetchGestureViews } from "./lazyViews";
 
-/** Leaves the link to the first screen's own requests. */
+/** Keeps the download from competing with the first screen's requests for bandwidth. */
 const PREFETCH_DELAY_MS = 5_000;
 
 const pulse = { animationKeyframes: pulseKeyframes, ...pulseTiming };

@@ -1,9 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { setStringAsync } from "expo-clipboard";
 
-import type { CrashReporter, PlatformServices, Unsubscribe } from "../PlatformServices";
+import type { PlatformServices, Unsubscribe } from "../PlatformServices";
 import { createPickerService } from "../shared/createPickerService";
-import { getConfiguredApiUrl, getSentryDsn, removeTrailingSlash } from "../shared/environment";
+import { removeTrailingSlash } from "../shared/environment";
 import { attachments } from "./attachments";
 import { browser } from "./browser";
 import { DatePicker } from "./DatePicker";
@@ -23,23 +23,16 @@ function subscribeToConnectivity(listener: (isOnline: boolean) => void): Unsubsc
   return () => controller.abort();
 }
 
-/** Sentry is a separate chunk, so that it does not delay the first screen on a slow link. */
-function createLazySentryReporter(): CrashReporter {
-  const reporter = getSentryDsn()
-    ? import("../shared/createSentryReporter").then((module) => module.createSentryReporter())
-    : null;
-  return { reportError: (error) => void reporter?.then(({ reportError }) => reportError(error)) };
-}
-
 async function copyLink(url: string): Promise<"copied"> {
   await setStringAsync(url);
   return "copied";
 }
 
+/** The arguments are the services that differ between the production and dev entry points. */
 export function createWebServices({
-  apiUrl = getConfiguredApiUrl(),
-  crashReporter = createLazySentryReporter(),
-}: Partial<Pick<PlatformServices, "apiUrl" | "crashReporter">> = {}): PlatformServices {
+  apiUrl,
+  crashReporter,
+}: Pick<PlatformServices, "apiUrl" | "crashReporter">): PlatformServices {
   return {
     // `apiUrl` may be a path on the page's own origin, which saves a CORS preflight per request.
     apiUrl: removeTrailingSlash(new URL(apiUrl, location.origin).href),
