@@ -55,7 +55,7 @@ export function useApiForm<Input extends FieldValues, Output, Result>({
     defaultValues,
     draftKey,
   });
-  // State would not do: a second tap can arrive before the next render.
+  // A ref, not state, because a second tap can arrive before the next render.
   const isRequestPending = useRef(false);
 
   function showError(error: Error): void {

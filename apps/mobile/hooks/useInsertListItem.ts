@@ -7,6 +7,8 @@ import {
   type Page,
 } from "../api/pages";
 
+type ListPosition = "start" | "end";
+
 type InsertListItem = <
   Item extends { id: string },
   Response extends Page<Item>,
@@ -14,8 +16,24 @@ type InsertListItem = <
 >(
   listOptions: GeneratedOptions<Response, Key>,
   item: Item,
-  position: "start" | "end",
+  position: ListPosition,
 ) => void;
+
+function insertItem<Item extends { id: string }>(
+  pages: Page<Item>[],
+  item: Item,
+  position: ListPosition,
+): Page<Item>[] {
+  const isListed = pages.some((page) => page.items.some(({ id }) => id === item.id));
+  if (isListed) return pages;
+
+  const targetPage = pages.at(position === "start" ? 0 : -1);
+  return pages.map((page) =>
+    page === targetPage
+      ? { ...page, items: position === "start" ? [item, ...page.items] : [...page.items, item] }
+      : page,
+  );
+}
 
 /** Returns a function that shows a created record in a cached paged list without a round trip. */
 export function useInsertListItem(): InsertListItem {
@@ -24,21 +42,9 @@ export function useInsertListItem(): InsertListItem {
     const { queryKey } = createPagedOptions(listOptions);
     queryClient.setQueriesData<InfiniteData<Page<typeof item>>>(
       { queryKey, exact: true },
-      (data) => {
-        if (!data || data.pages.some((page) => page.items.some(({ id }) => id === item.id)))
-          return data;
-        const pageIndex = position === "start" ? 0 : data.pages.length - 1;
-        const pages = data.pages.map((page, index) => {
-          if (index !== pageIndex) return page;
-          return {
-            ...page,
-            items: position === "start" ? [item, ...page.items] : [...page.items, item],
-          };
-        });
-        return { ...data, pages };
-      },
+      (data) => data && { ...data, pages: insertItem(data.pages, item, position) },
     );
-    // A response that is already on its way predates the record and would drop it again.
+    // The response to a request that is in flight predates the record and would remove it again.
     void queryClient.refetchQueries({ queryKey, exact: true, fetchStatus: "fetching" });
   };
 }

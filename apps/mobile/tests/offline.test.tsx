@@ -28,7 +28,7 @@ it("shows cached posts under the Offline bar, with Post disabled, in airplane mo
   expect(screen.getByRole("button", { name: "New post" })).toBeDisabled();
 });
 
-it("is still signed in after 30 days offline, and states the cache's age", async () => {
+it("shows the cached feed with its age after 30 days offline", async () => {
   const getRealTime = Date.now;
   const clock = jest.spyOn(Date, "now").mockImplementation(() => getRealTime() - 30 * DAY_MS);
   const { app, text, network } = await cacheFeed();

@@ -10,6 +10,7 @@ export const sizes = {
   touchTarget: 44,
   control: 48,
   smallControl: 36,
+  progressBar: 6,
   header: 52,
   sidebar: 240,
   narrowColumn: 420,

@@ -2,7 +2,7 @@ import type { CatalogueCertification } from "@crewgrid/api-client";
 import { addMonths } from "date-fns/addMonths";
 
 import { getDatePrecision, getPeriodStart, toPartialDate } from "./partialDate";
-import { normalizeForSearch } from "./text";
+import { normalizeForSearch } from "./nameSearch";
 
 export type CatalogueOption = {
   value: string;

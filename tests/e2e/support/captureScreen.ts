@@ -1,27 +1,12 @@
-import AxeBuilder from "@axe-core/playwright";
-import { expect, type Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 import path from "node:path";
 
+import { expectNoAccessibilityViolations } from "./accessibility";
 import { VIEWPORTS, type ViewportName } from "./viewports";
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../../screenshots");
 /** Covers image transitions, and the layout passes that follow a resize. */
 const RENDER_DELAY_MS = 350;
-
-export async function expectNoAccessibilityViolations(
-  page: Page,
-  label = page.url(),
-): Promise<void> {
-  // The sandboxed HTML preview runs no scripts, so axe cannot enter it.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ iframes: false, resultTypes: ["violations"] })
-    .analyze();
-  const findings = violations
-    .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
-  expect.soft(findings, `accessibility of ${label}`).toEqual([]);
-}
 
 async function waitUntilRendered(page: Page): Promise<void> {
   await page.waitForFunction(() =>

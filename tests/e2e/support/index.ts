@@ -2,7 +2,8 @@ export { expect } from "@playwright/test";
 
 export { CV_PATH, PHOTO_PATH } from "../../support/fixtureFiles";
 export type { TestMember, TestServer } from "../../support/TestServer";
-export { captureScreen, expectNoAccessibilityViolations } from "./captureScreen";
+export { expectNoAccessibilityViolations } from "./accessibility";
+export { captureScreen } from "./captureScreen";
 export { test } from "./fixtures";
 export { failRequests, holdRequests, setOnline } from "./forceStates";
 export { openApp } from "./openApp";

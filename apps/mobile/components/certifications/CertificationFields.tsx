@@ -8,7 +8,7 @@ import { useExpiryPrefill } from "../../hooks/certifications/useExpiryPrefill";
 import type { CertificationForm } from "../../hooks/profiles/sections/certificationSection";
 import { t } from "../../i18n";
 import { findCatalogueEntry, toCatalogueOption } from "../../utils/certificationCatalogue";
-import { searchByName } from "../../utils/text";
+import { searchByName } from "../../utils/nameSearch";
 import { DateField } from "../forms/DateField";
 import { SuggestionField } from "../forms/SuggestionField";
 import { TextField } from "../forms/TextField";

@@ -8,7 +8,7 @@ import type { ThreadItem } from "../../chat/threadItems";
 import { showSuccessToast } from "../../utils/toast";
 import { ImageViewer } from "../media/ImageViewer";
 import { ReportSheet } from "../moderation/ReportSheet";
-import { ActionSheet, type MenuAction } from "../ui/ActionMenu";
+import { ActionSheet, type MenuAction } from "../ui/ActionSheet";
 
 export type Overlay = { name: "actions" | "report" | "image"; item: ThreadItem };
 

@@ -14,7 +14,7 @@ import { spacing } from "../../theme/tokens";
 import { formatFileSize } from "../../utils/fileSize";
 import { joinDetails } from "../../utils/text";
 import { formatDate } from "../../utils/time";
-import { ActionSheet } from "../ui/ActionMenu";
+import { ActionSheet } from "../ui/ActionSheet";
 import { ConfirmSheet } from "../ui/ConfirmSheet";
 import { IconButton } from "../ui/IconButton";
 import { OptionRow } from "../ui/OptionRow";

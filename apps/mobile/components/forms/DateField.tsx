@@ -69,7 +69,7 @@ function PrecisionChip({
 }
 
 type DateFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> & {
-  /** The precisions on offer. The first applies to a new date. */
+  /** The selectable precisions. The first applies to a new date. */
   precisions?: readonly [DatePrecision, ...DatePrecision[]];
   /** `YYYY-MM-DD`. */
   minimumDate?: string;

@@ -10,7 +10,7 @@ import { Column, Row } from "../ui/Stack";
 import { CharacterCount } from "./CharacterCount";
 import { FieldError } from "./Field";
 
-/** The share of `maxLength` from which the character count shows. */
+/** The fraction of `maxLength` from which the character count shows. */
 const COUNT_THRESHOLD = 0.8;
 
 export type MessageBarProps = Pick<TextInputProps, "onChangeText" | "onKeyPress"> & {

@@ -26,10 +26,10 @@ function WheelSheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   // The wheel rests on its first row without reporting a change, so Done selects that row too.
-  const shownValue = value || (options[0]?.value ?? "");
+  const displayedValue = value || (options[0]?.value ?? "");
 
   function confirmValue(): void {
-    onSelect(shownValue);
+    onSelect(displayedValue);
     sheetProps.onClose();
   }
 
@@ -38,7 +38,7 @@ function WheelSheet({
       <Picker
         accessibilityLabel={sheetProps.title}
         testID={`picker-${sheetProps.title}`}
-        selectedValue={shownValue}
+        selectedValue={displayedValue}
         onValueChange={(newValue) => onSelect(newValue)}
         itemStyle={{ color: colors.text }}
       >

@@ -6,7 +6,7 @@ import { RowGroup } from "../ui/RowGroup";
 import { Column } from "../ui/Stack";
 import { TextField, type TextFieldProps } from "./TextField";
 
-const MAX_SHOWN_SUGGESTIONS = 5;
+const MAX_VISIBLE_SUGGESTIONS = 5;
 
 type Suggestion = { label: string; description?: string };
 
@@ -48,7 +48,7 @@ export function SuggestionField<Values extends FieldValues, Output, Entry extend
       />
       {isListOpen && suggestions.length > 0 && (
         <RowGroup>
-          {suggestions.slice(0, MAX_SHOWN_SUGGESTIONS).map((suggestion) => (
+          {suggestions.slice(0, MAX_VISIBLE_SUGGESTIONS).map((suggestion) => (
             <ListRow
               key={suggestion.label}
               title={suggestion.label}

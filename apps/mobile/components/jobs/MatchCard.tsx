@@ -18,7 +18,7 @@ import {
 } from "../../utils/jobs/requirementText";
 import { Icon } from "../ui/Icon";
 import { ListRow } from "../ui/ListRow";
-import { type SegmentColor, SegmentedBar } from "../ui/ProgressBar";
+import { type SegmentColor, SegmentedBar } from "../ui/SegmentedBar";
 import { RowGroup } from "../ui/RowGroup";
 import { Column, Row } from "../ui/Stack";
 import { Text } from "../ui/Text";

@@ -5,7 +5,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { formatRequirementName } from "../../utils/jobs/requirementText";
-import { ActionSheet } from "../ui/ActionMenu";
+import { ActionSheet } from "../ui/ActionSheet";
 import { Button } from "../ui/Button";
 
 function openNewCertification(catalogueId: string): void {

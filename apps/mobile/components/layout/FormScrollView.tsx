@@ -26,7 +26,7 @@ export function FormScrollView({ footerHeight, children }: FormScrollViewProps):
   }
 
   return (
-    <View style={isWideWindow ? styles.fitted : styles.filling}>
+    <View style={isWideWindow ? styles.fitContent : styles.fill}>
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={footerHeight + spacing.xl}
@@ -43,8 +43,8 @@ export function FormScrollView({ footerHeight, children }: FormScrollViewProps):
 }
 
 const styles = StyleSheet.create({
-  filling: { flex: 1 },
+  fill: { flex: 1 },
   // On a tall desktop window, the button follows a short form instead of sitting far below it.
-  fitted: { flexShrink: 1 },
+  fitContent: { flexShrink: 1 },
   fields: { gap: spacing.lg, padding: spacing.lg, paddingBottom: spacing.xl },
 });

@@ -1,8 +1,9 @@
 import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, type ReactNode, useCallback, useState } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
+import { useIsModalRoute } from "../../hooks/useIsModalRoute";
 import { usePageTitle } from "../../hooks/usePageTitle";
 import { useTheme } from "../../theme/useTheme";
 import { RegisterQueryContext, ScreenQueriesContext, type ScreenQuery } from "./screenQueries";
@@ -15,6 +16,14 @@ type ScreenProps = {
   children: ReactNode;
 };
 
+function ScreenStatusBar({ hasDarkHeader }: Pick<ScreenProps, "hasDarkHeader">): ReactElement {
+  const { scheme } = useTheme();
+  // An iOS modal starts below the status bar, which then lies on a dark backdrop.
+  const hasDarkBackdrop = useIsModalRoute() && Platform.OS === "ios";
+  const isBackgroundDark = hasDarkHeader || hasDarkBackdrop || scheme === "dark";
+  return <StatusBar style={isBackgroundDark ? "light" : "dark"} />;
+}
+
 /** What every layout shares: the background, page title, status bar and list of queries. */
 export function Screen({
   title,
@@ -22,7 +31,7 @@ export function Screen({
   hasDarkHeader,
   children,
 }: ScreenProps): ReactElement {
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
   const isFocused = useIsFocused();
   const [queries, setQueries] = useState<readonly ScreenQuery[]>([]);
   usePageTitle(title);
@@ -34,7 +43,7 @@ export function Screen({
 
   return (
     <View role="main" style={{ flex: 1, backgroundColor: colors[surface] }}>
-      {isFocused && <StatusBar style={hasDarkHeader || scheme === "dark" ? "light" : "dark"} />}
+      {isFocused && <ScreenStatusBar hasDarkHeader={hasDarkHeader} />}
       <RegisterQueryContext value={registerQuery}>
         <ScreenQueriesContext value={queries}>{children}</ScreenQueriesContext>
       </RegisterQueryContext>

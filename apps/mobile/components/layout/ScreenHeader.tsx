@@ -16,7 +16,7 @@ export type ScreenHeaderProps = {
   title: string;
   /** Replaces the visible title, for example with a member's avatar and name. */
   titleContent?: ReactNode;
-  /** `close` suits a modal editor. */
+  /** `close` is for a modal editor. */
   backButton?: "back" | "close" | "none";
   /** Replaces closing the screen, also for Android's back button. */
   onBack?: () => void;

@@ -36,14 +36,14 @@ export function TabScreen({
   const { t } = useTranslation();
   const styles = useStyles();
   const isWideWindow = useIsWideWindow();
-  const showsBrand = isBranded && !isWideWindow;
+  const isBrandVisible = isBranded && !isWideWindow;
   return (
     <Screen title={title} hasDarkHeader>
       <ThemeProvider appearance="dark">
         <SafeAreaView edges={["top"]} style={styles.header}>
           <ContentColumn>
             <Row gap="md" style={styles.titleRow}>
-              {showsBrand && <Logo />}
+              {isBrandVisible && <Logo />}
               <Text
                 role="heading"
                 variant="title"
@@ -51,7 +51,7 @@ export function TabScreen({
                 maxFontSizeMultiplier={1.5}
                 style={styles.title}
               >
-                {showsBrand ? t("common.appName") : title}
+                {isBrandVisible ? t("common.appName") : title}
               </Text>
               <Row gap="xs">
                 <RefreshButton />

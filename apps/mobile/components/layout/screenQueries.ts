@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useRef, useState } from "react";
+import { createContext, useContext, useEffect, useEffectEvent, useState } from "react";
 
 import { useIsOnline } from "../../hooks/useIsOnline";
 
@@ -17,12 +17,9 @@ export const ScreenQueriesContext = createContext<readonly ScreenQuery[]>([]);
 export function useScreenQuery({ dataUpdatedAt, refetch }: ScreenQuery): void {
   const registerQuery = useContext(RegisterQueryContext);
   // `refetch` may be a new function on every render, which must not register the query again.
-  const refetchRef = useRef(refetch);
-  useEffect(() => {
-    refetchRef.current = refetch;
-  });
+  const refetchQuery = useEffectEvent(() => refetch());
   useEffect(
-    () => registerQuery?.({ dataUpdatedAt, refetch: () => refetchRef.current() }),
+    () => registerQuery?.({ dataUpdatedAt, refetch: () => refetchQuery() }),
     [registerQuery, dataUpdatedAt],
   );
 }

@@ -7,7 +7,8 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCurrentUser } from "../../hooks/useCurrentUser";
-import { ActionMenu, type MenuAction } from "../ui/ActionMenu";
+import { ActionMenu } from "../ui/ActionMenu";
+import { type MenuAction } from "../ui/ActionSheet";
 import { RestoreMemberSheet, SuspendMemberSheet } from "./SuspensionSheets";
 
 export function CaseMenu({ reportCase }: { reportCase: ReportCase }): ReactElement {

@@ -8,7 +8,8 @@ import { useTranslation } from "react-i18next";
 import type { ReportTarget } from "../../hooks/moderation/useReportForm";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { ConfirmWriteSheet } from "../forms/ConfirmWriteSheet";
-import { ActionMenu, type MenuAction } from "../ui/ActionMenu";
+import { ActionMenu } from "../ui/ActionMenu";
+import { type MenuAction } from "../ui/ActionSheet";
 import { ReportSheet } from "./ReportSheet";
 
 type ContentMenuProps = ReportTarget & {

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ONBOARDING_STEPS } from "../../hooks/onboarding/useOnboardingSteps";
-import { SegmentedBar } from "../ui/ProgressBar";
+import { SegmentedBar } from "../ui/SegmentedBar";
 import { Column, Row } from "../ui/Stack";
 import { Text } from "../ui/Text";
 

@@ -1,11 +1,12 @@
-import { Stack, useIsFocused, useRouter, useSegments } from "expo-router";
+import { Stack, useIsFocused, useRouter } from "expo-router";
 import { useEffect, type ReactElement } from "react";
 
 import { useAuthentication } from "../../hooks/useAuthentication";
+import { useIsModalRoute } from "../../hooks/useIsModalRoute";
 import { useMeQuery } from "../../hooks/useMeQuery";
 import { useOfflinePrefetch } from "../../hooks/useOfflinePrefetch";
 import { usePlatform } from "../../hooks/usePlatform";
-import { getStackOptions, MODAL_GROUP, renderScreenLayout } from "./navigatorOptions";
+import { getStackOptions, renderScreenLayout } from "./navigatorOptions";
 
 function useOpenPendingLink(): void {
   const router = useRouter();
@@ -25,7 +26,7 @@ function useOpenPendingLink(): void {
 function useCloseModalOnEscape(): void {
   const router = useRouter();
   const { browser } = usePlatform();
-  const isModalOpen = useSegments().some((segment) => segment === MODAL_GROUP);
+  const isModalOpen = useIsModalRoute();
 
   useEffect(
     () => (isModalOpen ? browser?.subscribeToEscapeKey(router.back) : undefined),

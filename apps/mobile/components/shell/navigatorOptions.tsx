@@ -2,7 +2,7 @@ import { useIsFocused, type NativeStackNavigationOptions } from "expo-router";
 import type { ReactElement } from "react";
 import { Platform, View } from "react-native";
 
-export const MODAL_GROUP = "(modals)";
+import { MODAL_ROUTE_GROUP } from "../../hooks/useIsModalRoute";
 
 const isWeb = Platform.OS === "web";
 
@@ -14,7 +14,7 @@ export function getStackOptions({
 }: {
   route: { name: string };
 }): NativeStackNavigationOptions {
-  const phonePresentation = route.name.startsWith(MODAL_GROUP) ? "modal" : undefined;
+  const phonePresentation = route.name.startsWith(MODAL_ROUTE_GROUP) ? "modal" : undefined;
   // Any other presentation gives the covered screen `display: none` on the web. Its list would then
   // measure every row as 0 px high, lose its position and load further pages.
   return { headerShown: false, presentation: isWeb ? "transparentModal" : phonePresentation };

@@ -17,7 +17,7 @@ export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps): Reac
   const message = getErrorMessage(error);
   switch (getErrorStatus(error)) {
     case 404:
-      return <NotFoundState />;
+      return <NotFoundState isCompact={isCompact} />;
     case 403:
       return (
         <EmptyState

@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 import { useGoBack } from "../../hooks/useGoBack";
 import { EmptyState } from "./EmptyState";
 
-type NotFoundStateProps = { title?: string; message?: string };
+type NotFoundStateProps = { title?: string; message?: string; isCompact?: boolean };
 
-export function NotFoundState({ title, message }: NotFoundStateProps): ReactElement {
+export function NotFoundState({ title, message, isCompact }: NotFoundStateProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   return (
@@ -16,6 +16,7 @@ export function NotFoundState({ title, message }: NotFoundStateProps): ReactElem
       title={title ?? t("states.notFound.title")}
       message={message ?? t("states.notFound.message")}
       action={{ label: t("states.notFound.action"), onPress: goBack }}
+      isCompact={isCompact}
     />
   );
 }

@@ -22,7 +22,7 @@ type QueryFallbackProps = {
   isCompact?: boolean;
 };
 
-/** What stands in for a query that has nothing to show: its error, the offline state or a skeleton. */
+/** The view of a query that has no data: its error, the offline state or a skeleton. */
 export function QueryFallback({
   query,
   skeleton,

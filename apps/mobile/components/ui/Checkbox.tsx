@@ -33,7 +33,8 @@ export function Checkbox({ label, isChecked, onChange, isDisabled }: CheckboxPro
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
       disabled={isDisabled}
-      style={[styles.target, isDisabled && styles.disabled]}
+      isDimmed={isDisabled}
+      style={styles.target}
     >
       <CheckMark isChecked={isChecked} />
     </Touchable>
@@ -47,5 +48,4 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  disabled: { opacity: 0.5 },
 });

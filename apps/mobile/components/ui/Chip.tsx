@@ -39,8 +39,9 @@ export function Chip({
       aria-label={accessibilityLabel ?? label}
       aria-checked={role === "button" ? undefined : isSelected}
       disabled={isDisabled}
+      isDimmed={isDisabled}
       onPress={() => onPress()}
-      style={[styles.target, fill && styles.fill, isDisabled && styles.disabled]}
+      style={[styles.target, fill && styles.fill]}
     >
       <View style={[styles.pill, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} size={15} color={color} />}
@@ -61,7 +62,6 @@ const useStyles = createThemedStyles(({ colors, tones, radius, sizes }) => ({
     justifyContent: "center",
   },
   fill: { flexGrow: 1 },
-  disabled: { opacity: 0.5 },
   pill: {
     minHeight: sizes.smallControl,
     flexDirection: "row",

@@ -23,7 +23,7 @@ export function ChipBar({ children }: { children: ReactNode }): ReactElement {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
+      style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
       {children}
@@ -34,7 +34,7 @@ export function ChipBar({ children }: { children: ReactNode }): ReactElement {
 // The negative vertical margin offsets the touch target, which is taller than the visible pill.
 const styles = StyleSheet.create({
   wrapped: { columnGap: spacing.sm, marginVertical: -spacing.xs },
-  scroller: {
+  scrollView: {
     flexGrow: 0,
     flexShrink: 0,
     marginHorizontal: -spacing.lg,

@@ -4,7 +4,7 @@ import { type StyleProp, View, type ViewStyle } from "react-native";
 import { createThemedStyles } from "../../theme/createThemedStyles";
 import { Text } from "./Text";
 
-const MAX_SHOWN_COUNT = 99;
+const MAX_DISPLAYED_COUNT = 99;
 
 type CountBadgeProps = { count: number; style?: StyleProp<ViewStyle> };
 
@@ -21,7 +21,7 @@ export function CountBadge({ count, style }: CountBadgeProps): ReactElement | nu
         maxFontSizeMultiplier={1.3}
         style={styles.count}
       >
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
     </View>
   );

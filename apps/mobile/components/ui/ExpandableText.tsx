@@ -7,7 +7,7 @@ import { Text, type TextProps } from "./Text";
 
 type ExpandableTextProps = Omit<TextProps, "children"> & { text: string; maxLength?: number };
 
-/** Long text cut after a word, with an inline "more" that shows the rest. */
+/** Long text truncated after a word, with an inline "more" that shows the rest. */
 export function ExpandableText({
   text,
   maxLength = 200,
@@ -16,13 +16,13 @@ export function ExpandableText({
   const { t } = useTranslation();
   // Holds the text, not a flag, so that a recycled list cell starts collapsed for its next item.
   const [expandedText, setExpandedText] = useState<string>();
-  const shownText = expandedText === text ? text : truncateText(text, maxLength);
+  const visibleText = expandedText === text ? text : truncateText(text, maxLength);
   return (
     <LinkedText
       {...textProps}
-      text={shownText}
+      text={visibleText}
       suffix={
-        shownText !== text && (
+        visibleText !== text && (
           <>
             {"… "}
             <Text

@@ -45,14 +45,15 @@ export function IconButton({
   const theme = useTheme();
   const styles = useStyles();
   const iconColor = isDisabled ? "secondary" : (color ?? ICON_COLORS[variant]);
-  const disabledStyle = variant === "plain" ? styles.dimmed : styles.disabledSurface;
+  const hasSurface = variant !== "plain";
   return (
     <Touchable
       aria-label={count > 0 ? t("common.labelWithUnreadCount", { label, count }) : label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
+      isDimmed={isDisabled && !hasSurface}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], isDisabled && disabledStyle, style]}
+      style={[styles.button, styles[variant], isDisabled && hasSurface && styles.disabled, style]}
     >
       {isLoading ? (
         <ActivityIndicator aria-hidden color={resolveColor(theme, iconColor)} />
@@ -80,7 +81,6 @@ const useStyles = createThemedStyles(({ colors, tones, radius, sizes }) => ({
     borderColor: tones.primary.foreground,
   },
   primary: { backgroundColor: colors.primary },
-  dimmed: { opacity: 0.5 },
-  disabledSurface: { backgroundColor: colors.border, borderColor: "transparent" },
+  disabled: { backgroundColor: colors.border, borderColor: "transparent" },
   count: { position: "absolute", top: 2, right: 1 },
 }));

@@ -54,7 +54,7 @@ export function ListRow({
   isDisabled,
   accessibilityLabel,
 }: ListRowProps): ReactElement {
-  const showsChevron = hasChevron ?? Boolean(onPress && !trailing && !action);
+  const isChevronVisible = hasChevron ?? Boolean(onPress && !trailing && !action);
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
@@ -78,7 +78,7 @@ export function ListRow({
         {children}
       </Column>
       {trailing}
-      {showsChevron && <Icon icon={ChevronRight} size={18} color="secondary" />}
+      {isChevronVisible && <Icon icon={ChevronRight} size={18} color="secondary" />}
     </>
   );
   return (
@@ -87,8 +87,9 @@ export function ListRow({
         <Touchable
           aria-label={accessibilityLabel}
           disabled={isDisabled}
+          isDimmed={isDisabled}
           onPress={() => onPress()}
-          style={[styles.content, isDisabled && styles.disabled]}
+          style={styles.content}
         >
           {content}
         </Touchable>
@@ -110,5 +111,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   title: { flexShrink: 1 },
-  disabled: { opacity: 0.5 },
 });

@@ -44,8 +44,9 @@ export function OptionRow({
       accessibilityHint={description}
       aria-checked={isSelected}
       disabled={isDisabled}
+      isDimmed={isDisabled}
       onPress={() => onPress()}
-      style={[styles.row, isDisabled && styles.disabled]}
+      style={styles.row}
     >
       {icon && <IconTile icon={icon} tone={tone} size={36} />}
       <Column fill>
@@ -69,5 +70,4 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  disabled: { opacity: 0.5 },
 });

@@ -3,7 +3,7 @@ import { Fragment, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { searchByName } from "../../utils/text";
+import { searchByName } from "../../utils/nameSearch";
 import { type Option, OptionRow } from "./OptionRow";
 import { SearchField } from "./SearchField";
 import { Sheet, type SheetProps } from "./Sheet";

@@ -2,8 +2,6 @@ import type { ReactElement } from "react";
 import { type AccessibilityProps, View } from "react-native";
 
 import { createThemedStyles } from "../../theme/createThemedStyles";
-import { useTheme } from "../../theme/useTheme";
-import { Row } from "./Stack";
 
 export type ProgressProps = {
   /** From 0 to 1. */
@@ -32,29 +30,8 @@ export function ProgressBar({ progress, label }: ProgressProps): ReactElement {
   );
 }
 
-export type SegmentColor = "primary" | "matchHeld" | "matchExpiring" | "border";
-
-type SegmentedBarProps = { segments: readonly SegmentColor[]; label: string };
-
-/** One segment for each step or requirement; `border` is an empty segment. */
-export function SegmentedBar({ segments, label }: SegmentedBarProps): ReactElement {
-  const { colors } = useTheme();
-  const styles = useStyles();
-  return (
-    <Row accessible role="img" aria-label={label} gap="xs">
-      {segments.map((color, index) => (
-        <View
-          key={index}
-          style={[styles.bar, styles.segment, { backgroundColor: colors[color] }]}
-        />
-      ))}
-    </Row>
-  );
-}
-
-const useStyles = createThemedStyles(({ colors, radius }) => ({
-  bar: { height: 6, borderRadius: radius.pill },
+const useStyles = createThemedStyles(({ colors, radius, sizes }) => ({
+  bar: { height: sizes.progressBar, borderRadius: radius.pill },
   track: { backgroundColor: colors.border, overflow: "hidden" },
   fill: { backgroundColor: colors.primary },
-  segment: { flex: 1 },
 }));

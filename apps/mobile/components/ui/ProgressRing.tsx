@@ -18,7 +18,7 @@ export function ProgressRing({ progress, label }: ProgressProps): ReactElement {
   const circle = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: "none" };
   return (
     <View {...getProgressAccessibility(label, percent)} style={styles.ring}>
-      <View style={styles.drawing}>
+      <View style={styles.svg}>
         <Svg width={SIZE} height={SIZE}>
           <Circle {...circle} stroke={colors.border} />
           <Circle
@@ -35,5 +35,5 @@ export function ProgressRing({ progress, label }: ProgressProps): ReactElement {
 
 const styles = StyleSheet.create({
   ring: { width: SIZE, height: SIZE, alignItems: "center", justifyContent: "center" },
-  drawing: { position: "absolute", transform: [{ rotate: "-90deg" }] },
+  svg: { position: "absolute", transform: [{ rotate: "-90deg" }] },
 });

@@ -8,7 +8,7 @@ import { Row } from "./Stack";
 import { Text } from "./Text";
 
 /** How far an action's touch target extends beyond the title's line. */
-const TARGET_OVERHANG = (sizes.touchTarget - typography.heading.lineHeight) / 2;
+const TOUCH_TARGET_OVERFLOW = (sizes.touchTarget - typography.heading.lineHeight) / 2;
 
 type SectionHeaderProps = { title: string; action?: ReactNode };
 
@@ -25,7 +25,7 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  header: { marginVertical: -TARGET_OVERHANG },
-  withIconAction: { marginRight: -TARGET_OVERHANG },
-  title: { flex: 1, paddingVertical: TARGET_OVERHANG },
+  header: { marginVertical: -TOUCH_TARGET_OVERFLOW },
+  withIconAction: { marginRight: -TOUCH_TARGET_OVERFLOW },
+  title: { flex: 1, paddingVertical: TOUCH_TARGET_OVERFLOW },
 });

@@ -24,7 +24,7 @@ export function TopTabs<Value extends string>({
       role="tablist"
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
+      style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
       {tabs.map((tab) => {
@@ -35,7 +35,11 @@ export function TopTabs<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(tab.value)}
-            style={[styles.tab, tabs.length === 2 && styles.half, isSelected && styles.selected]}
+            style={[
+              styles.tab,
+              tabs.length === 2 && styles.equalWidth,
+              isSelected && styles.selected,
+            ]}
           >
             <Text
               variant="label"
@@ -53,7 +57,7 @@ export function TopTabs<Value extends string>({
 }
 
 const useStyles = createThemedStyles(({ scheme, colors, spacing }) => ({
-  scroller: { flexGrow: 0, flexShrink: 0 },
+  scrollView: { flexGrow: 0, flexShrink: 0 },
   content: { flexGrow: 1 },
   tab: {
     flexGrow: 1,
@@ -64,6 +68,6 @@ const useStyles = createThemedStyles(({ scheme, colors, spacing }) => ({
     borderBottomColor: "transparent",
   },
   // A shared minimum above both labels' widths makes two tabs equally wide.
-  half: { minWidth: 150 },
+  equalWidth: { minWidth: 150 },
   selected: { borderBottomColor: scheme === "dark" ? colors.accent : colors.primary },
 }));

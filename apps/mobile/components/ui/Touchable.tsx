@@ -12,6 +12,8 @@ import {
 type TouchableProps = Omit<PressableProps, "style"> & {
   ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
+  /** The disabled look of a control that has no disabled colours of its own. */
+  isDimmed?: boolean;
 };
 
 type KeyEvent = { key: string; preventDefault: () => void; currentTarget: { click: () => void } };
@@ -26,7 +28,7 @@ function pressOnSpace(event: KeyEvent): void {
 }
 
 /** The base of every control: a button by default, with hover and press feedback. */
-export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({ style, isDimmed, ...pressableProps }: TouchableProps): ReactElement {
   const [isHovered, setIsHovered] = useState(false);
   return (
     <Pressable
@@ -36,7 +38,12 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactEl
       {...(Platform.OS === "web" &&
         SPACE_KEY_ROLES.includes(pressableProps.role) && { onKeyDown: pressOnSpace })}
       {...pressableProps}
-      style={({ pressed }) => [style, isHovered && styles.hovered, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        style,
+        isHovered && styles.hovered,
+        pressed && styles.pressed,
+        isDimmed && styles.dimmed,
+      ]}
     />
   );
 }
@@ -44,4 +51,5 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactEl
 const styles = StyleSheet.create({
   hovered: { opacity: 0.92 },
   pressed: { opacity: 0.6 },
+  dimmed: { opacity: 0.5 },
 });

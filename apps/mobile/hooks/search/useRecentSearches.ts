@@ -1,4 +1,4 @@
-import { normalizeForSearch } from "../../utils/text";
+import { normalizeForSearch } from "../../utils/nameSearch";
 import { useAccountValue } from "../useAccountValue";
 
 const MAX_RECENT_SEARCH_COUNT = 8;

@@ -1,5 +1,4 @@
-import { COUNTRY_OPTIONS } from "../countries";
-import { countCodePoints, getInitials, searchByName, truncateText } from "../text";
+import { countCodePoints, getInitials, truncateText } from "../text";
 
 describe("countCodePoints", () => {
   it("counts a surrogate pair as one", () => {
@@ -36,14 +35,4 @@ it.each([
   ["", ""],
 ])("getInitials turns %j into %j", (name, expected) => {
   expect(getInitials(name)).toBe(expected);
-});
-
-it.each([
-  ["uk", "United Kingdom"],
-  ["scotland", "United Kingdom"],
-  ["OMAN ", "Oman"],
-  ["turkiye", "Türkiye"],
-  ["norw", "Norway"],
-])("searchByName ranks the country for %j first", (query, expected) => {
-  expect(searchByName(COUNTRY_OPTIONS, query)[0]?.label).toBe(expected);
 });

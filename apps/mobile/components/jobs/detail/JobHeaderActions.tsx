@@ -10,7 +10,7 @@ import { useTranslation } from "react-i18next";
 import { useGoBack } from "../../../hooks/useGoBack";
 import { useShareLink } from "../../../hooks/useShareLink";
 import { ReportSheet } from "../../moderation/ReportSheet";
-import { ActionSheet } from "../../ui/ActionMenu";
+import { ActionSheet } from "../../ui/ActionSheet";
 import { IconButton } from "../../ui/IconButton";
 import { ManageJobMenu } from "../management/ManageJobMenu";
 

@@ -15,7 +15,7 @@ import {
   useJobStatusMutation,
 } from "../../../hooks/jobs/jobMutations";
 import { ClosureNoticeSheet } from "../../applications/ClosureNoticeSheet";
-import { ActionSheet, type MenuAction } from "../../ui/ActionMenu";
+import { ActionSheet, type MenuAction } from "../../ui/ActionSheet";
 import {
   type ConfirmedAction,
   isDestructiveAction,

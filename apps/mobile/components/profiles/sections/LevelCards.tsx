@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { COMPETENCY_LEVEL_NAMES } from "../../../utils/profileSections";
 import { ListRow } from "../../ui/ListRow";
-import { SegmentedBar } from "../../ui/ProgressBar";
+import { SegmentedBar } from "../../ui/SegmentedBar";
 import { Column } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
 import { openEditor, SectionCard, type SectionProps } from "./SectionCard";

@@ -2,7 +2,7 @@ import type { z } from "zod";
 
 import { t } from "../../../i18n";
 import { isEndBeforeStart } from "../../../utils/partialDate";
-import { normalizeForSearch } from "../../../utils/text";
+import { normalizeForSearch } from "../../../utils/nameSearch";
 import {
   MAX_NAME_LENGTH,
   optionalDateSchema,
