@@ -11,26 +11,58 @@ const LARGE_PACKAGE_ROOTS = {
   message: "Import a subpath. The package root adds megabytes to the bundle.",
 };
 
-const AXIOS = { regex: "^axios$", message: "Call the server through a hook." };
+const OWN_PACKAGES = {
+  regex: "^@crewgrid/mobile",
+  message: "Import the app's own modules by a relative path.",
+};
 
-const IMPLEMENTATIONS = ["platform/phone", "platform/web"];
+const SERVER_ACCESS = {
+  regex: "^axios|/(useApiClient|createApiClient)$",
+  message: "Call the server through a query or mutation hook.",
+};
 
-/** Forbids the app's `files` to import `directories`, dev/ and tests/. */
-function restrictImports(files, directories, packages = []) {
+const DIRECTION_MESSAGE = "See the direction of imports in docs/app-architecture.md.";
+
+/** Everything outside components/ui/ except the theme and the presentation helpers. */
+const NON_PRESENTATION_MODULES = [
+  "^\\.\\./(?!\\.\\./(theme/|utils/(nameSearch|openWebPage|text|toast)$))",
+  "^(@crewgrid/|@tanstack/|expo-router|react-hook-form|zustand)",
+].map((regex) => ({ regex, message: DIRECTION_MESSAGE }));
+
+const REACT_LAYERS = ["app", "components", "hooks"];
+const PLATFORM_IMPLEMENTATIONS = ["platform/phone", "platform/web"];
+
+/** Node and browsers have these, so no test would notice that a phone does not. */
+const INTL_CLASSES_MISSING_IN_HERMES = [
+  "DisplayNames",
+  "DurationFormat",
+  "ListFormat",
+  "Locale",
+  "RelativeTimeFormat",
+  "Segmenter",
+];
+
+/** Forbids the app's `files` to import dev/, tests/, `directories` and further `patterns`. */
+function restrictImports(files, directories, patterns = []) {
   const directoryPattern = {
     regex: `^(\\./|(\\.\\./)+)(${["dev", "tests", ...directories].join("|")})(/|$)`,
-    message: "See the direction of imports in docs/app-architecture.md.",
+    message: DIRECTION_MESSAGE,
   };
   return {
-    files: [`apps/mobile/${files}/*.{ts,tsx}`],
+    files: [`apps/mobile/${files}.{ts,tsx}`],
     ignores: TEST_FILES,
     rules: {
       "no-restricted-imports": [
         "error",
-        { patterns: [directoryPattern, LARGE_PACKAGE_ROOTS, ...packages] },
+        { patterns: [directoryPattern, LARGE_PACKAGE_ROOTS, OWN_PACKAGES, ...patterns] },
       ],
     },
   };
+}
+
+/** Like `restrictImports`, for code that receives its `PlatformServices` from an entry point. */
+function restrictLayerImports(files, directories, patterns) {
+  return restrictImports(files, [...directories, ...PLATFORM_IMPLEMENTATIONS], patterns);
 }
 
 export default defineConfig(
@@ -65,19 +97,28 @@ export default defineConfig(
     plugins: { "react-hooks": reactHooks },
     rules: {
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "no-restricted-properties": [
+        "error",
+        ...INTL_CLASSES_MISSING_IN_HERMES.map((property) => ({
+          object: "Intl",
+          property,
+          message: "Hermes does not implement it.",
+        })),
+      ],
       "react-hooks/exhaustive-deps": "error",
       "react-hooks/rules-of-hooks": "error",
     },
   },
-  restrictImports("**", []),
-  restrictImports("app/**", IMPLEMENTATIONS, [AXIOS]),
-  restrictImports("components/**", ["app", ...IMPLEMENTATIONS], [AXIOS]),
-  restrictImports("components/ui", ["app", "hooks", "stores", "api", "platform"], [AXIOS]),
-  restrictImports("hooks/**", ["app", "components", ...IMPLEMENTATIONS]),
-  restrictImports("{api,stores,utils,theme,i18n,chat,passport,profile-import}/**", [
-    "app",
-    "components",
-    "hooks",
-    ...IMPLEMENTATIONS,
-  ]),
+  // A later entry replaces an earlier one for the files that match both.
+  restrictImports("**/*", []),
+  restrictImports("platform/**/*", ["app", "hooks", "api", "stores"]),
+  restrictImports("platform/shared/*", ["app", "hooks", "api", "stores", "phone", "web"]),
+  restrictLayerImports("createApp", []),
+  restrictLayerImports("app/**/*", [], [SERVER_ACCESS]),
+  restrictLayerImports("components/**/*", ["app"], [SERVER_ACCESS]),
+  restrictLayerImports("components/ui/*", [], [SERVER_ACCESS, ...NON_PRESENTATION_MODULES]),
+  restrictLayerImports("hooks/**/*", ["app", "components"]),
+  restrictLayerImports("{api,chat,passport,profile-import,utils}/**/*", REACT_LAYERS),
+  restrictLayerImports("stores/**/*", [...REACT_LAYERS, "api"]),
+  restrictLayerImports("{i18n,theme}/**/*", [...REACT_LAYERS, "api", "stores", "utils"]),
 );
