@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import type { FieldPath } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import type { CodePurpose } from "../../hooks/auth/useRequestCodeMutation";
+import type { CodeRequest } from "../../hooks/auth/useRequestCodeMutation";
 import type { ApiForm } from "../../hooks/useApiForm";
 import { CodeField } from "../forms/CodeField";
 import { ResendCodeButton } from "./ResendCodeButton";
@@ -12,19 +12,20 @@ type CodeStepScreenProps<Values extends { code: string }> = Pick<
   StepScreenProps,
   "summary" | "submitLabel" | "submitVariant" | "onBack"
 > & {
-  purpose: CodePurpose;
-  email: string;
+  request: CodeRequest;
   codeForm: ApiForm<Values>;
   /** Further fields under the code. */
   children?: ReactNode;
+  /** The field in `children` that the return key moves to. Without it, that key submits. */
+  nextFieldName?: FieldPath<Values>;
 };
 
-/** Takes the code that was mailed to `email`, and offers to send a new one. */
+/** Takes the code that `request` mailed, and offers to send a new one. */
 export function CodeStepScreen<Values extends { code: string }>({
-  purpose,
-  email,
+  request,
   codeForm,
   children,
+  nextFieldName,
   ...stepProps
 }: CodeStepScreenProps<Values>): ReactElement {
   const { t } = useTranslation();
@@ -42,11 +43,11 @@ export function CodeStepScreen<Values extends { code: string }>({
         name={"code" as FieldPath<Values>}
         label={t("auth.code.label")}
         hint={t("auth.code.hint")}
-        enterKeyHint="go"
-        onSubmitEditing={submit}
+        enterKeyHint={nextFieldName ? "next" : "go"}
+        onSubmitEditing={nextFieldName ? () => form.setFocus(nextFieldName) : submit}
       />
       {children}
-      <ResendCodeButton purpose={purpose} email={email} />
+      <ResendCodeButton request={request} />
     </StepScreen>
   );
 }

@@ -12,10 +12,9 @@ function ConfirmationCodeStep({ email }: { email: string }): ReactElement {
   const codeForm = useConfirmEmailForm();
   return (
     <CodeStepScreen
-      purpose="confirmEmail"
-      email={email}
+      request={{ purpose: "confirmEmail" }}
       codeForm={codeForm}
-      summary={t("auth.confirmEmail.sent", { email })}
+      summary={t("auth.code.sent", { email })}
       submitLabel={t("auth.confirmEmail.confirm")}
     />
   );
@@ -25,7 +24,9 @@ function ConfirmationCodeStep({ email }: { email: string }): ReactElement {
 export function ConfirmEmailFlow({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
   const [hasCode, setHasCode] = useState(false);
-  const { mutate, isPending } = useRequestCodeMutation("confirmEmail");
+  const { mutate, isPending } = useRequestCodeMutation({ purpose: "confirmEmail" }, () =>
+    setHasCode(true),
+  );
 
   if (hasCode) return <ConfirmationCodeStep email={email} />;
   return (
@@ -33,7 +34,7 @@ export function ConfirmEmailFlow({ email }: { email: string }): ReactElement {
       title={t("auth.confirmEmail.title")}
       summary={t("auth.confirmEmail.summary", { email })}
       submitLabel={t("auth.confirmEmail.send")}
-      onSubmit={() => mutate(email, { onSuccess: () => setHasCode(true) })}
+      onSubmit={mutate}
       isSubmitting={isPending}
     >
       <Button

@@ -1,8 +1,10 @@
 import type { Session } from "@crewgrid/api-client";
+import { Stack } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useNewPasswordForm } from "../../hooks/auth/authForms";
+import { useAndroidBack } from "../../hooks/useAndroidBack";
 import { Button } from "../ui/Button";
 import { NewPasswordField } from "./NewPasswordField";
 import { StepScreen } from "./StepScreen";
@@ -14,6 +16,10 @@ type RevokedPasswordStepProps = { session: Session; onComplete: SessionHandler }
 function RevokedPasswordStep({ session, onComplete }: RevokedPasswordStepProps): ReactElement {
   const { t } = useTranslation();
   const { form, submit, isSubmitting, error } = useNewPasswordForm(session, onComplete);
+  const skipStep = (): void => onComplete(session);
+  // Leaving this screen would discard `session`, whose link or code has already been consumed.
+  useAndroidBack(skipStep);
+
   return (
     <StepScreen
       backButton="none"
@@ -24,17 +30,14 @@ function RevokedPasswordStep({ session, onComplete }: RevokedPasswordStepProps):
       isSubmitting={isSubmitting}
       error={error}
     >
+      <Stack.Screen options={{ gestureEnabled: false }} />
       <NewPasswordField
         control={form.control}
         name="newPassword"
         label={t("auth.newPassword")}
         onSubmitEditing={submit}
       />
-      <Button
-        variant="text"
-        label={t("auth.revokedPassword.skip")}
-        onPress={() => onComplete(session)}
-      />
+      <Button variant="text" label={t("auth.revokedPassword.skip")} onPress={skipStep} />
     </StepScreen>
   );
 }
@@ -48,8 +51,9 @@ type MagicSignInProps = {
 /** Completes a sign-in by link or code, first offering a new password if it revoked the old one. */
 export function MagicSignIn({ children, onComplete }: MagicSignInProps): ReactElement {
   const [pendingSession, setPendingSession] = useState<Session>();
-  if (pendingSession)
+  if (pendingSession) {
     return <RevokedPasswordStep session={pendingSession} onComplete={onComplete} />;
+  }
   return children((session) =>
     session.passwordRevoked ? setPendingSession(session) : onComplete(session),
   );

@@ -2,14 +2,14 @@ import { type ComponentType, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRequestCodeForm } from "../../hooks/auth/authForms";
-import type { CodePurpose } from "../../hooks/auth/useRequestCodeMutation";
+import type { SignedOutCodePurpose } from "../../hooks/auth/useRequestCodeMutation";
 import { EmailField } from "../forms/EmailField";
 import { StepScreen, type StepScreenProps } from "./StepScreen";
 
 export type CodeStepProps = { email: string; onBack: () => void };
 
 type MailedCodeFlowProps = Pick<StepScreenProps, "title" | "summary" | "submitLabel"> & {
-  purpose: CodePurpose;
+  purpose: SignedOutCodePurpose;
   initialEmail?: string;
   codeStep: ComponentType<CodeStepProps>;
 };

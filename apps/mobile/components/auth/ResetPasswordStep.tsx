@@ -11,9 +11,9 @@ export function ResetPasswordStep({ email, onBack }: CodeStepProps): ReactElemen
   const codeForm = useResetPasswordForm(email);
   return (
     <CodeStepScreen
-      purpose="resetPassword"
-      email={email}
+      request={{ purpose: "resetPassword", email }}
       codeForm={codeForm}
+      nextFieldName="password"
       summary={t("auth.resetPassword.sent", { email })}
       submitLabel={t("auth.resetPassword.save")}
       onBack={onBack}

@@ -16,8 +16,7 @@ function SignInCodeForm({
   const codeForm = useSignInCodeForm(email, onVerified);
   return (
     <CodeStepScreen
-      purpose="signIn"
-      email={email}
+      request={{ purpose: "signIn", email }}
       codeForm={codeForm}
       summary={t("auth.magicLink.sent", { email })}
       submitLabel={t("auth.signIn.title")}

@@ -3,9 +3,10 @@ import type { ReactElement, ReactNode } from "react";
 import { Trans } from "react-i18next";
 
 import { createThemedStyles } from "../../theme/createThemedStyles";
+import type { LegalPage } from "../legal/legalPages";
 import { Text } from "../ui/Text";
 
-function LegalLink({ page, children }: { page: string; children?: ReactNode }): ReactElement {
+function LegalLink({ page, children }: { page: LegalPage; children?: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
     <Link href={`/legal/${page}`} style={styles.link}>

@@ -14,7 +14,7 @@ import { RowGroup } from "../ui/RowGroup";
 
 function OtherDevicesRow(): ReactElement {
   const { t } = useTranslation();
-  const revocation = useRevokeOtherSessionsMutation();
+  const revokeMutation = useRevokeOtherSessionsMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -30,7 +30,7 @@ function OtherDevicesRow(): ReactElement {
         title={t("settings.otherDevices.confirmTitle")}
         message={t("settings.otherDevices.confirmMessage")}
         confirmLabel={t("settings.otherDevices.confirm")}
-        mutation={revocation}
+        mutation={revokeMutation}
         onSuccess={() => showSuccessToast(t("settings.otherDevices.done"))}
       />
     </>

@@ -1,55 +1,32 @@
+import type { Credentials } from "@crewgrid/api-client";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useEmailCodeForm, useEmailRequestForm } from "../../hooks/settings/accountForms";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { useGoBack } from "../../hooks/useGoBack";
-import { useIsOnline } from "../../hooks/useIsOnline";
-import { showSuccessToast } from "../../utils/toast";
-import { CodeField } from "../forms/CodeField";
+import { CodeStepScreen } from "../auth/CodeStepScreen";
 import { EmailField } from "../forms/EmailField";
 import { PasswordField } from "../forms/PasswordField";
 import { FormScreen } from "../layout/FormScreen";
-import { Button } from "../ui/Button";
 import { Text } from "../ui/Text";
 
-type EmailCodeStepProps = {
-  email: string;
-  onBack: () => void;
-  onResend: () => void;
-  isResending: boolean;
-};
+type EmailCodeStepProps = { credentials: Credentials; onBack: () => void };
 
-function EmailCodeStep({ email, onBack, onResend, isResending }: EmailCodeStepProps): ReactElement {
+function EmailCodeStep({
+  credentials: { email, password },
+  onBack,
+}: EmailCodeStepProps): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const { form, submit, isSubmitting } = useEmailCodeForm(email, useGoBack("/settings"));
+  const codeForm = useEmailCodeForm(email, useGoBack("/settings"));
   return (
-    <FormScreen
-      title={t("settings.email.title")}
-      backButton="back"
-      onBack={onBack}
+    <CodeStepScreen
+      request={{ purpose: "changeEmail", email, password }}
+      codeForm={codeForm}
+      summary={t("auth.code.sent", { email })}
       submitLabel={t("settings.email.save")}
-      onSubmit={submit}
-      isSubmitting={isSubmitting}
-    >
-      <Text color="secondary">{t("settings.email.sent", { email })}</Text>
-      <CodeField
-        control={form.control}
-        name="code"
-        label={t("auth.code.label")}
-        hint={t("auth.code.hint")}
-        enterKeyHint="go"
-        onSubmitEditing={submit}
-      />
-      <Button
-        variant="text"
-        label={t("auth.code.resend")}
-        isLoading={isResending}
-        isDisabled={!isOnline}
-        onPress={onResend}
-      />
-    </FormScreen>
+      onBack={onBack}
+    />
   );
 }
 
@@ -57,21 +34,11 @@ function EmailCodeStep({ email, onBack, onResend, isResending }: EmailCodeStepPr
 export function ChangeEmailFlow(): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const [recipient, setRecipient] = useState<string>();
-  const { form, submit, isSubmitting } = useEmailRequestForm((email) => {
-    if (recipient) showSuccessToast(t("auth.code.resent"));
-    setRecipient(email);
-  });
+  const [credentials, setCredentials] = useState<Credentials>();
+  const { form, submit, isSubmitting } = useEmailRequestForm(setCredentials);
 
-  if (recipient) {
-    return (
-      <EmailCodeStep
-        email={recipient}
-        onBack={() => setRecipient(undefined)}
-        onResend={submit}
-        isResending={isSubmitting}
-      />
-    );
+  if (credentials) {
+    return <EmailCodeStep credentials={credentials} onBack={() => setCredentials(undefined)} />;
   }
   return (
     <FormScreen

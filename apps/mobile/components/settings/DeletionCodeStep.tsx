@@ -10,8 +10,7 @@ export function DeletionCodeStep({ email, onBack }: CodeStepProps): ReactElement
   const codeForm = useDeletionCodeForm();
   return (
     <CodeStepScreen
-      purpose="deleteAccount"
-      email={email}
+      request={{ purpose: "deleteAccount" }}
       codeForm={codeForm}
       onBack={onBack}
       summary={t("settings.deletion.sent", { email })}

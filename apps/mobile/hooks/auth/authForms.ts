@@ -2,6 +2,7 @@ import {
   changePassword,
   confirmEmail,
   consumeMagicLink,
+  type Credentials,
   login,
   register,
   resetPassword,
@@ -20,9 +21,7 @@ import {
 import { type ApiForm, useApiForm } from "../useApiForm";
 import { usePlatform } from "../usePlatform";
 import { useSession } from "../useSession";
-import { type CodePurpose, requestCode } from "./useRequestCodeMutation";
-
-type Credentials = { email: string; password: string };
+import { requestCode, type SignedOutCodePurpose } from "./useRequestCodeMutation";
 
 /** True for a failure that belongs to no field. The account screens show it in a banner. */
 export function isFormError(error: unknown): boolean {
@@ -52,14 +51,14 @@ export function useSignInForm(): ApiForm<Credentials> {
 }
 
 export function useRequestCodeForm(
-  purpose: CodePurpose,
+  purpose: SignedOutCodePurpose,
   initialEmail: string,
   onSent: (email: string) => void,
 ): ApiForm<{ email: string }> {
   return useApiForm({
     schema: z.object({ email: emailSchema }),
     defaultValues: { email: initialEmail },
-    send: ({ email }, { client }) => requestCode(client, purpose, email),
+    send: ({ email }, { client }) => requestCode(client, { purpose, email }),
     onSuccess: (_response, { email }) => onSent(email),
     isErrorHandled: isFormError,
   });

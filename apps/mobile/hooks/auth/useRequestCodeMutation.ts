@@ -1,6 +1,7 @@
 import {
   type Client,
   requestDeletionCode,
+  requestEmailChange,
   requestEmailConfirmation,
   requestMagicLink,
   requestPasswordReset,
@@ -9,14 +10,24 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { useApiClient } from "../useApiClient";
 
-export type CodePurpose = "signIn" | "resetPassword" | "confirmEmail" | "deleteAccount";
+export type SignedOutCodePurpose = "signIn" | "resetPassword";
 
-export function requestCode(client: Client, purpose: CodePurpose, email: string): Promise<unknown> {
-  switch (purpose) {
+export type CodeRequest =
+  | { purpose: SignedOutCodePurpose; email: string }
+  | { purpose: "changeEmail"; email: string; password: string }
+  | { purpose: "confirmEmail" | "deleteAccount" };
+
+export function requestCode(client: Client, request: CodeRequest): Promise<unknown> {
+  switch (request.purpose) {
     case "signIn":
-      return requestMagicLink({ client, body: { email } });
+      return requestMagicLink({ client, body: { email: request.email } });
     case "resetPassword":
-      return requestPasswordReset({ client, body: { email } });
+      return requestPasswordReset({ client, body: { email: request.email } });
+    case "changeEmail":
+      return requestEmailChange({
+        client,
+        body: { email: request.email, password: request.password },
+      });
     case "confirmEmail":
       return requestEmailConfirmation({ client });
     case "deleteAccount":
@@ -25,8 +36,9 @@ export function requestCode(client: Client, purpose: CodePurpose, email: string)
 }
 
 export function useRequestCodeMutation(
-  purpose: CodePurpose,
-): UseMutationResult<unknown, Error, string> {
+  request: CodeRequest,
+  onSent?: () => void,
+): UseMutationResult<unknown, Error, void> {
   const client = useApiClient();
-  return useMutation({ mutationFn: (email: string) => requestCode(client, purpose, email) });
+  return useMutation({ mutationFn: () => requestCode(client, request), onSuccess: onSent });
 }

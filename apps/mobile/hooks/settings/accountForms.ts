@@ -40,12 +40,14 @@ export function usePasswordForm(
   });
 }
 
-export function useEmailRequestForm(onSent: (email: string) => void): ApiForm<Credentials> {
+export function useEmailRequestForm(
+  onSent: (credentials: Credentials) => void,
+): ApiForm<Credentials> {
   return useApiForm({
     schema: z.object({ email: emailSchema, password: currentPasswordSchema }),
     defaultValues: { email: "", password: "" },
     send: (body, { client }) => requestEmailChange({ client, body }),
-    onSuccess: (_response, { email }) => onSent(email),
+    onSuccess: (_response, credentials) => onSent(credentials),
   });
 }
 
@@ -60,6 +62,7 @@ export function useEmailCodeForm(email: string, onSaved: () => void): ApiForm<{ 
       showSuccessToast(t("settings.email.saved", { email: data.email }));
       onSaved();
     },
+    isErrorHandled: isFormError,
   });
 }
 

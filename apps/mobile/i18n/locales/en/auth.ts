@@ -28,6 +28,7 @@ export const auth = {
   code: {
     label: "Code",
     title: "Check your email",
+    sent: "Type the code that we sent to {{email}}.",
     hint: "8 letters and digits. Nothing yet? Look in your spam folder.",
     resend: "Send a new email",
     resent: "We sent a new email. Only its code works now.",
@@ -68,7 +69,6 @@ export const auth = {
       "We’ll send a code to {{email}}. You need a confirmed address to create a company page.",
     send: "Send code",
     hasCode: "I already have a code",
-    sent: "Type the code that we sent to {{email}}.",
     confirm: "Confirm email",
     confirmed: "Your email is confirmed",
   },

@@ -22,7 +22,6 @@ export const settings = {
     summary: "You sign in with {{email}}. It stays that way until you confirm the new address.",
     newEmail: "New email",
     send: "Send code",
-    sent: "Type the code that we sent to {{email}}.",
     save: "Use this address",
     saved: "Your email is now {{email}}.",
     passwordNeededTitle: "Set a password first",

@@ -15,17 +15,17 @@ export default function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const { email, hasPassword } = useCurrentUser();
   const isOnline = useIsOnline();
-  const codeRequest = useRequestCodeMutation("deleteAccount");
+  const codeMutation = useRequestCodeMutation({ purpose: "deleteAccount" });
   const { form, submit, isSubmitting } = useDeletionPasswordForm();
 
-  if (codeRequest.isSuccess) return <DeletionCodeStep email={email} onBack={codeRequest.reset} />;
+  if (codeMutation.isSuccess) return <DeletionCodeStep email={email} onBack={codeMutation.reset} />;
   if (!hasPassword) {
     return (
       <FormScreen
         title={t("settings.deletion.title")}
         submitLabel={t("settings.deletion.sendCode")}
-        onSubmit={() => codeRequest.mutate(email)}
-        isSubmitting={codeRequest.isPending}
+        onSubmit={codeMutation.mutate}
+        isSubmitting={codeMutation.isPending}
       >
         <DeletionSummary />
       </FormScreen>
@@ -49,9 +49,9 @@ export default function DeleteAccountScreen(): ReactElement {
       <Button
         variant="text"
         label={t("settings.deletion.useCode")}
-        isLoading={codeRequest.isPending}
+        isLoading={codeMutation.isPending}
         isDisabled={!isOnline}
-        onPress={() => codeRequest.mutate(email)}
+        onPress={codeMutation.mutate}
       />
     </FormScreen>
   );
