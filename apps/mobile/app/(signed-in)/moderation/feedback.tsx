@@ -6,7 +6,7 @@ import { FeedbackCard } from "../../../components/feedback/FeedbackCard";
 import { DetailScreen } from "../../../components/layout/DetailScreen";
 import { EmptyState } from "../../../components/states/EmptyState";
 import { PagedList } from "../../../components/states/PagedList";
-import { useFeedbackQuery } from "../../../hooks/feedback/feedbackQueries";
+import { useFeedbackQuery } from "../../../hooks/feedback/useFeedbackQuery";
 
 export default function FeedbackListScreen(): ReactElement {
   const { t } = useTranslation();

@@ -5,10 +5,11 @@ import { useTranslation } from "react-i18next";
 
 import { FEEDBACK_STYLES } from "../../../../components/feedback/feedbackStyles";
 import { ChoiceField } from "../../../../components/forms/ChoiceField";
+import { DiscardDraftButton } from "../../../../components/forms/DiscardDraftButton";
 import { TextField } from "../../../../components/forms/TextField";
 import { FormScreen } from "../../../../components/layout/FormScreen";
 import { Banner } from "../../../../components/ui/Banner";
-import { MAX_FEEDBACK_LENGTH, useFeedbackForm } from "../../../../hooks/feedback/feedbackQueries";
+import { MAX_FEEDBACK_LENGTH, useFeedbackForm } from "../../../../hooks/feedback/useFeedbackForm";
 import { useGoBack } from "../../../../hooks/useGoBack";
 import { APP_VERSION } from "../../../../platform/shared/environment";
 import { showSuccessToast } from "../../../../utils/toast";
@@ -24,6 +25,7 @@ export default function SendFeedbackScreen(): ReactElement {
   return (
     <FormScreen
       title={t("settings.feedback.title")}
+      actions={<DiscardDraftButton form={form} isSubmitting={isSubmitting} />}
       submitLabel={t("settings.feedback.send")}
       onSubmit={submit}
       isSubmitting={isSubmitting}

@@ -1,17 +1,10 @@
-import {
-  createFeedback,
-  type Feedback,
-  listFeedbackOptions,
-  zFeedbackKind,
-} from "@crewgrid/api-client";
+import { createFeedback, zFeedbackKind } from "@crewgrid/api-client";
 import { z } from "zod";
 
 import { t } from "../../i18n";
 import { APP_VERSION } from "../../platform/shared/environment";
 import { createRequiredChoiceSchema, createRequiredTextSchema } from "../../utils/validation";
-import { useApiClient } from "../useApiClient";
 import { type ApiForm, useApiForm } from "../useApiForm";
-import { type PagedQuery, usePagedQuery } from "../usePagedQuery";
 
 export const MAX_FEEDBACK_LENGTH = 4_000;
 
@@ -31,8 +24,4 @@ export function useFeedbackForm(
       createFeedback({ ...request, body: { ...values, appVersion: APP_VERSION } }),
     onSuccess: onSent,
   });
-}
-
-export function useFeedbackQuery(): PagedQuery<Feedback> {
-  return usePagedQuery(listFeedbackOptions({ client: useApiClient() }));
 }
