@@ -19,6 +19,8 @@ export type PassportContent = {
   name: string;
   headline: string;
   contactDetails: string[];
+  /** Empty unless the available-from date is today or later. */
+  availability: string;
   /** A `data:` URL, because the PDF renderer has no network and no access token. */
   photoUrl: string | null;
   sections: PassportSection[];

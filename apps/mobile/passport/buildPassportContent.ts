@@ -3,7 +3,9 @@ import type { Certification, Profile } from "@crewgrid/api-client";
 import { t } from "../i18n";
 import { getCertificationStatus } from "../utils/certificationStatus";
 import { formatLocation } from "../utils/countries";
+import { isEarlyCareer } from "../utils/memberTypes";
 import { formatDateRange, formatPartialDate, getPeriodEnd } from "../utils/partialDate";
+import { formatQualification } from "../utils/profileSections";
 import type { PassportContent, PassportSection, SectionBody } from "./PassportContent";
 import {
   PASSPORT_SECTIONS,
@@ -27,6 +29,11 @@ function formatValidity(certification: Certification, now: Date): string {
     issueDate && t("passport.document.issued", { date: formatPartialDate(issueDate) }),
     isExpiryMissing && t("passport.document.expiryMissing"),
   );
+}
+
+function formatAvailability({ availableFrom }: Profile, now: Date): string {
+  if (!availableFrom || getPeriodEnd(availableFrom) < now) return "";
+  return t("profiles.availableFrom", { date: formatPartialDate(availableFrom) });
 }
 
 function formatLanguage({ name, level }: Profile["languages"][number]): string {
@@ -58,7 +65,7 @@ function buildSectionBodies(profile: Profile, now: Date): Record<PassportSection
     educations: {
       layout: "history",
       entries: profile.educations.map(({ degree, field, school, startDate, endDate }) => ({
-        title: joinWithCommas(degree, field),
+        title: formatQualification({ degree, field }),
         organization: school,
         dates: formatDateRange(startDate, endDate),
       })),
@@ -69,7 +76,7 @@ function buildSectionBodies(profile: Profile, now: Date): Record<PassportSection
         title: name,
         organization: provider,
         dates: joinWithCommas(
-          hours !== null && t("passport.document.hours", { count: hours }),
+          hours !== null && t("profiles.hours", { count: hours }),
           date && formatPartialDate(date),
         ),
       })),
@@ -78,6 +85,14 @@ function buildSectionBodies(profile: Profile, now: Date): Record<PassportSection
     languages: { layout: "inline", entries: profile.languages.map(formatLanguage) },
     hobbies: { layout: "inline", entries: profile.hobbies },
   };
+}
+
+/** The CV of a student or a graduate has education before experience. */
+function getSectionOrder({ memberType }: Profile): PassportSectionName[] {
+  const leadingNames: PassportSectionName[] = isEarlyCareer(memberType)
+    ? ["careerGoals", "educations"]
+    : [];
+  return [...leadingNames, ...PASSPORT_SECTIONS.filter((name) => !leadingNames.includes(name))];
 }
 
 /** Returns all eight sections in print order, also those that are empty or excluded. */
@@ -90,32 +105,29 @@ export function listPassportSections(
     ({ isPrivate }) => includesPrivateCertifications || !isPrivate,
   );
   const bodies = buildSectionBodies({ ...profile, certifications }, now);
-  return PASSPORT_SECTIONS.map((name) => ({
+  return getSectionOrder(profile).map((name) => ({
     ...bodies[name],
     name,
     heading: t(`passport.document.headings.${name}`),
   }));
 }
 
-/** Selects and words what the Passport prints. */
+/** Selects and formats what the Passport prints. */
 export function buildPassportContent(
   { profile, email, photoUrl }: PassportSource,
   options: PassportOptions,
   now: Date = new Date(),
 ): PassportContent {
-  const { availableFrom } = profile;
   const contactDetails = [
     formatLocation(profile.city, profile.country),
     options.includesEmail && email,
     options.includesPhone && profile.phone,
-    availableFrom &&
-      getPeriodEnd(availableFrom) >= now &&
-      t("passport.document.availableFrom", { date: formatPartialDate(availableFrom) }),
   ];
   return {
     name: profile.name,
     headline: profile.headline,
     contactDetails: contactDetails.filter((detail): detail is string => Boolean(detail)),
+    availability: formatAvailability(profile, now),
     photoUrl: options.includesPhoto ? photoUrl : null,
     sections: listPassportSections(profile, options, now).filter(
       ({ name, entries }) => entries.length > 0 && !options.excludedSections.includes(name),

@@ -20,6 +20,12 @@ export function renderParagraphs(text: string): string {
   return paragraphs ? `<div class="paragraphs">${paragraphs}</div>` : "";
 }
 
+/** Separates `items` with semicolons if one has a comma, as "Health, Safety and Environment" does. */
+export function renderInlineList(items: string[]): string {
+  const separator = items.some((item) => item.includes(",")) ? "; " : ", ";
+  return `<p class="paragraphs">${items.map((item) => renderText(item)).join(separator)}</p>`;
+}
+
 /** Hiring software assigns dates to the employer on the same line. */
 export function renderDatedLine(labelHtml: string, dates: string): string {
   return `<div class="dated-line"><h3>${labelHtml}</h3> ${renderText(dates, "dates")}</div>`;

@@ -1,4 +1,4 @@
-/** In the order in which they print. */
+/** In the order in which they print for a professional. */
 export const PASSPORT_SECTIONS = [
   "careerGoals",
   "experiences",

@@ -17,13 +17,20 @@ const PAPER_SIZES = {
   letter: { pageWidth: 612, pageHeight: 792 },
 };
 
-function renderHeader({ name, headline, contactDetails, photoUrl }: PassportContent): string {
+function renderHeader({
+  name,
+  headline,
+  contactDetails,
+  availability,
+  photoUrl,
+}: PassportContent): string {
   const contactHtml = contactDetails.map((detail) => renderText(detail, "unbroken")).join(" · ");
   return `<header>
     <div>
       <h1>${renderText(name)}</h1>
       <p class="headline">${renderText(headline)}</p>
       <p class="contact-details">${contactHtml}</p>
+      <p class="availability">${renderText(availability)}</p>
     </div>
     ${photoUrl ? `<img class="photo" alt="" src="${escapeHtml(photoUrl)}">` : ""}
   </header>`;

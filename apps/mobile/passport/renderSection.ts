@@ -2,8 +2,8 @@ import escapeHtml from "escape-html";
 
 import {
   renderDatedLine,
+  renderInlineList,
   renderParagraphs,
-  renderText,
   renderTitleWithOrganization,
 } from "./markup";
 import type { PassportSection } from "./PassportContent";
@@ -34,10 +34,8 @@ function listBlocks(section: PassportSection, template: PassportTemplate): Block
         html: renderDatedLine(renderTitleWithOrganization(title, organization), dates),
         text: title,
       }));
-    case "inline": {
-      const itemsHtml = section.entries.map((item) => renderText(item)).join(", ");
-      return [{ html: `<p class="paragraphs">${itemsHtml}</p>`, text: section.entries.join(", ") }];
-    }
+    case "inline":
+      return [{ html: renderInlineList(section.entries), text: section.entries.join(", ") }];
     case "paragraphs":
       return section.entries.map((text) => ({ html: renderParagraphs(text), text }));
   }

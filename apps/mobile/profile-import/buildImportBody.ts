@@ -4,7 +4,7 @@ import type { PreviewEntry } from "./buildImportPreview";
 import type { EntryContents } from "./entrySchemas";
 import type { EntryKind } from "./sourceContent";
 
-/** Builds the request for the entries that the member left ticked. */
+/** Builds the request for the selected `entries`. */
 export function buildImportBody(entries: PreviewEntry[]): ProfileImport {
   function listContents<Kind extends EntryKind>(kind: Kind): EntryContents[Kind][] {
     return entries

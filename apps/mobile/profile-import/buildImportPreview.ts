@@ -29,7 +29,7 @@ export type PreviewEntry = EntryDescription & {
 
 export type ImportPreview = { entries: PreviewEntry[]; problems: ImportProblem[] };
 
-/** Entries that read the same are the same entry. The server makes its own check when it saves. */
+/** Entries with equal descriptions have equal ids. The server also checks for duplicates. */
 function getEntryId(kind: EntryKind, content: EntryContents[EntryKind]): string {
   const { label, details } = describeEntry(kind, content);
   // A competency or a language is on a profile once, whatever its level.
@@ -74,7 +74,10 @@ function previewKind(kind: EntryKind, records: SourceRecord[], profile: Profile)
       continue;
     }
     const entry = { ...describeEntry(kind, content), id: getEntryId(kind, content), kind, content };
-    if (entries.some(({ id }) => id === entry.id || isDetailKind(kind))) {
+    const isRepeated = isDetailKind(kind)
+      ? entries.length > 0
+      : entries.some(({ id }) => id === entry.id);
+    if (isRepeated) {
       problems.push(createProblem(record, t("profileImport.problems.repeatedEntry")));
     } else if (existingIds.includes(entry.id)) {
       entries.push({ ...entry, status: "existing" });

@@ -12,12 +12,12 @@ import type { EntryKind } from "./sourceContent";
 const CONTROL_CHARACTERS = /[^\P{Cc}\n\t]/gu;
 const NO_DATE_PATTERN = /^(|-|n\/a|present|current|now|ongoing)$/i;
 
-const paragraphs = z
+const multilineTextSchema = z
   .string()
   .default("")
   .transform((text) => text.replace(CONTROL_CHARACTERS, "").trim());
 
-const line = paragraphs.transform(collapseWhitespace);
+const singleLineSchema = multilineTextSchema.transform(collapseWhitespace);
 
 function limitLength(schema: z.ZodType<string>, maxLength: number): z.ZodType<string> {
   return schema.refine(
@@ -26,11 +26,14 @@ function limitLength(schema: z.ZodType<string>, maxLength: number): z.ZodType<st
   );
 }
 
-const optionalName = limitLength(line, MAX_NAME_LENGTH);
+const optionalNameSchema = limitLength(singleLineSchema, MAX_NAME_LENGTH);
 
-const requiredName = optionalName.refine(Boolean, t("profileImport.fieldProblems.missing"));
+const requiredNameSchema = optionalNameSchema.refine(
+  Boolean,
+  t("profileImport.fieldProblems.missing"),
+);
 
-const date = line.transform((text, context) => {
+const dateSchema = singleLineSchema.transform((text, context) => {
   if (NO_DATE_PATTERN.test(text)) return null;
   const dates = parseImportedDate(text);
   if (dates[0] && dates.length === 1) return dates[0];
@@ -45,48 +48,68 @@ const date = line.transform((text, context) => {
 
 const hoursMessage = t("profileImport.fieldProblems.hours", { max: MAX_TRAINING_HOURS });
 
-const hours = line
+const hoursSchema = singleLineSchema
   .transform((text) => (text ? Number(text) : null))
   .pipe(z.int(hoursMessage).min(1, hoursMessage).max(MAX_TRAINING_HOURS, hoursMessage).nullable());
 
+function checkDateOrder(
+  { startDate, endDate }: { startDate: string | null; endDate: string | null },
+  context: z.RefinementCtx,
+): void {
+  if (isEndBeforeStart(startDate, endDate)) {
+    const message = t("profileImport.fieldProblems.beforeStart");
+    context.addIssue({ code: "custom", path: ["endDate"], message });
+  }
+}
+
 const schemas = {
-  name: z.object({ text: requiredName }),
-  headline: z.object({ text: limitLength(line, MAX_HEADLINE_LENGTH) }),
-  careerGoals: z.object({ text: limitLength(paragraphs, MAX_CAREER_GOALS_LENGTH) }),
+  name: z.object({ text: requiredNameSchema }),
+  headline: z.object({ text: limitLength(singleLineSchema, MAX_HEADLINE_LENGTH) }),
+  careerGoals: z.object({ text: limitLength(multilineTextSchema, MAX_CAREER_GOALS_LENGTH) }),
   experiences: z
     .object({
-      employer: requiredName,
-      title: optionalName,
-      startDate: date,
-      endDate: date,
-      description: limitLength(paragraphs, MAX_DESCRIPTION_LENGTH),
+      employer: requiredNameSchema,
+      title: optionalNameSchema,
+      startDate: dateSchema,
+      endDate: dateSchema,
+      description: limitLength(multilineTextSchema, MAX_DESCRIPTION_LENGTH),
     })
-    .refine(({ startDate, endDate }) => !isEndBeforeStart(startDate, endDate), {
-      path: ["endDate"],
-      error: t("profileImport.fieldProblems.beforeStart"),
-    }),
+    .superRefine(checkDateOrder),
   educations: z
     .object({
-      school: requiredName,
-      degree: optionalName,
-      field: optionalName,
-      startDate: date,
-      endDate: date,
+      school: requiredNameSchema,
+      degree: optionalNameSchema,
+      field: optionalNameSchema,
+      startDate: dateSchema,
+      endDate: dateSchema,
     })
-    .refine(({ startDate, endDate }) => !isEndBeforeStart(startDate, endDate), {
-      path: ["endDate"],
-      error: t("profileImport.fieldProblems.beforeStart"),
-    }),
+    .superRefine(checkDateOrder),
   certifications: z
-    .object({ name: requiredName, issuer: optionalName, issueDate: date, expiryDate: date })
+    .object({
+      name: requiredNameSchema,
+      issuer: optionalNameSchema,
+      issueDate: dateSchema,
+      expiryDate: dateSchema,
+    })
     .refine(({ issueDate, expiryDate }) => !isEndBeforeStart(issueDate, expiryDate), {
       path: ["expiryDate"],
       error: t("profileImport.fieldProblems.beforeIssue"),
     }),
-  trainings: z.object({ name: requiredName, provider: optionalName, hours, date }),
-  competencies: z.object({ name: requiredName, level: line.transform(parseSkillLevel) }),
-  languages: z.object({ name: requiredName, level: line.transform(parseLanguageLevel) }),
-  hobbies: z.object({ name: requiredName }),
+  trainings: z.object({
+    name: requiredNameSchema,
+    provider: optionalNameSchema,
+    hours: hoursSchema,
+    date: dateSchema,
+  }),
+  competencies: z.object({
+    name: requiredNameSchema,
+    level: singleLineSchema.transform(parseSkillLevel),
+  }),
+  languages: z.object({
+    name: requiredNameSchema,
+    level: singleLineSchema.transform(parseLanguageLevel),
+  }),
+  hobbies: z.object({ name: requiredNameSchema }),
 };
 
 export type EntryContents = { [Kind in EntryKind]: z.output<(typeof schemas)[Kind]> };

@@ -3,34 +3,34 @@ import { z } from "zod";
 import { appendLocation, listDetailFields, type SourceFields } from "./sourceContent";
 
 // A year is often written as a number, and an absent value as null.
-const text = z
+const textSchema = z
   .union([z.string(), z.number()])
   .nullish()
   .transform((value) => String(value ?? "").trim());
 
-const textList = z
-  .union([z.array(text), text])
+const textListSchema = z
+  .union([z.array(textSchema), textSchema])
   .optional()
   .transform((value) => [value ?? []].flat().filter(Boolean));
 
-const basics = z
-  .object({ name: text, label: text, summary: text })
+const basicsSchema = z
+  .object({ name: textSchema, label: textSchema, summary: textSchema })
   .transform(({ name, label, summary }) =>
     listDetailFields({ name, headline: label, careerGoals: summary }),
   );
 
 // `company` is the employer before version 1 of the format, and `organization` in `volunteer`.
-const work = z
+const workSchema = z
   .object({
-    name: text,
-    company: text,
-    organization: text,
-    position: text,
-    location: text,
-    startDate: text,
-    endDate: text,
-    summary: text,
-    highlights: textList,
+    name: textSchema,
+    company: textSchema,
+    organization: textSchema,
+    position: textSchema,
+    location: textSchema,
+    startDate: textSchema,
+    endDate: textSchema,
+    summary: textSchema,
+    highlights: textListSchema,
   })
   .transform(({ position, startDate, endDate, ...entry }): SourceFields[] => {
     const employer = entry.name || entry.company || entry.organization;
@@ -40,14 +40,14 @@ const work = z
     return [{ kind: "experiences", fields }];
   });
 
-const education = z
+const educationSchema = z
   .object({
-    institution: text,
-    studyType: text,
-    area: text,
-    startDate: text,
-    endDate: text,
-    courses: textList,
+    institution: textSchema,
+    studyType: textSchema,
+    area: textSchema,
+    startDate: textSchema,
+    endDate: textSchema,
+    courses: textListSchema,
   })
   .transform(({ institution, studyType, area, courses, ...dates }): SourceFields[] => [
     {
@@ -60,44 +60,44 @@ const education = z
     })),
   ]);
 
-const certificate = z
-  .object({ name: text, issuer: text, date: text, expiryDate: text })
+const certificateSchema = z
+  .object({ name: textSchema, issuer: textSchema, date: textSchema, expiryDate: textSchema })
   .transform(({ date, ...fields }): SourceFields[] => [
     { kind: "certifications", fields: { ...fields, issueDate: date } },
   ]);
 
-const training = z
-  .object({ name: text, provider: text, hours: text, date: text })
+const trainingSchema = z
+  .object({ name: textSchema, provider: textSchema, hours: textSchema, date: textSchema })
   .transform((fields): SourceFields[] => [{ kind: "trainings", fields }]);
 
-const skill = z
-  .object({ name: text, level: text, keywords: textList })
+const skillSchema = z
+  .object({ name: textSchema, level: textSchema, keywords: textListSchema })
   .transform(({ keywords, ...fields }): SourceFields[] => [
     { kind: "competencies", fields },
     ...keywords.map((name): SourceFields => ({ kind: "competencies", fields: { name } })),
   ]);
 
-const language = z
-  .object({ language: text, fluency: text })
+const languageSchema = z
+  .object({ language: textSchema, fluency: textSchema })
   .transform((entry): SourceFields[] => [
     { kind: "languages", fields: { name: entry.language, level: entry.fluency } },
   ]);
 
-const interest = z
-  .object({ name: text, keywords: textList })
+const interestSchema = z
+  .object({ name: textSchema, keywords: textListSchema })
   .transform((entry): SourceFields[] =>
     [entry.name, ...entry.keywords].map((name) => ({ kind: "hobbies", fields: { name } })),
   );
 
 /** The schema of one entry, by top-level property. `training` is Crewgrid's own addition. */
 export const JSON_RESUME_SCHEMAS = new Map<string, z.ZodType<SourceFields[]>>([
-  ["basics", basics],
-  ["work", work],
-  ["volunteer", work],
-  ["education", education],
-  ["certificates", certificate],
-  ["training", training],
-  ["skills", skill],
-  ["languages", language],
-  ["interests", interest],
+  ["basics", basicsSchema],
+  ["work", workSchema],
+  ["volunteer", workSchema],
+  ["education", educationSchema],
+  ["certificates", certificateSchema],
+  ["training", trainingSchema],
+  ["skills", skillSchema],
+  ["languages", languageSchema],
+  ["interests", interestSchema],
 ]);

@@ -2,10 +2,10 @@ import Papa from "papaparse";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 
-/** How far down a title, notes and empty rows may push the header. */
+/** The last row in which the header is searched for. A title, notes or empty rows may precede it. */
 const MAX_HEADER_ROW_NUMBER = 20;
 
-/** Matches a row that is empty, or only a rule such as "-----". */
+/** Matches a row that is empty, or only a separator such as "-----". */
 const BLANK_ROW_PATTERN = /^[\s\-=_*`]*$/;
 
 export type CsvRow = {

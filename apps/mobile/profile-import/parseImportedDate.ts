@@ -10,7 +10,7 @@ const MAX_YEAR = 2199;
 /** date-fns puts a two-digit year within 50 years of its reference: here 80 back to 19 ahead. */
 const REFERENCE_YEARS_AGO = 30;
 
-/** Each separator in the text is a space by the time it meets these patterns. */
+/** The patterns have no separators but spaces, because they apply after `normalizeDateText`. */
 const DATE_FORMATS: [pattern: string, precision: DatePrecision][] = [
   ["yyyy", "year"],
   ["MMMM yyyy", "month"],

@@ -2,13 +2,18 @@ import type { LanguageLevel } from "@crewgrid/api-client";
 
 import { COMPETENCY_LEVEL_NAMES } from "../utils/profileSections";
 
-/** LinkedIn's labels, CEFR levels and everyday words. The first match wins. */
+/** The first match wins, so a CEFR code overrides a vague description such as "fluent". */
 const LANGUAGE_LEVEL_PATTERNS: [RegExp, LanguageLevel][] = [
-  [/\b(full|fluent|near native|c2)\b/, "full_professional"],
   [/^native\b|\b(bilingual|mother tongue)\b/, "native"],
-  [/\b(limited|intermediate|conversational|b1)\b/, "limited_working"],
-  [/\b(professional|advanced|b2|c1)\b/, "professional_working"],
-  [/\b(elementary|basic|beginner|a1|a2)\b/, "elementary"],
+  [/\bc2\b/, "full_professional"],
+  [/\b(b2|c1)\b/, "professional_working"],
+  [/\bb1\b/, "limited_working"],
+  [/\b(a1|a2)\b/, "elementary"],
+  [/\b(full|fluent|near native)\b/, "full_professional"],
+  [/\blimited\b/, "limited_working"],
+  [/\b(professional|advanced|upper intermediate)\b/, "professional_working"],
+  [/\b(intermediate|conversational)\b/, "limited_working"],
+  [/\b(elementary|basic|beginner)\b/, "elementary"],
 ];
 
 /** The profile's own level names, and the other words that JSON Resume files use. */

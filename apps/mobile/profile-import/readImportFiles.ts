@@ -2,7 +2,12 @@ import { UserFacingError } from "../api/errors";
 import { t } from "../i18n";
 import { BYTES_PER_MEGABYTE } from "../utils/fileSize";
 import { extractLinkedInFiles } from "./extractLinkedInFiles";
-import { MAX_ARCHIVE_MEGABYTES, MAX_FILE_ENTRIES, MAX_TEXT_FILE_MEGABYTES } from "./limits";
+import {
+  MAX_ARCHIVE_MEGABYTES,
+  MAX_FILE_ENTRIES,
+  MAX_IMPORT_MEGABYTES,
+  MAX_TEXT_FILE_MEGABYTES,
+} from "./limits";
 import { readJsonResume } from "./readJsonResume";
 import { readLinkedInCsv } from "./readLinkedInCsv";
 import type { SourceItem } from "./sourceContent";
@@ -39,7 +44,7 @@ async function readArchive({ byteSize, readBytes }: ImportFile): Promise<SourceI
   if (files.length === 0) {
     throw new UserFacingError(t("profileImport.problems.noProfileFiles"));
   }
-  return readImportFiles(files.map((file) => ({ ...file, readBytes: async () => file.bytes })));
+  return readFilesInSequence(files.map((file) => ({ ...file, readBytes: async () => file.bytes })));
 }
 
 async function readByExtension(file: ImportFile): Promise<SourceItem[]> {
@@ -73,12 +78,22 @@ async function readImportFile(file: ImportFile): Promise<SourceItem[]> {
   }
 }
 
-/** Reads picked files on the device. A file that cannot be read becomes one problem. */
-export async function readImportFiles(files: ImportFile[]): Promise<SourceItem[]> {
+/** Keeps at most one archive in memory. */
+async function readFilesInSequence(files: ImportFile[]): Promise<SourceItem[]> {
   const items: SourceItem[] = [];
-  // Files are read in sequence, so that at most one archive is in memory.
   for (const file of files) {
     items.push(...(await readImportFile(file)));
+  }
+  return items;
+}
+
+/** Reads picked files on the device. A file that cannot be read becomes one problem. */
+export async function readImportFiles(files: ImportFile[]): Promise<SourceItem[]> {
+  const items = await readFilesInSequence(files);
+  const { byteLength } = new TextEncoder().encode(JSON.stringify(items));
+  if (byteLength > MAX_IMPORT_MEGABYTES * BYTES_PER_MEGABYTE) {
+    const reason = t("profileImport.problems.importTooLarge", { limit: MAX_IMPORT_MEGABYTES });
+    return [{ location: files.map(({ name }) => name).join(", "), reason }];
   }
   return items;
 }

@@ -109,12 +109,20 @@ describe("profile", () => {
     expect(await screen.findByText("Expiry not stated")).toBeOnTheScreen();
   });
 
-  it("shows others the certificates as self-declared, without the medical", async () => {
-    const holder = await createHolder([{ name: "BOSIET" }, { name: "OEUK medical" }]);
+  it("tells other members that certificates are self-declared", async () => {
+    const holder = await createHolder([{ name: "BOSIET" }]);
 
     await renderApp(server, { member: await server.createMember(), path: `/members/${holder.id}` });
 
     expect(await screen.findByText(/^Self-declared/)).toBeOnTheScreen();
+  });
+
+  it("hides a medical from other members", async () => {
+    const holder = await createHolder([{ name: "BOSIET" }, { name: "OEUK medical" }]);
+
+    await renderApp(server, { member: await server.createMember(), path: `/members/${holder.id}` });
+
+    await screen.findByText("BOSIET");
     expect(screen.queryByText("OEUK medical")).toBeNull();
   });
 });

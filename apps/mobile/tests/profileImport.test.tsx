@@ -1,9 +1,10 @@
-import { getProfile, importProfile } from "@crewgrid/api-client";
+import { importProfile } from "@crewgrid/api-client";
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { createLinkedInArchive } from "../../../tests/support/createLinkedInArchive";
 import { pressButton, pressControl, renderApp, setUpServer, type TestMember } from "./support";
 import { waitForExportedFile } from "./support/documents";
+import { loadProfile } from "./support/loadProfile";
 
 const server = setUpServer();
 
@@ -15,11 +16,7 @@ async function openPreview(member: TestMember) {
   return app;
 }
 
-async function loadProfile({ client, id }: TestMember) {
-  return (await getProfile({ client, path: { userId: id } })).data;
-}
-
-it("imports the ticked entries of a LinkedIn archive", async () => {
+it("imports the selected entries of a LinkedIn archive", async () => {
   const member = await server.createMember();
   await openPreview(member);
 
@@ -35,7 +32,7 @@ it("imports the ticked entries of a LinkedIn archive", async () => {
   });
 });
 
-it("replaces only the name or headline that the member ticks", async () => {
+it("replaces only the name or headline that the member selects", async () => {
   const member = await server.createMember({ name: "Ada Obi" });
   await openPreview(member);
 
@@ -79,6 +76,25 @@ it("adds nothing twice when an import is repeated after a lost response", async 
 
   await screen.findByText(/^Nothing new/);
   expect((await loadProfile(member)).experiences).toHaveLength(2);
+});
+
+it("keeps the preview and the member's choices across a restart", async () => {
+  const app = await openPreview(await server.createMember());
+  await pressControl("checkbox", "Roustabout");
+  await app.waitUntilStored("import:choices");
+
+  await app.restart("/import");
+
+  expect(await screen.findByRole("checkbox", { name: "Roustabout" })).not.toBeChecked();
+});
+
+it("returns to the instructions when the preview is discarded", async () => {
+  await openPreview(await server.createMember());
+
+  await pressButton("Discard import");
+  await pressButton("Discard");
+
+  expect(await screen.findByText("Bring your career with you")).toBeOnTheScreen();
 });
 
 it("disables Import while offline", async () => {

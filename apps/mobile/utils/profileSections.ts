@@ -1,4 +1,4 @@
-import type { Profile } from "@crewgrid/api-client";
+import type { Education, Profile } from "@crewgrid/api-client";
 import { z } from "zod";
 
 import { t } from "../i18n";
@@ -32,6 +32,14 @@ export function getEditorPath(
   entryId: string | number = NEW_ENTRY_ID,
 ): `/profile/${SectionName}/${string}` {
   return `/profile/${sectionName}/${entryId}`;
+}
+
+/** "BEng, Mechanical Engineering". An imported education may lack either part. */
+export function formatQualification({
+  degree,
+  field,
+}: Pick<Education, "degree" | "field">): string {
+  return [degree, field].filter(Boolean).join(", ");
 }
 
 export function hasCareerHistory({ experiences, educations }: Profile): boolean {

@@ -1,32 +1,33 @@
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DetailScreen } from "../../components/layout/DetailScreen";
-import { ChooseFilesFooter, SaveImportFooter } from "../../components/profile-import/ImportFooter";
+import { ChooseFilesFooter } from "../../components/profile-import/ChooseFilesFooter";
+import { DiscardImportButton } from "../../components/profile-import/DiscardImportButton";
+import { ImportButton } from "../../components/profile-import/ImportButton";
 import { ImportIntroduction } from "../../components/profile-import/ImportIntroduction";
 import { ImportReview } from "../../components/profile-import/ImportReview";
 import { QueryView } from "../../components/states/QueryView";
-import { useEntrySelection } from "../../hooks/profile-import/useEntrySelection";
+import { useImportDraft } from "../../hooks/profile-import/useImportDraft";
 import { useOwnProfileQuery } from "../../hooks/profiles/useOwnProfileQuery";
 import { buildImportPreview } from "../../profile-import/buildImportPreview";
-import type { SourceItem } from "../../profile-import/sourceContent";
 
 export default function ImportScreen(): ReactElement {
   const { t } = useTranslation();
   const profileQuery = useOwnProfileQuery();
-  const [sourceItems, setSourceItems] = useState<SourceItem[]>();
-  const selection = useEntrySelection();
+  const { sourceItems, setSourceItems, selection, discardDraft } = useImportDraft();
   const profile = profileQuery.data;
-  // Validation parses every date in the files, so it must not run again on each tick.
+  // Validation parses every date in the files, so it must not run on each change of selection.
   const preview = useMemo(
     () => sourceItems && profile && buildImportPreview(sourceItems, profile),
     [sourceItems, profile],
   );
+  const hasSelectableEntries = preview?.entries.some(({ status }) => status !== "existing");
 
-  const footer = preview?.entries.length ? (
-    <SaveImportFooter
-      selectedEntries={preview.entries.filter(selection.isSelected)}
-      onFilesRead={setSourceItems}
+  const footer = hasSelectableEntries ? (
+    <ImportButton
+      entries={preview.entries.filter(selection.isSelected)}
+      onImported={discardDraft}
     />
   ) : (
     <ChooseFilesFooter onFilesRead={setSourceItems} />
@@ -34,6 +35,8 @@ export default function ImportScreen(): ReactElement {
   return (
     <DetailScreen
       title={t(preview ? "profileImport.preview.title" : "profileImport.title")}
+      onBack={preview && !hasSelectableEntries ? discardDraft : undefined}
+      actions={hasSelectableEntries && <DiscardImportButton onDiscard={discardDraft} />}
       footer={profile && footer}
     >
       <QueryView query={profileQuery}>

@@ -1,10 +1,11 @@
+import type { CatalogueCertification } from "@crewgrid/api-client";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCatalogueQuery } from "../../hooks/certifications/useCatalogueQuery";
 import { certificationSection } from "../../hooks/profiles/sections/certificationSection";
-import { EditorFallback } from "../profiles/editors/EditorFallback";
+import { QueryScreen } from "../layout/QueryScreen";
 import { type EditorProps, SectionEditor } from "../profiles/editors/SectionEditor";
 import { CertificationFields } from "./CertificationFields";
 
@@ -14,18 +15,21 @@ export function CertificationEditor(props: EditorProps): ReactElement {
   const { catalogueId } = useLocalSearchParams<{ catalogueId?: string }>();
   const catalogueQuery = useCatalogueQuery();
 
-  if (catalogueId && !catalogueQuery.data) {
+  function renderEditor(catalogueEntry?: CatalogueCertification): ReactElement {
     return (
-      <EditorFallback title={t("profiles.sections.certifications.add")} query={catalogueQuery} />
+      <SectionEditor
+        {...props}
+        section={certificationSection}
+        fields={CertificationFields}
+        prefill={catalogueEntry && { name: catalogueEntry.name, issuer: catalogueEntry.issuer }}
+      />
     );
   }
-  const entry = catalogueQuery.data?.find(({ id }) => id === catalogueId);
+
+  if (!catalogueId) return renderEditor();
   return (
-    <SectionEditor
-      {...props}
-      section={certificationSection}
-      fields={CertificationFields}
-      prefill={entry && { name: entry.name, issuer: entry.issuer }}
-    />
+    <QueryScreen title={t("profiles.sections.certifications.add")} query={catalogueQuery}>
+      {(catalogue) => renderEditor(catalogue.find(({ id }) => id === catalogueId))}
+    </QueryScreen>
   );
 }

@@ -29,6 +29,14 @@ export function ContactDetailsRow({ passport }: { passport: Passport }): ReactEl
       subtitle={t(hasPhoto ? "passport.contact.withPhoto" : "passport.contact.withoutPhoto", {
         details: describeDetails(),
       })}
+      link={
+        profile.phone && profile.photoUrl
+          ? undefined
+          : {
+              label: t(profile.phone ? "passport.contact.addPhoto" : "passport.contact.addPhone"),
+              href: "/profile/edit",
+            }
+      }
     >
       <SwitchRow
         icon={Mail}

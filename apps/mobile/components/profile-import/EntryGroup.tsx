@@ -2,18 +2,18 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type { EntrySelection } from "../../hooks/profile-import/useEntrySelection";
+import type { EntrySelection } from "../../hooks/profile-import/useImportDraft";
 import type { PreviewEntry } from "../../profile-import/buildImportPreview";
 import { spacing } from "../../theme/tokens";
+import { ExpandableRowGroup } from "../profiles/ExpandableRowGroup";
 import { Button } from "../ui/Button";
 import { ListRow } from "../ui/ListRow";
 import { OptionRow } from "../ui/OptionRow";
 import { Text } from "../ui/Text";
-import { CollapsedRowGroup } from "./CollapsedRowGroup";
 
 type EntryGroupProps = { title: string; entries: PreviewEntry[]; selection: EntrySelection };
 
-/** The entries of one kind. Those that are not yet on the profile can be ticked. */
+/** The entries of one kind. Those that are not yet on the profile can be selected. */
 export function EntryGroup({ title, entries, selection }: EntryGroupProps): ReactElement | null {
   const { t } = useTranslation();
   if (entries.length === 0) return null;
@@ -21,7 +21,7 @@ export function EntryGroup({ title, entries, selection }: EntryGroupProps): Reac
   const { isSelected, setSelected } = selection;
   const selectableEntries = entries.filter(({ status }) => status !== "existing");
   const isAllSelected = selectableEntries.every(isSelected);
-  const toggleLabel = t(`profileImport.preview.${isAllSelected ? "untickAll" : "tickAll"}`);
+  const toggleLabel = t(`profileImport.preview.${isAllSelected ? "deselectAll" : "selectAll"}`);
 
   const rows = entries.map((entry) =>
     entry.status === "existing" ? (
@@ -45,9 +45,8 @@ export function EntryGroup({ title, entries, selection }: EntryGroupProps): Reac
     ),
   );
   return (
-    <CollapsedRowGroup
+    <ExpandableRowGroup
       title={title}
-      rows={rows}
       action={
         selectableEntries.length > 1 && (
           <Button
@@ -59,7 +58,9 @@ export function EntryGroup({ title, entries, selection }: EntryGroupProps): Reac
           />
         )
       }
-    />
+    >
+      {rows}
+    </ExpandableRowGroup>
   );
 }
 

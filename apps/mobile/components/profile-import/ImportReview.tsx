@@ -3,16 +3,16 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { EntrySelection } from "../../hooks/profile-import/useEntrySelection";
+import type { EntrySelection } from "../../hooks/profile-import/useImportDraft";
 import type { ImportPreview } from "../../profile-import/buildImportPreview";
 import { ENTRY_KINDS, type ImportProblem } from "../../profile-import/sourceContent";
 import { ScrollContent } from "../layout/ScrollContent";
+import { ExpandableRowGroup } from "../profiles/ExpandableRowGroup";
 import { EmptyState } from "../states/EmptyState";
 import { Banner } from "../ui/Banner";
 import { ListRow } from "../ui/ListRow";
 import { Column } from "../ui/Stack";
 import { Text } from "../ui/Text";
-import { CollapsedRowGroup } from "./CollapsedRowGroup";
 import { EntryGroup } from "./EntryGroup";
 
 function ReviewSummary({
@@ -89,12 +89,11 @@ export function ImportReview({ preview, selection }: ImportReviewProps): ReactEl
         />
       ))}
       {preview.problems.length > 0 && (
-        <CollapsedRowGroup
-          title={t("profileImport.preview.problems")}
-          rows={preview.problems.map((problem, index) => (
+        <ExpandableRowGroup title={t("profileImport.preview.problems")}>
+          {preview.problems.map((problem, index) => (
             <ProblemRow key={index} problem={problem} />
           ))}
-        />
+        </ExpandableRowGroup>
       )}
     </ScrollContent>
   );

@@ -3,6 +3,7 @@ import { type Href, router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { getNextCriterion } from "../../utils/completeness";
 import { getEditorPath } from "../../utils/profileSections";
 import { ListRow } from "../ui/ListRow";
 import { ProgressRing } from "../ui/ProgressRing";
@@ -26,9 +27,9 @@ const STEP_PATHS: Record<CompletenessCriterion, Href> = {
 /** The score and the next step, until the profile is full. */
 export function CompletenessCard({ profile }: { profile: Profile }): ReactElement | null {
   const { t } = useTranslation();
-  const [nextStep] = profile.missingCriteria;
-  const stepCount = (FULL_SCORE - profile.completeness) / POINTS_PER_STEP;
-  if (!nextStep || stepCount === 0) return null;
+  const nextCriterion = getNextCriterion(profile);
+  const remainingStepCount = (FULL_SCORE - profile.completeness) / POINTS_PER_STEP;
+  if (!nextCriterion || remainingStepCount === 0) return null;
 
   return (
     <RowGroup>
@@ -39,9 +40,9 @@ export function CompletenessCard({ profile }: { profile: Profile }): ReactElemen
             label={t("profiles.completeness.label")}
           />
         }
-        title={t("profiles.completeness.title", { count: stepCount })}
-        subtitle={t(`profiles.completeness.steps.${nextStep}`)}
-        onPress={() => router.push(STEP_PATHS[nextStep])}
+        title={t("profiles.completeness.title", { count: remainingStepCount })}
+        subtitle={t(`profiles.completeness.steps.${nextCriterion}`)}
+        onPress={() => router.push(STEP_PATHS[nextCriterion])}
       />
     </RowGroup>
   );

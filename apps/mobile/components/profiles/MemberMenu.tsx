@@ -16,33 +16,37 @@ export function MemberMenu({ userId }: { userId: string }): ReactElement | null 
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { data: profile, error } = useProfileQuery(userId);
-  const [openSheet, setOpenSheet] = useState<"report" | "block" | null>(null);
+  const [openSheetName, setOpenSheetName] = useState<"report" | "block" | null>(null);
   if (!profile || isUnavailableError(error)) return null;
 
-  const closeSheet = (): void => setOpenSheet(null);
+  const closeSheet = (): void => setOpenSheetName(null);
   return (
     <>
       <ShareProfileButton member={profile} />
       <ActionMenu
         actions={[
-          { label: t("profiles.menu.report"), icon: Flag, onPress: () => setOpenSheet("report") },
+          {
+            label: t("profiles.menu.report"),
+            icon: Flag,
+            onPress: () => setOpenSheetName("report"),
+          },
           {
             label: t("profiles.menu.block", { name: profile.name }),
             icon: Ban,
             isDestructive: true,
-            onPress: () => setOpenSheet("block"),
+            onPress: () => setOpenSheetName("block"),
           },
         ]}
       />
       <ReportSheet
-        isOpen={openSheet === "report"}
+        isOpen={openSheetName === "report"}
         onClose={closeSheet}
         targetType="profile"
         targetId={userId}
       />
       <BlockMemberSheet
         member={profile}
-        isOpen={openSheet === "block"}
+        isOpen={openSheetName === "block"}
         onClose={closeSheet}
         onBlocked={goBack}
       />

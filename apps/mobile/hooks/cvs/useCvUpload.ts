@@ -70,7 +70,7 @@ export function useCvUpload(onUploaded: (cv: Upload) => void): CvUpload {
     }
   }
 
-  const upload = useMutation({
+  const uploadMutation = useMutation({
     mutationKey: MUTATION_KEY,
     meta: { isErrorHandled: true },
     mutationFn: ({ attachment }: PreparedCv) => uploadAttachment(attachment),
@@ -81,25 +81,25 @@ export function useCvUpload(onUploaded: (cv: Upload) => void): CvUpload {
     },
   });
 
-  const preparation = useMutation({
+  const prepareMutation = useMutation({
     mutationKey: MUTATION_KEY,
     meta: { isErrorHandled: true },
-    onMutate: () => upload.reset(),
+    onMutate: () => uploadMutation.reset(),
     async mutationFn({ getFile, isPassport }: CvSource) {
       const file = await getFile();
       if (!file) return;
       requireSizeWithinLimit(file);
-      upload.mutate({ attachment: await createAttachment(attachments, file), isPassport });
+      uploadMutation.mutate({ attachment: await createAttachment(attachments, file), isPassport });
     },
   });
 
-  const failedCv = isTransientError(upload.error) ? upload.variables : undefined;
+  const failedCv = isTransientError(uploadMutation.error) ? uploadMutation.variables : undefined;
   return {
-    startUpload: preparation.mutate,
-    isRenderingPassport: preparation.isPending && preparation.variables.isPassport,
+    startUpload: prepareMutation.mutate,
+    isRenderingPassport: prepareMutation.isPending && prepareMutation.variables.isPassport,
     progress,
     cancelUpload,
-    errorMessage: describeError(preparation.error ?? upload.error),
-    retryUpload: failedCv ? () => upload.mutate(failedCv) : null,
+    errorMessage: describeError(prepareMutation.error ?? uploadMutation.error),
+    retryUpload: failedCv ? () => uploadMutation.mutate(failedCv) : null,
   };
 }

@@ -7,8 +7,10 @@ import { CERTIFICATE_MATCH_OPERATIONS } from "../profiles/sections/certification
 import { useApiClient } from "../useApiClient";
 import { useInvalidateQueries } from "../useInvalidateQueries";
 
-/** Saves entries in one request, and resolves to the number of them that were new. */
-export function useImportProfileMutation(): UseMutationResult<number, Error, PreviewEntry[]> {
+/** Saves entries in one request. `addedCount` excludes those that the profile already had. */
+export function useImportProfileMutation(
+  onImported: (addedCount: number) => void,
+): UseMutationResult<number, Error, PreviewEntry[]> {
   const client = useApiClient();
   const invalidateQueries = useInvalidateQueries();
   return useMutation({
@@ -16,6 +18,9 @@ export function useImportProfileMutation(): UseMutationResult<number, Error, Pre
       const { data: result } = await importProfile({ client, body: buildImportBody(entries) });
       return Object.values(result).reduce((sum, { addedCount }) => sum + addedCount, 0);
     },
-    onSuccess: () => invalidateQueries("getProfile", "getMe", ...CERTIFICATE_MATCH_OPERATIONS),
+    onSuccess(addedCount) {
+      invalidateQueries("getProfile", "getMe", "listSuggestions", ...CERTIFICATE_MATCH_OPERATIONS);
+      onImported(addedCount);
+    },
   });
 }

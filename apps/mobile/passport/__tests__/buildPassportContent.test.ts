@@ -30,6 +30,16 @@ it("leaves out an excluded section", () => {
   expect(sections.map(({ name }) => name)).not.toContain("hobbies");
 });
 
+it("puts a graduate's education before their experience", () => {
+  const { sections } = buildContent(createFullProfile({ memberType: "graduate" }));
+
+  expect(sections.slice(0, 3).map(({ name }) => name)).toEqual([
+    "careerGoals",
+    "educations",
+    "experiences",
+  ]);
+});
+
 it("leaves out private certifications by default", () => {
   expect(buildContent(createProfile({ certifications: [medical] })).sections).toEqual([]);
 });
@@ -55,13 +65,13 @@ it("leaves out the email address and phone number on request", () => {
 it("prints a future available-from date", () => {
   const content = buildContent(createProfile({ availableFrom: "2027-04-01" }));
 
-  expect(content.contactDetails).toContain("Available from 1 Apr 2027");
+  expect(content.availability).toBe("Available from 1 Apr 2027");
 });
 
 it("leaves out a past available-from date", () => {
   const content = buildContent(createProfile({ availableFrom: "2026-04-01" }));
 
-  expect(content.contactDetails.join()).not.toContain("Available");
+  expect(content.availability).toBe("");
 });
 
 it("does not call an undated experience present", () => {
@@ -75,7 +85,7 @@ it.each([
   ["expired 14 Jan 2027", { expiryDate: "2027-01-14" }],
   ["issued Aug 2025", { expiryDate: null }],
   ["issued Aug 2025, expiry not stated", { expiryDate: null, isExpiryMissing: true }],
-])("words a certification's validity as %s", (expectedDates, overrides) => {
+])("formats a certification's validity as %s", (expectedDates, overrides) => {
   const profile = createProfile({ certifications: [createCertification(overrides)] });
 
   expect(buildContent(profile).sections).toMatchObject([{ entries: [{ dates: expectedDates }] }]);

@@ -1,4 +1,4 @@
-import { renderParagraphs, renderText } from "../markup";
+import { renderInlineList, renderParagraphs, renderText } from "../markup";
 
 it("isolates the direction of Arabic text", () => {
   expect(renderText("مهندس حفر")).toBe("<bdi>مهندس حفر</bdi>");
@@ -16,4 +16,8 @@ it("turns a line that starts with a dash into a bullet", () => {
 
 it("keeps the sign of a negative number that starts a line", () => {
   expect(renderParagraphs("-40 °C operations")).toContain(">-40 °C operations<");
+});
+
+it("separates a list with semicolons when an item has a comma", () => {
+  expect(renderInlineList(["Health, Safety", "SCADA"])).toContain("Safety</bdi>; <bdi>SCADA");
 });

@@ -7,7 +7,7 @@ const { ink } = lightTheme.colors;
 /** Palatino under its Apple and Windows names. Android and Linux have Noto Serif. */
 const SERIF_FAMILIES = 'Palatino, "Palatino Linotype", "Noto Serif", serif';
 
-/** A book face in black only, under a centred masthead, with the employer first. */
+/** A serif font in black only, under a centred header, with the employer first. */
 export const classicTemplate: PassportTemplate = {
   pageMargin: 54,
 
@@ -20,6 +20,7 @@ export const classicTemplate: PassportTemplate = {
     h1 { font-size: 27pt; font-weight: 400; line-height: 1.15; letter-spacing: 0.02em; }
     .headline { margin-top: 2pt; font-size: 12pt; font-style: italic; }
     .contact-details { margin-top: 5pt; font-size: 9pt; }
+    .availability { font-size: 9pt; font-weight: 700; }
     .photo { width: 60pt; height: 72pt; }
     section { margin-top: 15pt; }
     h2 { display: flex; align-items: baseline; gap: 8pt; margin-bottom: 5pt; font-size: 12.5pt; }

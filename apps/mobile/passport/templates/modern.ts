@@ -4,7 +4,7 @@ import type { PassportTemplate } from "./PassportTemplate";
 
 const { colors, tones } = lightTheme;
 
-/** Inter, ranged left, with the app's violet for the top rule and the headings. */
+/** Inter, left-aligned, with the app's violet for the top border and the headings. */
 export const modernTemplate: PassportTemplate = {
   pageMargin: 46,
 
@@ -19,6 +19,7 @@ export const modernTemplate: PassportTemplate = {
     h1 { font-size: 26pt; line-height: 1.15; letter-spacing: -0.02em; color: ${colors.ink}; }
     .headline { margin-top: 4pt; font-size: 12pt; line-height: 1.35; color: ${tones.primary.foreground}; }
     .contact-details { margin-top: 5pt; font-size: 9pt; }
+    .availability { font-size: 9pt; font-weight: 700; color: ${colors.ink}; }
     .photo { width: 72pt; height: 72pt; border-radius: 50%; }
     section { margin-top: 17pt; }
     h2 {

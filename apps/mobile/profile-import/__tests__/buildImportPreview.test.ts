@@ -31,7 +31,7 @@ it("names an overlong summary, and keeps the headline of the same row", async ()
 
   expect(await previewFiles({ "Profile.csv": csv })).toMatchObject({
     entries: [{ kind: "headline" }],
-    problems: [{ label: "Career goals", reason: "The text is longer than 1000 characters." }],
+    problems: [{ label: "Career goals", reason: "The text is longer than 1,000 characters." }],
   });
 });
 

@@ -7,6 +7,9 @@ it.each([
   ["FULL_PROFESSIONAL", "full_professional"],
   ["Native speaker", "native"],
   ["Non-native, B2", "professional_working"],
+  ["Native, fluent", "native"],
+  ["Intermediate (B2)", "professional_working"],
+  ["Upper-intermediate", "professional_working"],
   ["Getting by", null],
 ])("reads the language level %s as %s", (text, expectedLevel) => {
   expect(parseLanguageLevel(text)).toBe(expectedLevel);

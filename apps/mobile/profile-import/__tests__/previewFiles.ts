@@ -5,7 +5,7 @@ import { buildImportBody } from "../buildImportBody";
 import { buildImportPreview } from "../buildImportPreview";
 import { readImportFiles } from "../readImportFiles";
 
-/** Runs files, given by name, through the importer. `body` is the request with every entry ticked. */
+/** Runs files through the importer. `body` is the request with every entry selected. */
 export async function previewFiles(
   contentByName: Record<string, string | Uint8Array>,
   profile = createProfile(),

@@ -50,11 +50,21 @@ it("names a file that would decompress past 1 MB, and imports the others", async
   });
 });
 
+it("refuses files whose entries are together larger than 1 MB", async () => {
+  const resume = JSON.stringify({ work: [{ name: "Kestrel", summary: "x".repeat(600_000) }] });
+
+  const { problems } = await previewFiles({ "old.json": resume, "new.json": resume });
+
+  expect(problems).toEqual([
+    { location: "old.json, new.json", reason: expect.stringContaining("Import fewer at a time") },
+  ]);
+});
+
 it.each([
   ["export.zip", "is damaged", zipSync({ "Skills.csv": SKILLS_CSV }).slice(0, 40)],
   ["export.zip", "has no profile files", zipSync({ "messages.csv": SKILLS_CSV })],
   ["Positions.xlsx", "Only zip, CSV and JSON", SKILLS_CSV],
-  ["Skills.csv", "limit of 2000 entries", `Name${"\nSCADA".repeat(2_001)}`],
+  ["Skills.csv", "limit of 2,000 entries", `Name${"\nSCADA".repeat(2_001)}`],
 ])("reports of %s: %s", async (fileName, expectedReason, content) => {
   const { problems } = await previewFiles({ [fileName]: content });
 

@@ -36,6 +36,7 @@ export function createProfile(overrides: Partial<Profile> = {}): Profile {
     name: "Eilidh Munro",
     headline: "E&I Technician, moving into offshore wind",
     photoUrl: null,
+    memberType: "professional",
     country: "GB",
     city: "Aberdeen",
     phone: "+44 7700 900123",

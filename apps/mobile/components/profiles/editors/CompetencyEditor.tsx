@@ -4,14 +4,11 @@ import { useTranslation } from "react-i18next";
 import { competencySection } from "../../../hooks/profiles/sections/competencySection";
 import type { FormOf } from "../../../hooks/profiles/sections/SectionDefinition";
 import { COMPETENCY_LEVEL_NAMES } from "../../../utils/profileSections";
-import { PickerField } from "../../forms/PickerField";
+import { ChoiceField } from "../../forms/ChoiceField";
 import { TextField } from "../../forms/TextField";
 import { type EditorProps, SectionEditor } from "./SectionEditor";
 
-const LEVEL_OPTIONS = COMPETENCY_LEVEL_NAMES.map((label, index) => ({
-  value: String(index + 1),
-  label,
-}));
+const LEVEL_OPTIONS = COMPETENCY_LEVEL_NAMES.map((label, index) => ({ value: index + 1, label }));
 
 function CompetencyFields({ form }: { form: FormOf<typeof competencySection> }): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +20,7 @@ function CompetencyFields({ form }: { form: FormOf<typeof competencySection> }):
         label={t("profiles.competency.name")}
         placeholder={t("profiles.competency.namePlaceholder")}
       />
-      <PickerField
+      <ChoiceField
         control={form.control}
         name="level"
         label={t("profiles.editor.level")}

@@ -9,7 +9,7 @@ import { NEW_ENTRY_ID } from "../../../utils/profileSections";
 import { DiscardDraftButton } from "../../forms/DiscardDraftButton";
 import { FormScreen } from "../../layout/FormScreen";
 import { DeleteEntryButton } from "./DeleteEntryButton";
-import { EditorFallback } from "./EditorFallback";
+import { EntryNotFoundScreen } from "./EntryNotFoundScreen";
 
 export type EditorProps = { profile: Profile; entryId: string };
 
@@ -61,15 +61,12 @@ function EntryForm<Entry, Values extends FieldValues, Content>({
 export function SectionEditor<Entry, Values extends FieldValues, Content>(
   props: SectionEditorProps<Entry, Values, Content>,
 ): ReactElement {
-  const { t } = useTranslation();
   const { section, profile, entryId } = props;
   const storedEntry = section.store.findEntry(profile, entryId);
   // The form keeps the entry that it first found: a refetch can move it and a deletion removes it.
   const [entry, setEntry] = useState(storedEntry);
   if (entry === undefined && storedEntry !== undefined) setEntry(storedEntry);
 
-  if (entry === undefined && entryId !== NEW_ENTRY_ID) {
-    return <EditorFallback title={t(`profiles.sections.${section.name}.edit`)} />;
-  }
+  if (entry === undefined && entryId !== NEW_ENTRY_ID) return <EntryNotFoundScreen />;
   return <EntryForm {...props} entry={entry} />;
 }

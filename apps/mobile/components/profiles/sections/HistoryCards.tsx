@@ -8,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../../theme/tokens";
 import { formatDateRange, formatPartialDate } from "../../../utils/partialDate";
+import { formatQualification } from "../../../utils/profileSections";
 import { joinDetails } from "../../../utils/text";
 import { CompanyLogo } from "../../media/CompanyLogo";
 import { ExpandableText } from "../../ui/ExpandableText";
@@ -62,17 +63,20 @@ export function EducationCard({ profile, isOwner }: SectionProps): ReactElement 
   return (
     <SectionCard name="educations" isOwner={isOwner}>
       {profile.educations.map(({ id, school, degree, field, startDate, endDate }) => {
-        const course = [degree, field].filter(Boolean).join(", ");
+        const qualification = formatQualification({ degree, field });
         return (
           <OrganizationRow
             key={id}
             kind="school"
             organizationName={school}
             leading={<IconTile icon={GraduationCap} tone="info" />}
-            title={course || school}
+            title={qualification || school}
             onEdit={isOwner ? () => openEditor("educations", id) : undefined}
           >
-            <DatedSubtitle text={course && school} dates={formatDateRange(startDate, endDate)} />
+            <DatedSubtitle
+              text={qualification && school}
+              dates={formatDateRange(startDate, endDate)}
+            />
           </OrganizationRow>
         );
       })}

@@ -15,7 +15,7 @@ const PEOPLE_LABEL_KEYS = {
 type OrganizationRowProps = Pick<ListRowProps, "title" | "leading" | "children"> & {
   kind: keyof typeof PEOPLE_LABEL_KEYS;
   organizationName: string;
-  /** Without it, the whole row opens the people. */
+  /** Without it, a press on the row opens the list of people too. */
   onEdit?: () => void;
 };
 

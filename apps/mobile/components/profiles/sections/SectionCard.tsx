@@ -1,19 +1,16 @@
 import type { Profile } from "@crewgrid/api-client";
 import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
-import { Children, type ReactElement, type ReactNode, useState } from "react";
+import { Children, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { sizes, spacing } from "../../../theme/tokens";
 import { getEditorPath, type SectionName } from "../../../utils/profileSections";
-import { Button } from "../../ui/Button";
 import { IconButton } from "../../ui/IconButton";
-import { RowGroup } from "../../ui/RowGroup";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
-
-const COLLAPSED_ROW_COUNT = 5;
+import { ExpandableRowGroup } from "../ExpandableRowGroup";
 
 export type SectionProps = { profile: Profile; isOwner: boolean };
 
@@ -40,12 +37,9 @@ export function SectionCard({
   footer,
 }: SectionCardProps): ReactElement | null {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const rows = Children.toArray(children);
-  if (rows.length === 0 && !isOwner) return null;
+  const isEmpty = Children.toArray(children).length === 0;
+  if (isEmpty && !isOwner) return null;
 
-  // The button takes a row itself, so it never hides only one.
-  const isCollapsed = !isExpanded && rows.length > COLLAPSED_ROW_COUNT + 1;
   const addButton = (
     <IconButton
       icon={Plus}
@@ -55,27 +49,20 @@ export function SectionCard({
     />
   );
   return (
-    <RowGroup
+    <ExpandableRowGroup
       title={t(`profiles.sections.${name}.title`)}
       action={isOwner && (action ?? addButton)}
+      footer={footer}
     >
-      {isCollapsed ? rows.slice(0, COLLAPSED_ROW_COUNT) : rows}
-      {rows.length === 0 && (
+      {children}
+      {isEmpty && (
         <Touchable onPress={() => openEditor(name)} style={styles.prompt}>
           <Text variant="label" weight="regular" color="secondary">
             {t(`profiles.sections.${name}.empty`)}
           </Text>
         </Touchable>
       )}
-      {isCollapsed && (
-        <Button
-          variant="text"
-          label={t("profiles.showAll", { count: rows.length })}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
-      {footer}
-    </RowGroup>
+    </ExpandableRowGroup>
   );
 }
 

@@ -33,10 +33,10 @@ export const certificationSection: SectionDefinition<Certification, Values, Cert
   {
     name: "certifications",
     store: createRecordStore<Certification, CertificationContent>("certifications", {
-      list: (profile) => profile.certifications,
-      create: createCertification,
-      update: updateCertification,
-      remove: deleteCertification,
+      listEntries: (profile) => profile.certifications,
+      createRecord: createCertification,
+      updateRecord: updateCertification,
+      deleteRecord: deleteCertification,
     }),
     staleOperations: CERTIFICATE_MATCH_OPERATIONS,
     getEntryName: ({ name }) => name,

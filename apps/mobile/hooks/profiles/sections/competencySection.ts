@@ -12,28 +12,25 @@ import { createUniqueNameSchema } from "./entryRules";
 import { createRecordStore } from "./entryStores";
 import type { SectionDefinition } from "./SectionDefinition";
 
-type Values = { name: string; level: string | null };
-
-const levelSchema = z.string().transform(Number);
+type Values = Pick<Competency, "name" | "level">;
 
 export const competencySection: SectionDefinition<Competency, Values, CompetencyContent> = {
   name: "competencies",
   store: createRecordStore<Competency, CompetencyContent>("competencies", {
-    list: (profile) => profile.competencies,
-    create: createCompetency,
-    update: updateCompetency,
-    remove: deleteCompetency,
+    listEntries: (profile) => profile.competencies,
+    createRecord: createCompetency,
+    updateRecord: updateCompetency,
+    deleteRecord: deleteCompetency,
   }),
   staleOperations: ["listSuggestions"],
   getEntryName: ({ name }) => name,
-  toFormValues: (entry) => ({ name: entry?.name ?? "", level: entry?.level?.toString() ?? null }),
+  toFormValues: (entry) => ({ name: entry?.name ?? "", level: entry?.level ?? null }),
   createSchema: ({ profile, entry }) =>
     z.object({
       name: createUniqueNameSchema(
         profile.competencies.map(({ name }) => name),
         entry?.name,
       ),
-      level:
-        entry?.level === null ? levelSchema.nullable() : createRequiredChoiceSchema(levelSchema),
+      level: entry?.level === null ? z.number().nullable() : createRequiredChoiceSchema(z.number()),
     }),
 };

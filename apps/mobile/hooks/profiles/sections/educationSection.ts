@@ -30,10 +30,10 @@ type Values = PeriodValues & Pick<Education, "school" | "degree" | "field">;
 export const educationSection: SectionDefinition<Education, Values, EducationContent> = {
   name: "educations",
   store: createRecordStore<Education, EducationContent>("educations", {
-    list: (profile) => profile.educations,
-    create: createEducation,
-    update: updateEducation,
-    remove: deleteEducation,
+    listEntries: (profile) => profile.educations,
+    createRecord: createEducation,
+    updateRecord: updateEducation,
+    deleteRecord: deleteEducation,
   }),
   staleOperations: ["listSuggestions"],
   getEntryName: ({ degree, school }) => joinDetails(degree, school),

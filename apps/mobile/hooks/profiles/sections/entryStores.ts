@@ -6,36 +6,38 @@ import type { EntryStore } from "./SectionDefinition";
 type RecordRequest = { client: Client; path: { id: string } };
 
 type RecordOperations<Entry, Content> = {
-  list: (profile: Profile) => Entry[];
-  create: (request: WriteRequest & { body: Content }) => Promise<{ data: Entry }>;
-  update: (request: RecordRequest & { body: Content }) => Promise<{ data: Entry }>;
-  remove: (request: RecordRequest) => Promise<unknown>;
+  listEntries: (profile: Profile) => Entry[];
+  createRecord: (request: WriteRequest & { body: Content }) => Promise<{ data: Entry }>;
+  updateRecord: (request: RecordRequest & { body: Content }) => Promise<{ data: Entry }>;
+  deleteRecord: (request: RecordRequest) => Promise<unknown>;
 };
 
 /** For a section whose entries are records with routes of their own. */
 export function createRecordStore<Entry extends { id: string }, Content>(
   fieldName: keyof Profile,
-  { list, create, update, remove }: RecordOperations<Entry, Content>,
+  { listEntries, createRecord, updateRecord, deleteRecord }: RecordOperations<Entry, Content>,
 ): EntryStore<Entry, Content> {
-  const listOthers = (profile: Profile, id: string): Entry[] =>
-    list(profile).filter((entry) => entry.id !== id);
+  const listOtherEntries = (profile: Profile, id: string): Entry[] =>
+    listEntries(profile).filter((entry) => entry.id !== id);
 
   return {
-    findEntry: (profile, entryId) => list(profile).find(({ id }) => id === entryId),
+    findEntry: (profile, entryId) => listEntries(profile).find(({ id }) => id === entryId),
     getEntryKey: ({ id }) => id,
 
     async saveEntry(body, { profile, entry }, { client, headers }) {
       if (!entry) {
-        const { data } = await create({ client, headers, body });
-        return { [fieldName]: [data, ...listOthers(profile, data.id)] };
+        const { data } = await createRecord({ client, headers, body });
+        return { [fieldName]: [data, ...listOtherEntries(profile, data.id)] };
       }
-      const { data } = await update({ client, path: { id: entry.id }, body });
-      return { [fieldName]: list(profile).map((other) => (other.id === data.id ? data : other)) };
+      const { data } = await updateRecord({ client, path: { id: entry.id }, body });
+      return {
+        [fieldName]: listEntries(profile).map((other) => (other.id === data.id ? data : other)),
+      };
     },
 
     async deleteEntry({ id }, profile, client) {
-      await remove({ client, path: { id } });
-      return { [fieldName]: listOthers(profile, id) };
+      await deleteRecord({ client, path: { id } });
+      return { [fieldName]: listOtherEntries(profile, id) };
     },
   };
 }
@@ -43,7 +45,7 @@ export function createRecordStore<Entry extends { id: string }, Content>(
 /** For a section that is one list field of the profile. An entry's id is its index. */
 export function createListStore<Entry>(
   fieldName: "languages" | "hobbies",
-  list: (profile: Profile) => Entry[],
+  listEntries: (profile: Profile) => Entry[],
   getEntryKey: (entry: Entry) => string,
 ): EntryStore<Entry, Entry> {
   async function saveList(entries: Entry[], client: Client): Promise<Profile> {
@@ -52,19 +54,21 @@ export function createListStore<Entry>(
   }
 
   return {
-    findEntry: (profile, entryId) => list(profile)[Number(entryId)],
+    findEntry: (profile, entryId) => listEntries(profile)[Number(entryId)],
     getEntryKey,
 
     saveEntry(content, { profile, entry }, { client }) {
-      const entries = [...list(profile)];
+      const entries = [...listEntries(profile)];
       const index = entry ? entries.map(getEntryKey).indexOf(getEntryKey(entry)) : -1;
       entries[index === -1 ? entries.length : index] = content;
       return saveList(entries, client);
     },
 
     deleteEntry(entry, profile, client) {
-      const others = list(profile).filter((other) => getEntryKey(other) !== getEntryKey(entry));
-      return saveList(others, client);
+      const otherEntries = listEntries(profile).filter(
+        (other) => getEntryKey(other) !== getEntryKey(entry),
+      );
+      return saveList(otherEntries, client);
     },
   };
 }

@@ -31,10 +31,10 @@ type Values = PeriodValues & Pick<Experience, "title" | "employer" | "companyId"
 export const experienceSection: SectionDefinition<Experience, Values, ExperienceContent> = {
   name: "experiences",
   store: createRecordStore<Experience, ExperienceContent>("experiences", {
-    list: (profile) => profile.experiences,
-    create: createExperience,
-    update: updateExperience,
-    remove: deleteExperience,
+    listEntries: (profile) => profile.experiences,
+    createRecord: createExperience,
+    updateRecord: updateExperience,
+    deleteRecord: deleteExperience,
   }),
   staleOperations: ["listSuggestions"],
   getEntryName: ({ title, employer }) => joinDetails(title, employer),

@@ -22,10 +22,10 @@ type Values = Pick<Training, "name" | "provider" | "date"> & { hours: string };
 export const trainingSection: SectionDefinition<Training, Values, TrainingContent> = {
   name: "trainings",
   store: createRecordStore<Training, TrainingContent>("trainings", {
-    list: (profile) => profile.trainings,
-    create: createTraining,
-    update: updateTraining,
-    remove: deleteTraining,
+    listEntries: (profile) => profile.trainings,
+    createRecord: createTraining,
+    updateRecord: updateTraining,
+    deleteRecord: deleteTraining,
   }),
   getEntryName: ({ name }) => name,
   toFormValues: (entry) => ({

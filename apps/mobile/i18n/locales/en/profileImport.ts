@@ -35,13 +35,17 @@ export const profileImport = {
       "{{count}} items can’t be imported. They are listed at the end, with the reasons.",
     existing: "Already on your profile",
     replacing: "Replaces your current one",
-    tickAll: "Tick all",
-    untickAll: "Untick all",
-    showAll: "Show all {{count}}",
-    chooseAgain: "Choose other files",
+    selectAll: "Tick all",
+    deselectAll: "Untick all",
     submit_zero: "Import",
     submit_one: "Import 1 entry",
     submit_other: "Import {{count}} entries",
+  },
+  discard: {
+    label: "Discard import",
+    title: "Discard this import?",
+    message:
+      "This list and your choices are removed, so you can choose other files. Your profile stays as it is.",
   },
   imported_zero: "Nothing new: your profile already has these entries",
   imported_one: "1 entry added to your profile",
@@ -54,7 +58,7 @@ export const profileImport = {
     educations: "Education",
     certifications: "Certifications",
     trainings: "Training",
-    competencies: "Competencies",
+    competencies: "Skills and competencies",
     languages: "Languages",
     hobbies: "Hobbies",
   },
@@ -86,12 +90,12 @@ export const profileImport = {
   fieldProblem: "The {{field}} {{problem}}",
   fieldProblems: {
     missing: "is missing.",
-    tooLong: "is longer than {{maxLength}} characters.",
+    tooLong: "is longer than {{maxLength, number}} characters.",
     unreadableDate: "“{{text}}” can’t be read. Write it like Mar 2019 or 2019-03.",
     ambiguousDate: "“{{text}}” could be {{first}} or {{second}}. Write the month as a word.",
     beforeStart: "is before the start date.",
     beforeIssue: "is before the issue date.",
-    hours: "must be a whole number from 1 to {{max}}.",
+    hours: "must be a whole number from 1 to {{max, number}}.",
   },
   problems: {
     unsupportedType:
@@ -99,7 +103,9 @@ export const profileImport = {
     archiveTooLarge:
       "This archive is larger than the limit of {{limit}} MB. Unzip it and choose its CSV files.",
     fileTooLarge: "This file is larger than the limit of {{limit}} MB.",
-    tooManyEntries: "This file has more than the limit of {{limit}} entries.",
+    tooManyEntries: "This file has more than the limit of {{limit, number}} entries.",
+    importTooLarge:
+      "Together, the entries are larger than the limit of {{limit}} MB. Import fewer at a time.",
     damagedArchive: "This zip file is damaged or needs a password. Download it again.",
     noProfileFiles:
       "This archive has no profile files, such as Positions.csv. Request the larger data archive from LinkedIn.",

@@ -50,7 +50,7 @@ export const profiles = {
     steps: {
       photo: "Add a photo of yourself",
       headline: "Write a headline",
-      experience: "Add your latest job",
+      experience: "Add your latest job or internship",
       education: "Add your education",
       certification_or_training: "Add a certificate",
       competencies: "List at least three skills",
@@ -109,7 +109,7 @@ export const profiles = {
       add: "Add training",
       edit: "Edit training",
       delete: "Delete training",
-      empty: "Add the courses that you took on the job.",
+      empty: "Add the courses that you took, at work or on your own.",
     },
     competencies: {
       title: "Skills and competencies",

@@ -3,9 +3,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CertificationEditor } from "../../../../../components/certifications/CertificationEditor";
+import { QueryScreen } from "../../../../../components/layout/QueryScreen";
 import { CompetencyEditor } from "../../../../../components/profiles/editors/CompetencyEditor";
-import { EditorFallback } from "../../../../../components/profiles/editors/EditorFallback";
 import { EducationEditor } from "../../../../../components/profiles/editors/EducationEditor";
+import { EntryNotFoundScreen } from "../../../../../components/profiles/editors/EntryNotFoundScreen";
 import { ExperienceEditor } from "../../../../../components/profiles/editors/ExperienceEditor";
 import { GoalEditor } from "../../../../../components/profiles/editors/GoalEditor";
 import { HobbyEditor } from "../../../../../components/profiles/editors/HobbyEditor";
@@ -31,12 +32,12 @@ export default function SectionEditorScreen(): ReactElement {
   const sectionName = sectionNameSchema.safeParse(section).data;
   const profileQuery = useOwnProfileQuery();
 
-  if (!sectionName) return <EditorFallback title={t("profiles.title")} />;
-  if (!profileQuery.data) {
-    return (
-      <EditorFallback title={t(`profiles.sections.${sectionName}.title`)} query={profileQuery} />
-    );
-  }
+  if (!sectionName) return <EntryNotFoundScreen />;
+
   const Editor = EDITORS[sectionName];
-  return <Editor key={entryId} profile={profileQuery.data} entryId={entryId} />;
+  return (
+    <QueryScreen title={t(`profiles.sections.${sectionName}.title`)} query={profileQuery}>
+      {(profile) => <Editor key={entryId} profile={profile} entryId={entryId} />}
+    </QueryScreen>
+  );
 }
