@@ -20,7 +20,16 @@ export function calculateReconnectDelay(failureCount: number): number {
   return maxDelayMs * (0.5 + Math.random() / 2);
 }
 
-/** A WebSocket that replaces a closed or silent connection, from `connect` until `disconnect`. */
+function closeWebSocket(webSocket: WebSocket): void {
+  // A half-open connection can take minutes to report its close, so it is detached first.
+  webSocket.onmessage = null;
+  webSocket.onclose = null;
+  // Android ignores `close` during the handshake, and a socket left open would suppress pushes.
+  webSocket.onopen = () => webSocket.close();
+  webSocket.close();
+}
+
+/** A WebSocket that replaces a closed or half-open connection, from `connect` until `disconnect`. */
 export class ChatSocket {
   private webSocket: WebSocket | null = null;
   private failureCount = 0;
@@ -40,16 +49,14 @@ export class ChatSocket {
     };
     this.webSocket.onmessage = ({ data }) => this.receiveFrame(data);
     this.webSocket.onclose = ({ code }) => this.scheduleReconnection(code);
-    this.awaitResponse();
+    this.startResponseTimeout();
   }
 
   disconnect(): void {
     clearTimeout(this.timer);
     this.isAwaitingResponse = false;
     if (!this.webSocket) return;
-    // A half-open connection can take minutes to report its close, so it is detached first.
-    Object.assign(this.webSocket, { onopen: null, onmessage: null, onclose: null });
-    this.webSocket.close();
+    closeWebSocket(this.webSocket);
     this.webSocket = null;
     this.options.onClose();
   }
@@ -58,7 +65,7 @@ export class ChatSocket {
   sendFrame(frame: ClientFrame): void {
     if (!this.webSocket || this.webSocket.readyState !== this.webSocket.OPEN) return;
     this.webSocket.send(JSON.stringify(frame));
-    this.awaitResponse();
+    this.startResponseTimeout();
   }
 
   private receiveFrame(text: string): void {
@@ -69,8 +76,8 @@ export class ChatSocket {
     if (frame) this.options.onFrame(frame);
   }
 
-  /** The server answers every frame, so silence means that the connection is half-open. */
-  private awaitResponse(): void {
+  /** The server answers every frame, so a timeout means that the connection is half-open. */
+  private startResponseTimeout(): void {
     if (this.isAwaitingResponse) return;
     this.isAwaitingResponse = true;
     this.setTimer(() => this.scheduleReconnection(), RESPONSE_TIMEOUT_MS);

@@ -125,8 +125,9 @@ export function applyFrameToCache(queryClient: QueryClient, frame: ServerFrame):
       if (frame.count > 0) refreshQueries(queryClient, createFilter("listNotifications"));
       break;
     case "error":
-      if (frame.code === "not_allowed")
+      if (frame.code === "not_allowed") {
         refreshQueries(queryClient, createFilter("getConversation"));
+      }
       break;
   }
 }

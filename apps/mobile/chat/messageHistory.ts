@@ -9,7 +9,7 @@ const MAX_CATCH_UP_COUNT = 300;
 
 /**
  * `messages` is newest first, and is complete from `firstSequence` to `lastSequence`. It can also
- * hold later messages that arrived after a gap. A hidden message leaves a hole inside the range.
+ * hold later messages that arrived after a gap. The range skips the sequences of hidden messages.
  */
 export type MessageHistory = {
   messages: ChatMessage[];
@@ -49,7 +49,7 @@ export function addMessage(history: MessageHistory, message: ChatMessage): Messa
   return buildHistory([message, ...otherMessages], history.firstSequence, history.lastSequence);
 }
 
-/** `update` replaces its range of `history`. Of two ranges that do not touch, the newer remains. */
+/** `update` replaces its range of `history`. Of two disjoint ranges, the newer remains. */
 export function mergeHistories(history: MessageHistory, update: MessageHistory): MessageHistory {
   if (update.lastSequence + 1 < history.firstSequence) return history;
   const isDisjoint = history.lastSequence + 1 < update.firstSequence;

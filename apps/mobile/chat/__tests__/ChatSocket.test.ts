@@ -24,7 +24,7 @@ class FakeWebSocket {
   }
 }
 
-function connectSocket() {
+function startHandshake() {
   const webSockets: FakeWebSocket[] = [];
   const callbacks = {
     onOpen: jest.fn(),
@@ -40,9 +40,13 @@ function connectSocket() {
     },
   });
   socket.connect();
-  const webSocket = webSockets[0]!;
-  webSocket.completeHandshake();
-  return { socket, webSocket, webSockets, ...callbacks };
+  return { socket, webSocket: webSockets[0]!, webSockets, ...callbacks };
+}
+
+function connectSocket() {
+  const connection = startHandshake();
+  connection.webSocket.completeHandshake();
+  return connection;
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -119,6 +123,16 @@ describe("ChatSocket", () => {
     jest.runAllTimers();
 
     expect(webSockets).toHaveLength(1);
+  });
+
+  it("closes a connection whose handshake completes after disconnect", () => {
+    const { socket, webSocket } = startHandshake();
+    socket.disconnect();
+    webSocket.close.mockClear();
+
+    webSocket.completeHandshake();
+
+    expect(webSocket.close).toHaveBeenCalled();
   });
 
   it("ignores a frame of an unknown type", () => {

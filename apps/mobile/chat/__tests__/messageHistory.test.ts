@@ -53,7 +53,7 @@ describe("mergeHistories", () => {
     expect(mergeHistories(createRange(1, 3), update)).toEqual(update);
   });
 
-  it("keeps only the newer of two ranges that do not touch", () => {
+  it("keeps only the newer of two disjoint ranges", () => {
     expect(mergeHistories(createRange(1, 3), createRange(5, 6))).toEqual(createRange(5, 6));
     expect(mergeHistories(createRange(5, 6), createRange(1, 3))).toEqual(createRange(5, 6));
   });
@@ -68,7 +68,7 @@ describe("fetchMissedMessages", () => {
     expect(await fetchMissedMessages(createFetchPage(250))).toEqual(createRange(221, 250));
   });
 
-  it("stops after a few pages of a very long absence", async () => {
+  it("stops after 300 missed messages", async () => {
     expect(await fetchMissedMessages(createFetchPage(5_000), 1)).toEqual(createRange(4_671, 5_000));
   });
 

@@ -25,7 +25,7 @@ describe("buildThreadItems", () => {
     expect(listGroupEnds(messages)).toEqual([true, false, true]);
   });
 
-  it("ends a group after a pause of more than five minutes", () => {
+  it("ends a group after an interval of more than five minutes", () => {
     expect(listGroupEnds([createMessage("me", "09:06"), createMessage("me", "09:00")])).toEqual([
       true,
       true,

@@ -7,10 +7,11 @@ import { StyleSheet } from "react-native";
 
 import { useMessageDraft } from "../../hooks/chat/useMessageComposer";
 import { useOutbox } from "../../hooks/chat/useOutbox";
+import { useAge } from "../../hooks/useAge";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { spacing } from "../../theme/tokens";
 import { collapseWhitespace } from "../../utils/text";
-import { formatAge, formatTimeAgo } from "../../utils/time";
+import { formatTimeAgo } from "../../utils/time";
 import { Avatar } from "../media/Avatar";
 import { CountBadge } from "../ui/CountBadge";
 import { Icon } from "../ui/Icon";
@@ -18,7 +19,12 @@ import { Column, Row } from "../ui/Stack";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
-const PREFIX_COLORS = { failed: "error", draft: "primary", own: "secondary" } as const;
+const PREFIX_COLORS = {
+  failed: "error",
+  sending: "warning",
+  draft: "primary",
+  own: "secondary",
+} as const;
 
 type Preview = { prefix?: keyof typeof PREFIX_COLORS; text: string };
 
@@ -26,9 +32,14 @@ type Preview = { prefix?: keyof typeof PREFIX_COLORS; text: string };
 function usePreview({ id, lastMessage, unreadCount }: Conversation): Preview {
   const userId = useCurrentUser().id;
   const [draft] = useMessageDraft(id);
-  const failedMessage = useOutbox(id).pendingMessages.find((message) => message.errorMessage);
-  if (unreadCount === 0 && failedMessage) return { prefix: "failed", text: failedMessage.text };
-  if (unreadCount === 0 && draft.trim()) return { prefix: "draft", text: draft.trim() };
+  const { pendingMessages } = useOutbox(id);
+  if (unreadCount === 0) {
+    const failedMessage = pendingMessages.find((message) => message.errorMessage);
+    const sendingMessage = pendingMessages.at(-1);
+    if (failedMessage) return { prefix: "failed", text: failedMessage.text };
+    if (sendingMessage) return { prefix: "sending", text: sendingMessage.text };
+    if (draft.trim()) return { prefix: "draft", text: draft.trim() };
+  }
   return {
     prefix: lastMessage?.senderId === userId ? "own" : undefined,
     text: lastMessage?.text ?? "",
@@ -39,6 +50,8 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   const { t } = useTranslation();
   const { id, peer, lastMessage, unreadCount } = conversation;
   const { prefix, text } = usePreview(conversation);
+  const age = useAge(lastMessage?.createdAt ?? null);
+  const timeAgo = useAge(lastMessage?.createdAt ?? null, formatTimeAgo);
   const name = peer?.name ?? t("common.deletedMember");
   const prefixText = prefix ? t(`chat.list.prefixes.${prefix}`) : "";
   const previewText = collapseWhitespace(text) || t("chat.photo");
@@ -46,7 +59,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   const labelParts = [
     t("chat.list.conversationWith", { name }),
     isUnread && t("chat.list.unreadCount", { count: unreadCount }),
-    lastMessage && formatTimeAgo(lastMessage.createdAt),
+    timeAgo,
     prefixText + previewText,
   ];
 
@@ -63,11 +76,9 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
           <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
             {name}
           </Text>
-          {lastMessage && (
-            <Text variant="caption" color="secondary">
-              {formatAge(lastMessage.createdAt)}
-            </Text>
-          )}
+          <Text variant="caption" color="secondary">
+            {age}
+          </Text>
         </Row>
         <Row gap="xs">
           {text === "" && <Icon icon={ImageIcon} size={16} color="secondary" />}

@@ -5,14 +5,14 @@ import { Pressable } from "react-native";
 import type { ThreadItem } from "../../chat/threadItems";
 import { createThemedStyles } from "../../theme/createThemedStyles";
 import { formatTime } from "../../utils/time";
-import { RemoteImage, type UploadedImage } from "../media/RemoteImage";
+import { calculateAspectRatio } from "../media/calculateAspectRatio";
+import { RemoteImage } from "../media/RemoteImage";
 import { LinkedText } from "../ui/LinkedText";
 import { Column } from "../ui/Stack";
 import { Text } from "../ui/Text";
 
 export const BUBBLE_RADIUS = 18;
-const MIN_ASPECT_RATIO = 3 / 4;
-const MAX_ASPECT_RATIO = 2;
+const ASPECT_RATIO_BOUNDS = { min: 3 / 4, max: 2 };
 
 export type MessageBubbleProps = {
   item: ThreadItem;
@@ -20,11 +20,6 @@ export type MessageBubbleProps = {
   onOpenActions?: () => void;
   onOpenImage: () => void;
 };
-
-function calculateAspectRatio({ width, height }: UploadedImage): number {
-  const aspectRatio = width && height ? width / height : 1;
-  return Math.min(Math.max(aspectRatio, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
-}
 
 export function MessageBubble({
   item,
@@ -44,14 +39,18 @@ export function MessageBubble({
   }
 
   return (
-    <Column gap="xs" align={isOwn ? "flex-end" : "flex-start"} style={styles.parts}>
+    <Column gap="xs" align={isOwn ? "flex-end" : "flex-start"} style={styles.container}>
       {photo && (
         <RemoteImage
           image={photo}
           label={formatLabel(t("chat.photo"))}
           onPress={onOpenImage}
           onLongPress={onOpenActions}
-          style={[styles.image, { aspectRatio: calculateAspectRatio(photo) }, !text && tailStyle]}
+          style={[
+            styles.image,
+            { aspectRatio: calculateAspectRatio(photo, ASPECT_RATIO_BOUNDS) },
+            !text && tailStyle,
+          ]}
         />
       )}
       {(text !== "" || !photo) && (
@@ -81,7 +80,7 @@ export function MessageBubble({
 }
 
 const useStyles = createThemedStyles(({ colors, radius }) => ({
-  parts: { maxWidth: "80%" },
+  container: { maxWidth: "80%" },
   bubble: {
     maxWidth: "100%",
     paddingHorizontal: 14,

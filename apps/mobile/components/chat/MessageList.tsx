@@ -1,7 +1,3 @@
-import { format } from "date-fns/format";
-import { isThisYear } from "date-fns/isThisYear";
-import { isToday } from "date-fns/isToday";
-import { isYesterday } from "date-fns/isYesterday";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import { type ReactElement, type RefObject, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,36 +13,12 @@ import { createThemedStyles } from "../../theme/createThemedStyles";
 import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";
 import { Column } from "../ui/Stack";
-import { Text } from "../ui/Text";
+import { DayDivider } from "./DayDivider";
 
 disableMaintenanceNotice();
 
-/** Within this distance of the newest message, the list follows new ones. */
-const FOLLOW_DISTANCE = 160;
-
-function DayDivider({ date }: { date: Date | number }): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-
-  function formatDay(): string {
-    if (isToday(date)) return t("chat.thread.today");
-    if (isYesterday(date)) return t("chat.thread.yesterday");
-    return format(date, isThisYear(date) ? "EEEE d MMMM" : "d MMMM yyyy");
-  }
-
-  return (
-    <Text
-      role="heading"
-      aria-level={2}
-      variant="caption"
-      color="secondary"
-      align="center"
-      style={styles.day}
-    >
-      {formatDay()}
-    </Text>
-  );
-}
+/** Up to this scroll offset from the newest message, a new message scrolls into view. */
+const MAX_AUTO_SCROLL_OFFSET = 160;
 
 export type MessageListProps = {
   items: ThreadItem[];
@@ -76,10 +48,10 @@ export function MessageList({ items, history, renderItem }: MessageListProps): R
         renderDay={({ createdAt }) => <DayDivider date={createdAt} />}
         isDayAnimationEnabled={false}
         loadEarlierMessagesProps={{
-          isAvailable: history.hasEarlier && isOnline,
-          isLoading: history.isLoadingEarlier,
+          isAvailable: history.hasEarlierPage && isOnline,
+          isLoading: history.isLoadingEarlierPage,
           isInfiniteScrollEnabled: true,
-          onPress: history.loadEarlier,
+          onPress: history.loadEarlierPage,
         }}
         renderLoadEarlier={({ isLoading, onPress }) => (
           <Button
@@ -96,7 +68,8 @@ export function MessageList({ items, history, renderItem }: MessageListProps): R
           // react-native-web would dismiss the keyboard on the scroll that a new message causes.
           keyboardDismissMode: Platform.OS === "web" ? "none" : "on-drag",
           maintainVisibleContentPosition: isScrolledUp ? { minIndexForVisible: 0 } : undefined,
-          onScroll: ({ contentOffset }) => setIsScrolledUp(contentOffset.y > FOLLOW_DISTANCE),
+          onScroll: ({ contentOffset }) =>
+            setIsScrolledUp(contentOffset.y > MAX_AUTO_SCROLL_OFFSET),
         }}
         renderFooter={() => null}
         renderInputToolbar={() => null}
@@ -118,7 +91,6 @@ export function MessageList({ items, history, renderItem }: MessageListProps): R
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   content: { paddingHorizontal: spacing.lg },
-  day: { paddingTop: spacing.sm, paddingBottom: spacing.md },
   scrollButton: {
     position: "absolute",
     alignSelf: "center",

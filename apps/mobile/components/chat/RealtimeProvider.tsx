@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 
 import { ChatSocketContext, useChatSession } from "../../hooks/chat/useChatSocket";
-import { usePushNavigation, usePushRegistration } from "../../hooks/notifications/usePush";
+import { usePushNavigation } from "../../hooks/notifications/usePushNavigation";
+import { usePushRegistration } from "../../hooks/notifications/usePushRegistration";
 
 /** Owns the signed-in account's socket and push registration. */
 export function RealtimeProvider({ children }: { children: ReactNode }): ReactElement {

@@ -28,9 +28,9 @@ import { useApiClient } from "../useApiClient";
 
 export type MessageHistoryState = {
   query: UseQueryResult<MessageHistory>;
-  hasEarlier: boolean;
-  isLoadingEarlier: boolean;
-  loadEarlier: () => void;
+  hasEarlierPage: boolean;
+  isLoadingEarlierPage: boolean;
+  loadEarlierPage: () => void;
 };
 
 function createPageFetcher(client: Client, id: string): FetchPage {
@@ -71,7 +71,7 @@ export function useMessageHistory(
   });
   const firstSequence = query.data?.firstSequence ?? 1;
 
-  const earlierPage = useMutation({
+  const earlierPageMutation = useMutation({
     mutationFn: () => fetchRange(fetchPage, { limit: PAGE_SIZE, beforeSequence: firstSequence }),
     onSuccess: (range) =>
       queryClient.setQueryData<MessageHistory>(
@@ -80,6 +80,7 @@ export function useMessageHistory(
       ),
   });
 
+  // Closing the conversation discards its earlier pages.
   useEffect(
     () => () => {
       const cachedQuery = queryClient.getQueryCache().find<MessageHistory>({ queryKey });
@@ -91,8 +92,8 @@ export function useMessageHistory(
 
   return {
     query,
-    hasEarlier: firstSequence > 1,
-    isLoadingEarlier: earlierPage.isPending || query.isFetching,
-    loadEarlier: () => earlierPage.mutate(),
+    hasEarlierPage: firstSequence > 1,
+    isLoadingEarlierPage: earlierPageMutation.isPending || query.isFetching,
+    loadEarlierPage: () => earlierPageMutation.mutate(),
   };
 }

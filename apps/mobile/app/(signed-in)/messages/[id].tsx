@@ -2,14 +2,15 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { isUnavailableError } from "../../../api/errors";
+import { getAvailableData } from "../../../api/errors";
 import { ConversationFooter } from "../../../components/chat/ConversationFooter";
-import { ConversationMenu, ConversationTitle } from "../../../components/chat/ConversationHeader";
+import { ConversationMenu } from "../../../components/chat/ConversationMenu";
 import { ConversationThread } from "../../../components/chat/ConversationThread";
+import { ConversationTitle } from "../../../components/chat/ConversationTitle";
 import { MessagesSkeleton } from "../../../components/chat/MessagesSkeleton";
 import { DetailScreen } from "../../../components/layout/DetailScreen";
 import { QueryView } from "../../../components/states/QueryView";
-import { useConversationQuery } from "../../../hooks/chat/useConversations";
+import { useConversationQuery } from "../../../hooks/chat/conversationQueries";
 import { useMessageHistory } from "../../../hooks/chat/useMessageHistory";
 
 export default function ConversationScreen(): ReactElement {
@@ -19,7 +20,7 @@ export default function ConversationScreen(): ReactElement {
   const history = useMessageHistory(id, conversationQuery.data);
 
   const error = conversationQuery.error ?? history.query.error;
-  const conversation = isUnavailableError(error) ? undefined : conversationQuery.data;
+  const conversation = getAvailableData({ data: conversationQuery.data, error });
   // The two requests run in parallel, and share one loading, error and offline state.
   const screenQuery = {
     data: history.query.data && conversation,

@@ -9,7 +9,7 @@ import { DetailScreen } from "../../../components/layout/DetailScreen";
 import { EmptyState } from "../../../components/states/EmptyState";
 import { PagedList } from "../../../components/states/PagedList";
 import { IconButton } from "../../../components/ui/IconButton";
-import { useConversationsQuery } from "../../../hooks/chat/useConversations";
+import { useConversationsQuery } from "../../../hooks/chat/conversationQueries";
 
 export default function MessagesScreen(): ReactElement {
   const { t } = useTranslation();

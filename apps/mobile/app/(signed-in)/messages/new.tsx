@@ -6,7 +6,7 @@ import { MessagesSkeleton } from "../../../components/chat/MessagesSkeleton";
 import { RecipientPicker } from "../../../components/chat/RecipientPicker";
 import { DetailScreen } from "../../../components/layout/DetailScreen";
 import { QueryView } from "../../../components/states/QueryView";
-import { useConversationWithQuery } from "../../../hooks/chat/useConversations";
+import { useConversationWithQuery } from "../../../hooks/chat/conversationQueries";
 
 function ConversationRedirect({ recipientId }: { recipientId: string }): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ export const chat = {
     unreadCount_one: "{{count}} unread message",
     unreadCount_other: "{{count}} unread messages",
     openHint: "Opens the conversation",
-    prefixes: { own: "You: ", draft: "Draft: ", failed: "Not sent: " },
+    prefixes: { own: "You: ", draft: "Draft: ", sending: "Sending: ", failed: "Not sent: " },
     emptyTitle: "No conversations yet",
     emptyMessage: "Catch up with a former crewmate, or ask a recruiter about a job.",
     emptyAction: "Write a message",
@@ -16,7 +16,7 @@ export const chat = {
     connections: "Your connections",
     noConnectionsTitle: "Who do you want to write to?",
     noConnectionsMessage: "Search by name above. Your connections will be listed here.",
-    noMatchesTitle: "Nobody found",
+    noMatchesTitle: "No one found",
     connectionsOnly: "Takes messages from connections only",
   },
   thread: {

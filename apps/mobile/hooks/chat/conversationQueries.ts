@@ -9,7 +9,7 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { useApiClient } from "../useApiClient";
 import { type PagedQuery, usePagedQuery } from "../usePagedQuery";
-import { useRecordCache } from "../useRecordCache";
+import { useRecordQuery } from "../useRecordQuery";
 
 export function useConversationsQuery(): PagedQuery<Conversation> {
   return usePagedQuery(listConversationsOptions({ client: useApiClient() }));
@@ -17,11 +17,7 @@ export function useConversationsQuery(): PagedQuery<Conversation> {
 
 export function useConversationQuery(id: string): UseQueryResult<Conversation> {
   const client = useApiClient();
-  const { findRecord } = useRecordCache(zConversation);
-  return useQuery({
-    ...getConversationOptions({ client, path: { id } }),
-    placeholderData: () => findRecord(id),
-  });
+  return useRecordQuery(getConversationOptions({ client, path: { id } }), zConversation, id);
 }
 
 /** Finds or creates the conversation with a member. A pair has only one, so this is a query. */
