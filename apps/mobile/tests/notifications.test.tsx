@@ -1,5 +1,6 @@
 import { createComment, createPost, followMember } from "@crewgrid/api-client";
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import {
   FakeDevice,
@@ -108,6 +109,28 @@ describe("push", () => {
     device.push.tapNotification("/messages");
 
     expect(await screen.findByText("No conversations yet")).toBeOnTheScreen();
+  });
+
+  it("does not stack a second copy of the current screen for a tapped push", async () => {
+    const { device } = await renderApp(server, { member: await server.createMember() });
+    await pressButton("Messages");
+    await screen.findByText("No conversations yet");
+
+    act(() => device.push.tapNotification("/messages"));
+    await pressButton("Back");
+
+    expect(await screen.findByRole("tab", { name: "Network" })).toBeOnTheScreen();
+  });
+
+  it("returns to the existing tabs for a push that links to Profile", async () => {
+    const { device } = await renderApp(server, { member: await server.createMember() });
+    await pressButton("Messages");
+    await screen.findByText("No conversations yet");
+
+    device.push.tapNotification("/profile");
+    await screen.findByRole("heading", { name: "Profile" });
+
+    expect(router.canDismiss()).toBe(false);
   });
 
   it("points to the system's settings when permission is denied", async () => {

@@ -10,11 +10,10 @@ import { PushPrompt } from "../../components/notifications/PushPrompt";
 import { EmptyState } from "../../components/states/EmptyState";
 import { PagedList } from "../../components/states/PagedList";
 import { IconButton } from "../../components/ui/IconButton";
-import {
-  useMarkNotificationsRead,
-  useNotificationsQuery,
-} from "../../hooks/notifications/useNotifications";
+import { useNotificationsQuery } from "../../hooks/notifications/notificationQueries";
+import { useMarkNotificationsRead } from "../../hooks/notifications/useMarkNotificationsRead";
 import { spacing } from "../../theme/tokens";
+import { openTab } from "../../utils/openTab";
 
 export default function NotificationsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -53,7 +52,7 @@ export default function NotificationsScreen(): ReactElement {
             message={t("notifications.emptyMessage")}
             action={{
               label: t("notifications.emptyAction"),
-              onPress: () => router.dismissTo("/search"),
+              onPress: () => openTab("/search?tab=people"),
             }}
           />
         }

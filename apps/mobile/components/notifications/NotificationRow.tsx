@@ -1,12 +1,13 @@
 import type { Notification } from "@crewgrid/api-client";
-import { type Href, router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useAge } from "../../hooks/useAge";
 import { createThemedStyles } from "../../theme/createThemedStyles";
 import { useTheme } from "../../theme/useTheme";
-import { formatAge, formatTimeAgo } from "../../utils/time";
+import { openNotificationLink } from "../../utils/openNotificationLink";
+import { formatTimeAgo } from "../../utils/time";
 import { Avatar } from "../media/Avatar";
 import { CompanyLogo } from "../media/CompanyLogo";
 import { Icon } from "../ui/Icon";
@@ -17,7 +18,7 @@ import { Touchable } from "../ui/Touchable";
 import { TOPIC_STYLES } from "./topicStyles";
 
 /** The actor or company with the topic's icon on its corner, or the icon alone. */
-function NotificationPicture({ notification }: { notification: Notification }): ReactElement {
+function NotificationAvatar({ notification }: { notification: Notification }): ReactElement {
   const { tones } = useTheme();
   const styles = useStyles();
   const { actor, company, topic } = notification;
@@ -30,7 +31,7 @@ function NotificationPicture({ notification }: { notification: Notification }): 
       ) : (
         <Avatar member={actor} size={48} />
       )}
-      <View style={[styles.topicMark, { backgroundColor: tones[tone].background }]}>
+      <View style={[styles.topicBadge, { backgroundColor: tones[tone].background }]}>
         <Icon icon={icon} size={12} color={tone} isFilled={topic === "likes"} />
       </View>
     </View>
@@ -43,17 +44,19 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps): 
   const { t } = useTranslation();
   const styles = useStyles();
   const { text, excerpt, actor, company, link, createdAt } = notification;
+  const age = useAge(createdAt);
+  const timeAgo = useAge(createdAt, formatTimeAgo);
   const name = actor?.name ?? company?.name ?? "";
   const leadingName = text.startsWith(name) ? name : "";
-  const labelParts = [isNew && t("notifications.new"), text, excerpt, formatTimeAgo(createdAt)];
+  const labelParts = [isNew && t("notifications.new"), text, excerpt, timeAgo];
 
   return (
     <Touchable
       aria-label={labelParts.filter(Boolean).join(", ")}
-      onPress={() => router.push(link as Href)}
+      onPress={() => openNotificationLink(link)}
       style={styles.row}
     >
-      <NotificationPicture notification={notification} />
+      <NotificationAvatar notification={notification} />
       <Column fill style={styles.lines}>
         <Text>
           <Text weight="semibold">{leadingName}</Text>
@@ -65,10 +68,10 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps): 
           </Text>
         ) : null}
         <Text variant="small" color="secondary">
-          {formatAge(createdAt)}
+          {age}
         </Text>
       </Column>
-      {isNew && <View style={styles.newMark} />}
+      {isNew && <View style={styles.unreadDot} />}
     </Touchable>
   );
 }
@@ -81,7 +84,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radius }) => ({
     paddingVertical: spacing.md,
   },
   lines: { gap: 2 },
-  topicMark: {
+  topicBadge: {
     position: "absolute",
     right: -5,
     bottom: -5,
@@ -90,7 +93,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radius }) => ({
     borderWidth: 2,
     borderColor: colors.card,
   },
-  newMark: {
+  unreadDot: {
     marginTop: 6,
     width: 10,
     height: 10,

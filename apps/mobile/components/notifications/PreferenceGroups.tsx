@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 import {
   type DeliveryChannel,
   useSetChannelMutation,
-} from "../../hooks/notifications/useNotificationPreferences";
+} from "../../hooks/notifications/notificationQueries";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { sizes, spacing } from "../../theme/tokens";
 import { Checkbox } from "../ui/Checkbox";

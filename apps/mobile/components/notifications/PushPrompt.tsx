@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { StyleProp, ViewStyle } from "react-native";
 
-import { usePushPermission } from "../../hooks/notifications/usePush";
+import { usePushPermission } from "../../hooks/notifications/usePushPermission";
 import { useAccountValue } from "../../hooks/useAccountValue";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -17,12 +17,18 @@ type PushPromptProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** Offers the system's permission dialog, until the member answers it or declines the offer. */
+/** Offers the system's permission dialog, until the member accepts or declines the offer. */
 export function PushPrompt({ message, style }: PushPromptProps): ReactElement | null {
   const { t } = useTranslation();
   const { permission, requestPermission } = usePushPermission();
   const [isDismissed, setIsDismissed] = useAccountValue("push-prompt-dismissed", false);
   if (permission !== "undetermined" || isDismissed) return null;
+
+  function acceptPrompt(): void {
+    // Android still reports "undetermined" after a first refusal, because it can ask once more.
+    setIsDismissed(true);
+    requestPermission();
+  }
 
   return (
     <Card style={style}>
@@ -43,7 +49,7 @@ export function PushPrompt({ message, style }: PushPromptProps): ReactElement | 
           variant="outline"
           size="small"
           label={t("notifications.push.turnOn")}
-          onPress={requestPermission}
+          onPress={acceptPrompt}
         />
       </Row>
     </Card>

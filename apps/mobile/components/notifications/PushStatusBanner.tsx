@@ -4,7 +4,7 @@ import Smartphone from "lucide-react-native/icons/smartphone";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { usePushPermission } from "../../hooks/notifications/usePush";
+import { usePushPermission } from "../../hooks/notifications/usePushPermission";
 import { usePlatform } from "../../hooks/usePlatform";
 import { Banner } from "../ui/Banner";
 

@@ -5,10 +5,10 @@ import { DetailScreen } from "../../../components/layout/DetailScreen";
 import { ScrollContent } from "../../../components/layout/ScrollContent";
 import { PreferenceGroups } from "../../../components/notifications/PreferenceGroups";
 import { PushStatusBanner } from "../../../components/notifications/PushStatusBanner";
+import { RowsSkeleton } from "../../../components/skeletons/RowsSkeleton";
 import { OfflineNotice } from "../../../components/states/OfflineNotice";
 import { QueryView } from "../../../components/states/QueryView";
-import { RowsSkeleton } from "../../../components/skeletons/RowsSkeleton";
-import { useNotificationPreferencesQuery } from "../../../hooks/notifications/useNotificationPreferences";
+import { useNotificationPreferencesQuery } from "../../../hooks/notifications/notificationQueries";
 
 export default function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();

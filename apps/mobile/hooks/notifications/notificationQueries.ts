@@ -1,5 +1,7 @@
 import {
   listNotificationPreferencesOptions,
+  listNotificationsOptions,
+  type Notification,
   type NotificationPreferences,
   type NotificationTopic,
   updateNotificationPreference,
@@ -8,10 +10,15 @@ import {
 import { type UseMutationResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { useApiClient } from "../useApiClient";
+import { type PagedQuery, usePagedQuery } from "../usePagedQuery";
 import { useRecordCache } from "../useRecordCache";
 import { useToggleMutation } from "../useToggleMutation";
 
 export type DeliveryChannel = "push" | "mail";
+
+export function useNotificationsQuery(): PagedQuery<Notification> {
+  return usePagedQuery(listNotificationsOptions({ client: useApiClient() }));
+}
 
 export function useNotificationPreferencesQuery(): UseQueryResult<NotificationPreferences> {
   return useQuery(listNotificationPreferencesOptions({ client: useApiClient() }));

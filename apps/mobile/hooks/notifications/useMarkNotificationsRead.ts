@@ -1,22 +1,12 @@
-import {
-  listNotificationsOptions,
-  markNotificationsRead,
-  type Notification,
-  zNotification,
-} from "@crewgrid/api-client";
+import { markNotificationsRead, type Notification, zNotification } from "@crewgrid/api-client";
 import { useMutation } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 
 import { useApiClient } from "../useApiClient";
 import { useIsOnline } from "../useIsOnline";
-import { type PagedQuery, usePagedQuery } from "../usePagedQuery";
 import { useRecordCache } from "../useRecordCache";
 import { useUnreadCounts } from "./useUnreadCounts";
-
-export function useNotificationsQuery(): PagedQuery<Notification> {
-  return usePagedQuery(listNotificationsOptions({ client: useApiClient() }));
-}
 
 /**
  * While the screen has focus, marks everything up to the first of `notifications` as read. Returns
