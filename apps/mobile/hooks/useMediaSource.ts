@@ -10,7 +10,7 @@ export type MediaSize = "full" | "thumbnail";
 /** Adds the server's origin and the access token to a media `url`, which is a path. */
 export function useMediaSource(
   url: string | null | undefined,
-  size: MediaSize = "full",
+  size: MediaSize,
 ): ImageSource | undefined {
   const { apiUrl } = usePlatform();
   const accessToken = useAccessToken();

@@ -13,7 +13,7 @@ import type { Attachment } from "../stores/attachments";
 import { useApiClient } from "./useApiClient";
 import { usePlatform } from "./usePlatform";
 
-/** Calling an upload function again is the retry: it skips the files that have already arrived. */
+/** Calling an upload function again is the retry: it skips the files that are already uploaded. */
 export type MediaUpload = {
   uploadAttachment: (attachment: Attachment) => Promise<Upload>;
   uploadAttachments: (attachments: Attachment[]) => Promise<Upload[]>;
@@ -28,7 +28,7 @@ export function useMediaUpload(purpose: MediaPurpose): MediaUpload {
   const client = useApiClient();
   const platform = usePlatform();
   const [progress, setProgress] = useState<number | null>(null);
-  const mediaByAttachmentId = useRef(new Map<string, Upload>());
+  const uploadsByAttachmentId = useRef(new Map<string, Upload>());
   const abortController = useRef<AbortController>(null);
 
   useEffect(() => () => abortController.current?.abort(), []);
@@ -45,7 +45,7 @@ export function useMediaUpload(purpose: MediaPurpose): MediaUpload {
     const formData = await platform.files.createFormData({ ...attachment, uri });
     formData.append("purpose", purpose);
 
-    const { data: media } = await uploadMedia({
+    const { data: upload } = await uploadMedia({
       client,
       signal,
       // The generated serializer would convert React Native's file part to JSON.
@@ -55,20 +55,20 @@ export function useMediaUpload(purpose: MediaPurpose): MediaUpload {
       timeout: FILE_TRANSFER_TIMEOUT_MS,
       onUploadProgress: (event) => reportProgress(event.progress ?? 0),
     });
-    mediaByAttachmentId.current.set(attachment.id, media);
-    return media;
+    uploadsByAttachmentId.current.set(attachment.id, upload);
+    return upload;
   }
 
-  // Files go one at a time, so that a dropped link loses the progress of only one.
+  // Files go one at a time, so that a lost connection discards the progress of only one.
   async function sendFiles(attachments: Attachment[], signal: AbortSignal): Promise<Upload[]> {
-    const uploadedMedia: Upload[] = [];
+    const uploads: Upload[] = [];
     for (const [index, attachment] of attachments.entries()) {
       const reportProgress = (fraction: number): void =>
         setProgress((index + fraction) / attachments.length);
-      const earlierUpload = mediaByAttachmentId.current.get(attachment.id);
-      uploadedMedia.push(earlierUpload ?? (await sendFile(attachment, signal, reportProgress)));
+      const earlierUpload = uploadsByAttachmentId.current.get(attachment.id);
+      uploads.push(earlierUpload ?? (await sendFile(attachment, signal, reportProgress)));
     }
-    return uploadedMedia;
+    return uploads;
   }
 
   function uploadAttachments(attachments: Attachment[]): Promise<Upload[]> {
@@ -78,8 +78,8 @@ export function useMediaUpload(purpose: MediaPurpose): MediaUpload {
   }
 
   async function uploadAttachment(attachment: Attachment): Promise<Upload> {
-    const [media] = await uploadAttachments([attachment]);
-    return media as Upload;
+    const [upload] = await uploadAttachments([attachment]);
+    return upload as Upload;
   }
 
   return {

@@ -7,7 +7,7 @@ import { InitialsImage } from "./InitialsImage";
 const AVATAR_TONES = ["primary", "cyan", "success", "warning", "error", "info"] as const;
 
 export type AvatarProps = {
-  /** `null` stands for a deleted member. */
+  /** `null` for a deleted member. */
   member: { userId: string; name: string; photoUrl?: string | null } | null;
   size?: 32 | 40 | 48 | 72;
 };

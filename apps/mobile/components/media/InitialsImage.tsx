@@ -9,7 +9,7 @@ import { useTheme } from "../../theme/useTheme";
 import { getInitials } from "../../utils/text";
 import { Text } from "../ui/Text";
 
-/** With the data saver on, pictures up to this size, the ones in lists, stay as initials. */
+/** With the data saver on, images up to this size, which lists use, are not downloaded. */
 const MAX_LIST_SIZE = 48;
 
 type InitialsImageProps = {
@@ -20,7 +20,7 @@ type InitialsImageProps = {
   colors: ToneColors;
 };
 
-/** Shows initials until its picture has loaded. Decorative: the name always stands beside it. */
+/** Shows initials until its image has loaded. Decorative: the name is always rendered beside it. */
 export function InitialsImage({
   name,
   url,
@@ -37,7 +37,7 @@ export function InitialsImage({
   const backgroundColor = isLoaded ? theme.colors.paper : colors.background;
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
-      {/* Inset behind a picture, so that its antialiased edge shows no light fringe. */}
+      {/* Inset behind the image, so that its antialiased edge shows no light fringe. */}
       <View style={[styles.layer, { inset: isLoaded ? 1 : 0, borderRadius, backgroundColor }]} />
       {!isLoaded && (
         <Text

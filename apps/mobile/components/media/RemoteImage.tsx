@@ -1,27 +1,23 @@
 import { Image } from "expo-image";
 import ImageDown from "lucide-react-native/icons/image-down";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
-import { useMediaSource } from "../../hooks/useMediaSource";
-import { usePreferences } from "../../hooks/usePreferences";
+import { useImageRequest } from "../../hooks/media/useImageRequest";
+import { type MediaSize, useMediaSource } from "../../hooks/useMediaSource";
 import { createThemedStyles } from "../../theme/createThemedStyles";
 import { Badge } from "../ui/Badge";
 import { Touchable } from "../ui/Touchable";
+import type { ImageSize } from "./calculateAspectRatio";
 
-export type UploadedImage = {
-  url: string;
-  blurhash?: string | null;
-  width?: number | null;
-  height?: number | null;
-};
+export type UploadedImage = ImageSize & { url: string; blurhash?: string | null };
 
 type RemoteImageProps = {
   image: UploadedImage;
   label: string;
-  variant?: "thumbnail" | "full";
+  variant?: MediaSize;
   onPress?: () => void;
   onLongPress?: () => void;
   /** Must reserve the image's space, with a height or an aspect ratio. */
@@ -40,40 +36,31 @@ export function RemoteImage({
   const { t } = useTranslation();
   const styles = useStyles();
   const source = useMediaSource(image.url, variant);
-  const { isDataSaverEnabled } = usePreferences();
-  // These hold URLs, not flags, so that a recycled list cell starts afresh for its next image.
-  const [requestedUrl, setRequestedUrl] = useState<string>();
-  const [failedUrl, setFailedUrl] = useState<string>();
-  const hasFailed = failedUrl === image.url;
-  const isWaitingForPress = hasFailed || (isDataSaverEnabled && requestedUrl !== image.url);
+  const { status, requestImage, reportFailure } = useImageRequest(image.url);
 
-  function loadImage(): void {
-    setFailedUrl(undefined);
-    setRequestedUrl(image.url);
-  }
-
-  const picture = (
+  const imageElement = (
     <Image
-      source={isWaitingForPress ? null : source}
+      source={status === "requested" ? source : null}
       placeholder={image.blurhash ? { blurhash: image.blurhash } : null}
       placeholderContentFit="cover"
       recyclingKey={image.url}
       accessibilityLabel=""
-      onError={() => setFailedUrl(image.url)}
+      onError={reportFailure}
       style={StyleSheet.absoluteFill}
     />
   );
 
-  if (isWaitingForPress) {
+  if (status !== "requested") {
+    const hasFailed = status === "failed";
     const prompt = t(hasFailed ? "common.images.tapToRetry" : "common.images.tapToLoad");
     return (
       <Touchable
         aria-label={t("common.labelWithValue", { label, value: prompt })}
-        onPress={loadImage}
+        onPress={requestImage}
         onLongPress={onLongPress}
         style={[styles.frame, style]}
       >
-        {picture}
+        {imageElement}
         <Badge label={prompt} icon={hasFailed ? RotateCw : ImageDown} />
       </Touchable>
     );
@@ -85,11 +72,11 @@ export function RemoteImage({
       onLongPress={onLongPress}
       style={[styles.frame, style]}
     >
-      {picture}
+      {imageElement}
     </Touchable>
   ) : (
     <View accessible role="img" aria-label={label} style={[styles.frame, style]}>
-      {picture}
+      {imageElement}
     </View>
   );
 }
