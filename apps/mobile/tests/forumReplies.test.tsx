@@ -51,7 +51,7 @@ it("counts a sent reply", async () => {
   expect(screen.getByRole("heading", { name: "2 replies" })).toBeOnTheScreen();
 });
 
-it("turns to newest first to show a reply sent to a thread whose end is not loaded", async () => {
+it("switches to newest first when a reply is sent before the last page is loaded", async () => {
   await openThreadWithReplies(70);
 
   await sendReply("Reply 71");

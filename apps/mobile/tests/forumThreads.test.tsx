@@ -14,12 +14,6 @@ import {
 
 const server = setUpServer();
 
-async function openOwnThread(overrides = {}) {
-  const author = await server.createMember();
-  const thread = await addThread(author, overrides);
-  await renderApp(server, { member: author, path: `/forum/threads/${thread.id}` });
-}
-
 it("lists a category with its thread count and latest thread", async () => {
   const member = await server.createMember();
   await addThread(member, { category: "exploration" });
@@ -102,7 +96,7 @@ it("lets its author edit a thread", async () => {
   expect(await screen.findByRole("heading", { name: "Boiler cracks" })).toBeOnTheScreen();
 });
 
-it("drops a deleted thread from its category", async () => {
+it("removes a deleted thread from its category", async () => {
   const member = await server.createMember();
   await addThread(member, { category: "water_utilities", title: "Algal blooms" });
   await renderApp(server, { member, path: "/forum/categories/water_utilities" });
@@ -116,7 +110,9 @@ it("drops a deleted thread from its category", async () => {
 });
 
 it("opens a link in a thread on a press", async () => {
-  await openOwnThread({ body: "Read https://guides.example/wind first." });
+  const member = await server.createMember();
+  const thread = await addThread(member, { body: "Read https://guides.example/wind first." });
+  await renderApp(server, { member, path: `/forum/threads/${thread.id}` });
 
   await pressControl("link", "https://guides.example/wind");
 

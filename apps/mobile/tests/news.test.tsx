@@ -86,7 +86,7 @@ it("starts a post with an item's title and exact link", async () => {
 
   await pressButton("Share in a post");
 
-  expect((await screen.findByLabelText("Post text")).props.value).toBe(
+  expect(await screen.findByLabelText("Post text")).toHaveDisplayValue(
     `${HEADLINE}\n${ARTICLE_URL}`,
   );
 });

@@ -145,7 +145,7 @@ it("starts from the text in its link", async () => {
   expect(await screen.findByLabelText("Post text")).toHaveDisplayValue("Worth a read");
 });
 
-it("disables Post with the reason when the link drops", async () => {
+it("disables Post with the reason when the device goes offline", async () => {
   const { device } = await openComposer();
   await fillField("Post text", "Half written");
 

@@ -65,7 +65,7 @@ describe("the feed", () => {
     expect(await screen.findByText(POST_TEXT)).toBeOnTheScreen();
   });
 
-  it("drops a post that its author deletes on the post's screen", async () => {
+  it("removes a post that its author deletes on the post's screen", async () => {
     const { author } = await createAuthorWithPost();
     await renderApp(server, { member: author });
     await pressButton("0 comments");
@@ -115,7 +115,7 @@ describe("likes", () => {
 });
 
 describe("comments", () => {
-  it("empties the box once the comment is sent", async () => {
+  it("clears the input once the comment is sent", async () => {
     await openPostAsReader();
 
     await fillField("Add a comment", "Which choke did you use?");

@@ -1,3 +1,4 @@
+import { createPost, type Project } from "@crewgrid/api-client";
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { addProject } from "../../../tests/support/community";
@@ -13,12 +14,13 @@ import {
 const server = setUpServer();
 let member: TestMember;
 let otherOwner: TestMember;
+let otherProject: Project;
 
 beforeAll(async () => {
   member = await server.createMember();
   otherOwner = await server.createMember();
   await addProject(member, { title: "Cable study", category: "technology" });
-  await addProject(otherOwner, { title: "Mooring study", status: "planning" });
+  otherProject = await addProject(otherOwner, { title: "Mooring study", status: "planning" });
 });
 
 function expectOnlyProject(expectedTitle: string) {
@@ -57,16 +59,29 @@ it("lists a member's projects on their profile", async () => {
   await expectOnlyProject("Mooring study");
 });
 
-it("leads from a post to the project that the Composer linked, which lists the post", async () => {
+it("shows the project that the Composer linked on the post", async () => {
   await renderApp(server, { member });
   await pressButton("New post");
   await fillField("Post text", "First results are in.");
+
   await pressButton("Link a project");
   await pressButton(/Cable study/);
   await pressButton("Post");
 
-  await pressButton("Project: Cable study");
-  await screen.findByRole("heading", { name: "Cable study" });
+  expect(await screen.findByRole("button", { name: "Project: Cable study" })).toBeOnTheScreen();
+});
 
-  expect(await screen.findByText("First results are in.")).toBeOnTheScreen();
+it("lists a post on the project that it links to", async () => {
+  const body = { text: "Chain tests start on Monday.", category: "upstream" } as const;
+  const { client } = otherOwner;
+  const { data: post } = await createPost({
+    client,
+    body: { ...body, projectId: otherProject.id },
+  });
+  await renderApp(server, { member, path: `/posts/${post.id}` });
+
+  await pressButton("Project: Mooring study");
+  await screen.findByRole("heading", { name: "Mooring study" });
+
+  expect(await screen.findByText(body.text)).toBeOnTheScreen();
 });

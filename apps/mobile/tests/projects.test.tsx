@@ -43,7 +43,7 @@ it("lets its owner change a project's status", async () => {
   expect(screen.getByText("Completed")).toBeOnTheScreen();
 });
 
-it("drops a deleted project from the list", async () => {
+it("removes a deleted project from the list", async () => {
   await openProjectAsOwner();
 
   await pressButton("Project options");

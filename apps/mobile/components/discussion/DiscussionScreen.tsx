@@ -2,7 +2,7 @@ import type { FlashListRef } from "@shopify/flash-list";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 
-import { isUnavailableError } from "../../api/errors";
+import { getAvailableData } from "../../api/errors";
 import type { PagedQuery } from "../../hooks/usePagedQuery";
 import { DetailScreen } from "../layout/DetailScreen";
 import { RowsSkeleton } from "../skeletons/RowsSkeleton";
@@ -23,7 +23,7 @@ type DiscussionScreenProps<Topic, Entry> = {
   emptyMessage: string;
 };
 
-/** A post with its comments, or a thread with its replies, above the box that adds one. */
+/** A post with its comments, or a thread with its replies, above the composer that adds one. */
 export function DiscussionScreen<Topic, Entry extends { id: string }>({
   title,
   topicQuery,
@@ -37,7 +37,7 @@ export function DiscussionScreen<Topic, Entry extends { id: string }>({
   const listRef = useRef<FlashListRef<Entry>>(null);
   const [createdId, setCreatedId] = useState<string>();
   const createdIndex = entriesQuery.data?.items.findIndex(({ id }) => id === createdId) ?? -1;
-  const canAddEntry = topicQuery.data !== undefined && !isUnavailableError(topicQuery.error);
+  const canAddEntry = getAvailableData(topicQuery) !== undefined;
 
   useEffect(() => {
     if (createdIndex < 0) return;

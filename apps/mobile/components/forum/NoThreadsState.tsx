@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "../states/EmptyState";
 
-/** It has no action of its own, because every list of threads stands beside "Start a thread". */
+/** Has no action, because every screen that lists threads already offers "Start a thread". */
 export function NoThreadsState({ q }: { q?: string }): ReactElement {
   const { t } = useTranslation();
   return q ? (

@@ -16,17 +16,17 @@ import { Card } from "../ui/Card";
 import { Column, Row } from "../ui/Stack";
 import { Text } from "../ui/Text";
 
-type ThreadCardProps = { thread: ForumThread; showsCategory: boolean };
+type ThreadCardProps = { thread: ForumThread; hasCategoryBadge: boolean };
 
-export function ThreadCard({ thread, showsCategory }: ThreadCardProps): ReactElement {
+export function ThreadCard({ thread, hasCategoryBadge }: ThreadCardProps): ReactElement {
   const { t } = useTranslation();
   const age = useAge(thread.lastActivityAt);
   return (
     <Card onPress={() => router.push(`/forum/threads/${thread.id}`)} style={styles.card}>
       {thread.hidden && <HiddenBanner />}
-      {(showsCategory || thread.answer) && (
+      {(hasCategoryBadge || thread.answer) && (
         <Row wrap gap="sm">
-          {showsCategory && <CategoryBadge category={thread.category} />}
+          {hasCategoryBadge && <CategoryBadge category={thread.category} />}
           {thread.answer && (
             <Badge tone="success" icon={CircleCheck} label={t("forum.answer.answered")} />
           )}

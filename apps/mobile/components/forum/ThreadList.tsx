@@ -15,7 +15,7 @@ export function ThreadList({
       query={threadsQuery}
       header={header}
       getKey={(thread) => thread.id}
-      renderItem={(thread) => <ThreadCard thread={thread} showsCategory={!filter.category} />}
+      renderItem={(thread) => <ThreadCard thread={thread} hasCategoryBadge={!filter.category} />}
       emptyState={<NoThreadsState q={filter.q} />}
     />
   );

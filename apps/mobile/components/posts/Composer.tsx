@@ -32,19 +32,19 @@ export function Composer(source: PostSource): ReactElement {
   const goBack = useGoBack();
   const { playSuccess } = useHaptics();
   const { pickImages, isPicking, isPermissionDenied, openSettings } = useImagePicker();
-  const isEditing = source.post !== undefined;
+  const isEdit = source.post !== undefined;
   const { form, submit, isSubmitting, upload } = usePostForm(source, () => {
     playSuccess();
-    showSuccessToast(t(isEditing ? "posts.composer.updated" : "posts.composer.published"));
+    showSuccessToast(t(isEdit ? "posts.composer.updated" : "posts.composer.published"));
     goBack();
   });
   const { control } = form;
   const text = useWatch({ control, name: "text" });
   const { field: photos, fieldState: photosState } = useController({ control, name: "imageUrls" });
-  const freeSlotCount = MAX_POST_IMAGES - photos.value.length;
+  const remainingPhotoCount = MAX_POST_IMAGES - photos.value.length;
 
   async function addPhotos(): Promise<void> {
-    const attachments = await pickImages(freeSlotCount);
+    const attachments = await pickImages(remainingPhotoCount);
     photos.onChange([...form.getValues("imageUrls"), ...attachments]);
     // A photo resolves the error of an empty post, which belongs to the text field.
     if (form.getFieldState("text").invalid) await form.trigger("text");
@@ -57,12 +57,12 @@ export function Composer(source: PostSource): ReactElement {
         size="small"
         icon={ImagePlus}
         label={
-          freeSlotCount > 0
+          remainingPhotoCount > 0
             ? t("posts.composer.addPhotos")
             : t("posts.composer.photoLimit", { maxCount: MAX_POST_IMAGES })
         }
         isLoading={isPicking}
-        isDisabled={freeSlotCount === 0 || isSubmitting}
+        isDisabled={remainingPhotoCount === 0 || isSubmitting}
         onPress={() => void addPhotos()}
       />
       <CharacterCount text={text} maxLength={MAX_POST_LENGTH} />
@@ -71,9 +71,9 @@ export function Composer(source: PostSource): ReactElement {
 
   return (
     <FormScreen
-      title={t(isEditing ? "posts.edit" : "posts.composer.title")}
-      actions={<DiscardDraftButton form={form} isSubmitting={isSubmitting} isEdit={isEditing} />}
-      submitLabel={t(isEditing ? "common.save" : "posts.composer.submit")}
+      title={t(isEdit ? "posts.menuLabels.edit" : "posts.composer.title")}
+      actions={<DiscardDraftButton form={form} isSubmitting={isSubmitting} isEdit={isEdit} />}
+      submitLabel={t(isEdit ? "common.save" : "posts.composer.submit")}
       onSubmit={submit}
       isSubmitting={isSubmitting}
       isSubmitDisabled={isPicking}

@@ -43,7 +43,7 @@ export function Feed(): ReactElement {
             message={t("posts.feed.emptyMessage")}
             action={{
               label: t("posts.feed.findPeople"),
-              onPress: () => router.navigate("/search"),
+              onPress: () => router.navigate("/search?tab=people"),
             }}
           />
         }

@@ -11,7 +11,7 @@ export function NoPostsState({
   authorId,
   projectId,
   isCompact,
-}: PostFilter & { isCompact: boolean }): ReactElement {
+}: PostFilter & { isCompact?: boolean }): ReactElement {
   const { t } = useTranslation();
   const isOwnList = useCurrentUser().id === authorId;
   const authorMessage = t(isOwnList ? "posts.list.emptyOwn" : "posts.list.emptyAuthor");

@@ -49,7 +49,7 @@ export function PostActions({ post, onComment }: PostActionsProps): ReactElement
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const shareLink = useShareLink();
-  const showsCategoryName = !useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowWindow();
   const likeMutation = useLikeMutation(post.id);
 
   function toggleLike(): void {
@@ -78,12 +78,12 @@ export function PostActions({ post, onComment }: PostActionsProps): ReactElement
         onPress={() => shareLink(`/posts/${post.id}`)}
       />
       <Row fill justify="flex-end">
-        {showsCategoryName ? (
-          <CategoryBadge category={post.category} />
-        ) : (
+        {isNarrowWindow ? (
           <View accessible role="img" aria-label={getCategoryName(post.category)}>
             <IconTile size={28} {...CATEGORY_STYLES[post.category]} />
           </View>
+        ) : (
+          <CategoryBadge category={post.category} />
         )}
       </Row>
     </Row>
@@ -93,7 +93,6 @@ export function PostActions({ post, onComment }: PostActionsProps): ReactElement
 // The negative margins align the icons, not their larger touch targets, with the card's content.
 const styles = StyleSheet.create({
   row: { marginLeft: -spacing.sm, marginVertical: -10 },
-
   action: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

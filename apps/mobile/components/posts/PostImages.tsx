@@ -31,7 +31,7 @@ export function PostImages({ images }: { images: Image[] }): ReactElement {
   return (
     <View style={[styles.grid, { aspectRatio }]}>
       {columns.map((column, columnIndex) => (
-        <View key={columnIndex} style={{ flex: column.weight, gap: GAP }}>
+        <View key={columnIndex} style={{ flex: column.flex, gap: GAP }}>
           {column.images.map(renderImage)}
         </View>
       ))}

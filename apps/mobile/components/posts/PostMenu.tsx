@@ -23,13 +23,7 @@ export function PostMenu({ post, onDeleted }: PostMenuProps): ReactElement {
       targetType="post"
       targetId={post.id}
       authorId={post.authorId}
-      labels={{
-        menu: t("posts.options"),
-        edit: t("posts.edit"),
-        delete: t("posts.delete"),
-        deleteTitle: t("posts.deleteTitle"),
-        deleteMessage: t("posts.deleteMessage"),
-      }}
+      labels={t("posts.menuLabels", { returnObjects: true })}
       extraActions={[
         { label: t("posts.share"), icon: Share, onPress: () => shareLink(`/posts/${post.id}`) },
       ]}

@@ -31,7 +31,7 @@ export function ProjectFooter({
   const [isLeaving, setIsLeaving] = useState(false);
   const isCompleted = status === "completed";
 
-  function announceJoin(): void {
+  function showJoinSuccess(): void {
     playSuccess();
     showSuccessToast(t("projects.join.done"));
   }
@@ -51,7 +51,7 @@ export function ProjectFooter({
           label={t("projects.join.action")}
           isLoading={joinMutation.isPending}
           isDisabled={!isOnline}
-          onPress={() => joinMutation.mutate(undefined, { onSuccess: announceJoin })}
+          onPress={() => joinMutation.mutate(undefined, { onSuccess: showJoinSuccess })}
         />
       ) : (
         <Row gap="md">

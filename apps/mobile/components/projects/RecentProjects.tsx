@@ -5,18 +5,19 @@ import { useTranslation } from "react-i18next";
 
 import { useRecentProjectsQuery } from "../../hooks/projects/projectQueries";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
+import { openTab } from "../../utils/openTab";
 import { QueryView } from "../states/QueryView";
 import { Button } from "../ui/Button";
 import { ListRow } from "../ui/ListRow";
 import { RowGroup } from "../ui/RowGroup";
 import { ProjectRow } from "./ProjectRow";
 
-/** A profile's projects. An empty section invites its owner, and is hidden from everyone else. */
+/** A profile's projects. Only the profile's owner sees an empty section. */
 export function RecentProjects({ memberId }: { memberId: string }): ReactElement | null {
   const { t } = useTranslation();
   const isOwnProfile = useCurrentUser().id === memberId;
   const projectsQuery = useRecentProjectsQuery(memberId);
-  // Many profiles have no projects, so a skeleton would promise a section that never comes.
+  // Many profiles have no projects, so a skeleton would often disappear and shift the layout.
   if (projectsQuery.isPending) return null;
 
   const seeAllButton = projectsQuery.hasNextPage && (
@@ -46,7 +47,7 @@ export function RecentProjects({ memberId }: { memberId: string }): ReactElement
                 icon={FolderKanban}
                 title={t("projects.list.find")}
                 subtitle={t("projects.list.emptyOwnMessage")}
-                onPress={() => router.navigate("/community?tab=projects")}
+                onPress={() => openTab("/community?tab=projects")}
               />
             )}
           </RowGroup>

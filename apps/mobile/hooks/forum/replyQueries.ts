@@ -2,22 +2,18 @@ import {
   createReply,
   deleteReply,
   type ForumReply,
-  listRepliesOptions,
   updateReply,
   zForumReply,
   zForumThread,
 } from "@crewgrid/api-client";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
-import { useState } from "react";
 import { z } from "zod";
 
 import { t } from "../../i18n";
 import { createRequiredTextSchema } from "../../utils/validation";
 import { useApiClient } from "../useApiClient";
 import { type ApiForm, useApiForm } from "../useApiForm";
-import { useInsertListItem } from "../useInsertListItem";
 import { useInvalidateQueries } from "../useInvalidateQueries";
-import { type PagedQuery, usePagedQuery } from "../usePagedQuery";
 import { useRecordCache } from "../useRecordCache";
 
 export const MAX_REPLY_LENGTH = 10_000;
@@ -27,36 +23,6 @@ const replySchema = z.object({
 });
 
 type ReplyForm = ApiForm<z.infer<typeof replySchema>>;
-
-type ReplyList = {
-  repliesQuery: PagedQuery<ForumReply>;
-  isNewestFirst: boolean;
-  reverseOrder: () => void;
-  insertReply: (reply: ForumReply) => void;
-};
-
-export function useReplyList(threadId: string): ReplyList {
-  const client = useApiClient();
-  const insertListItem = useInsertListItem();
-  const [isNewestFirst, setIsNewestFirst] = useState(false);
-  const getOptions = (newestFirst: boolean): ReturnType<typeof listRepliesOptions> =>
-    listRepliesOptions({ client, path: { id: threadId }, query: { newestFirst } });
-  const repliesQuery = usePagedQuery(getOptions(isNewestFirst));
-
-  function insertReply(reply: ForumReply): void {
-    // The end of a long thread is not loaded, so its list turns round to start with the new reply.
-    const newestFirst = isNewestFirst || repliesQuery.hasNextPage;
-    insertListItem(getOptions(newestFirst), reply, newestFirst ? "start" : "end");
-    setIsNewestFirst(newestFirst);
-  }
-
-  return {
-    repliesQuery,
-    isNewestFirst,
-    reverseOrder: () => setIsNewestFirst(!isNewestFirst),
-    insertReply,
-  };
-}
 
 export function useNewReplyForm(
   threadId: string,

@@ -9,17 +9,13 @@ import {
   setThreadAnswer,
   zForumThread,
 } from "@crewgrid/api-client";
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import { useMutation, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
 
 import { useApiClient } from "../useApiClient";
 import { useInvalidateQueries } from "../useInvalidateQueries";
 import { type PagedQuery, usePagedQuery } from "../usePagedQuery";
 import { useRecordCache } from "../useRecordCache";
+import { useRecordQuery } from "../useRecordQuery";
 
 export type ThreadFilter = { q: string; category?: Category };
 
@@ -31,15 +27,12 @@ export function useThreadsQuery(filter: ThreadFilter): PagedQuery<ForumThread> {
   return usePagedQuery(listThreadsOptions({ client: useApiClient(), query: filter }));
 }
 
-/** Starts from the copy in any cached list, so that the thread opens without a request. */
 export function useThreadQuery(id: string): UseQueryResult<ForumThread> {
-  const client = useApiClient();
-  const { findRecord } = useRecordCache(zForumThread);
-  return useQuery({
-    ...getThreadOptions({ client, path: { id } }),
-    initialData: () => findRecord(id),
-    initialDataUpdatedAt: 0,
-  });
+  return useRecordQuery(
+    getThreadOptions({ client: useApiClient(), path: { id } }),
+    zForumThread,
+    id,
+  );
 }
 
 export function useDeleteThreadMutation(

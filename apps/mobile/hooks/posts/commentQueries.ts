@@ -26,8 +26,8 @@ const commentSchema = z.object({
 
 type CommentForm = ApiForm<z.infer<typeof commentSchema>>;
 
-/** A new comment joins the loaded pages at once, so its own page repeats it when that arrives. */
-function keepLastCopies(comments: Comment[]): Comment[] {
+/** A new comment is appended to the loaded pages, so a page that loads later can repeat it. */
+function deduplicateComments(comments: Comment[]): Comment[] {
   const lastIndexes = new Map(comments.map(({ id }, index) => [id, index]));
   return comments.filter(({ id }, index) => lastIndexes.get(id) === index);
 }
@@ -37,7 +37,7 @@ export function useCommentsQuery(postId: string): PagedQuery<Comment> {
     listCommentsOptions({ client: useApiClient(), path: { id: postId } }),
   );
   return query.data
-    ? { ...query, data: { ...query.data, items: keepLastCopies(query.data.items) } }
+    ? { ...query, data: { ...query.data, items: deduplicateComments(query.data.items) } }
     : query;
 }
 

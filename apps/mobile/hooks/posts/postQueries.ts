@@ -8,16 +8,12 @@ import {
   unlikePost,
   zPost,
 } from "@crewgrid/api-client";
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import { useMutation, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
 
 import { useApiClient } from "../useApiClient";
 import { type PagedQuery, usePagedQuery } from "../usePagedQuery";
 import { useRecordCache } from "../useRecordCache";
+import { useRecordQuery } from "../useRecordQuery";
 import { useToggleMutation } from "../useToggleMutation";
 
 const RECENT_POST_COUNT = 3;
@@ -37,15 +33,8 @@ export function useRecentPostsQuery(filter: PostFilter): PagedQuery<Post> {
   return usePostsQuery(filter, RECENT_POST_COUNT);
 }
 
-/** Starts from the copy in any cached list, so that the post opens without a request. */
 export function usePostQuery(id: string): UseQueryResult<Post> {
-  const client = useApiClient();
-  const { findRecord } = useRecordCache(zPost);
-  return useQuery({
-    ...getPostOptions({ client, path: { id } }),
-    initialData: () => findRecord(id),
-    initialDataUpdatedAt: 0,
-  });
+  return useRecordQuery(getPostOptions({ client: useApiClient(), path: { id } }), zPost, id);
 }
 
 export function useLikeMutation(id: string): UseMutationResult<unknown, Error, boolean> {

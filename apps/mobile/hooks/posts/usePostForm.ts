@@ -58,7 +58,7 @@ export function usePostForm(
       category: post?.category ?? profile?.categories[0] ?? null,
       projectId: post?.projectId ?? projectId ?? null,
     },
-    // A prefilled post has its own draft, so that it neither shows nor replaces the plain one.
+    // A prefilled post has its own draft, so that it neither shows nor replaces the default draft.
     draftKey: ["post", post?.id, projectId, text].join(":"),
     send: async (values, { headers }) => {
       const body = { ...values, imageUrls: await upload.uploadPhotos(values.imageUrls) };

@@ -27,7 +27,7 @@ export function useCacheProject(): (project: Project) => void {
   return (project) => {
     const { id, title } = project;
     const queryKey = getProjectQueryKey({ client, path: { id } });
-    // A response that is already on its way predates the write.
+    // A response in flight predates the write.
     void queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(queryKey, project);
     projectCache.updateRecord(id, () => project);

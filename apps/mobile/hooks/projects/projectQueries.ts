@@ -8,11 +8,11 @@ import {
   type ProjectStatus,
   zProject,
 } from "@crewgrid/api-client";
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import type { UseQueryResult } from "@tanstack/react-query";
 
 import { useApiClient } from "../useApiClient";
 import { type PagedQuery, usePagedQuery } from "../usePagedQuery";
-import { useRecordCache } from "../useRecordCache";
+import { useRecordQuery } from "../useRecordQuery";
 
 const RECENT_PROJECT_COUNT = 3;
 const FIRST_MEMBER_COUNT = 4;
@@ -35,15 +35,8 @@ export function useRecentProjectsQuery(memberId: string): PagedQuery<Project> {
   return useProjectsQuery({ memberId }, RECENT_PROJECT_COUNT);
 }
 
-/** Starts from the copy in any cached list, so that the project opens without a request. */
 export function useProjectQuery(id: string): UseQueryResult<Project> {
-  const client = useApiClient();
-  const { findRecord } = useRecordCache(zProject);
-  return useQuery({
-    ...getProjectOptions({ client, path: { id } }),
-    initialData: () => findRecord(id),
-    initialDataUpdatedAt: 0,
-  });
+  return useRecordQuery(getProjectOptions({ client: useApiClient(), path: { id } }), zProject, id);
 }
 
 export function useProjectMembersQuery(id: string, limit?: number): PagedQuery<ProjectMember> {

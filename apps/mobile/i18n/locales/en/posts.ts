@@ -1,6 +1,5 @@
 export const posts = {
   title: "Post",
-  options: "Post options",
   like_one: "Like, {{count}} like",
   like_other: "Like, {{count}} likes",
   unlike_one: "Unlike, {{count}} like",
@@ -9,10 +8,13 @@ export const posts = {
   commentCount_other: "{{count}} comments",
   project: "Project",
   share: "Share post",
-  edit: "Edit post",
-  delete: "Delete post",
-  deleteTitle: "Delete this post?",
-  deleteMessage: "The post, its photos, likes and comments will be gone for good.",
+  menuLabels: {
+    menu: "Post options",
+    edit: "Edit post",
+    delete: "Delete post",
+    deleteTitle: "Delete this post?",
+    deleteMessage: "The post, its photos, likes and comments will be gone for good.",
+  },
   deleted: "Post deleted",
   home: { network: "Network", news: "Industry news" },
   feed: {
@@ -49,11 +51,13 @@ export const posts = {
     required: "Write a comment first.",
     emptyTitle: "No comments yet",
     emptyMessage: "Ask a question or add what you know.",
-    options: "Comment options",
-    edit: "Edit comment",
-    delete: "Delete comment",
-    deleteTitle: "Delete this comment?",
-    deleteMessage: "Your comment will be gone for good.",
+    menuLabels: {
+      menu: "Comment options",
+      edit: "Edit comment",
+      delete: "Delete comment",
+      deleteTitle: "Delete this comment?",
+      deleteMessage: "Your comment will be gone for good.",
+    },
     deleted: "Comment deleted",
   },
 } as const;

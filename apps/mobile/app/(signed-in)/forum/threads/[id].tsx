@@ -7,8 +7,8 @@ import { RepliesHeader } from "../../../../components/forum/RepliesHeader";
 import { ReplyComposer } from "../../../../components/forum/ReplyComposer";
 import { ReplyRow } from "../../../../components/forum/ReplyRow";
 import { ThreadHeader } from "../../../../components/forum/ThreadHeader";
-import { useReplyList } from "../../../../hooks/forum/replyQueries";
 import { useThreadQuery } from "../../../../hooks/forum/threadQueries";
+import { useReplyList } from "../../../../hooks/forum/useReplyList";
 import { useCurrentUser } from "../../../../hooks/useCurrentUser";
 
 export default function ThreadScreen(): ReactElement {

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { isUnavailableError } from "../../../../api/errors";
+import { getAvailableData } from "../../../../api/errors";
 import { DetailScreen } from "../../../../components/layout/DetailScreen";
 import { ScrollContent } from "../../../../components/layout/ScrollContent";
 import { RecentPosts } from "../../../../components/posts/RecentPosts";
@@ -22,7 +22,7 @@ export default function ProjectScreen(): ReactElement {
   // Started here, so that they do not wait for the project's response.
   useFirstMembersQuery(id);
   useRecentPostsQuery({ projectId: id });
-  const visibleProject = isUnavailableError(projectQuery.error) ? undefined : projectQuery.data;
+  const visibleProject = getAvailableData(projectQuery);
 
   return (
     <DetailScreen

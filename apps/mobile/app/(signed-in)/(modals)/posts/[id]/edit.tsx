@@ -14,7 +14,7 @@ export default function EditPostScreen(): ReactElement {
   const postQuery = usePostQuery(id);
 
   return (
-    <QueryScreen title={t("posts.edit")} query={postQuery}>
+    <QueryScreen title={t("posts.menuLabels.edit")} query={postQuery}>
       {(post) =>
         post.authorId === user.id ? <Composer post={post} /> : <Redirect href={`/posts/${id}`} />
       }
