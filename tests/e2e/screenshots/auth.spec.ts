@@ -2,7 +2,7 @@ import { requestMagicLink } from "@crewgrid/api-client";
 
 import { waitForCode, waitForMagicLink } from "../../support/authMail";
 import { createNewAccount, createUnconfirmedMember } from "../../support/newAccounts";
-import { captureScreen, expect, failRequests, openApp, test } from "../support";
+import { captureScreen, expect, failRequests, openApp, setOnline, test } from "../support";
 import {
   choosePhotos,
   clickButton,
@@ -31,6 +31,14 @@ test("sign-in and password reset", async ({ page }) => {
   await fillTextbox(page, "Password", "north sea sunrise");
   await captureScreen(page, "sign-in", ["small"]);
 
+  await setOnline(page, false);
+  await captureScreen(page, "sign-in-offline");
+  await setOnline(page, true);
+
+  await clickButton(page, "Sign in");
+  await expect(page.getByText(/do not match/)).toBeVisible();
+  await captureScreen(page, "sign-in-refused");
+
   await failRequests(page, "/auth/login");
   await clickButton(page, "Sign in");
   await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
@@ -47,6 +55,8 @@ test("sign-in and password reset", async ({ page }) => {
 test("sign-in link", async ({ page, server }) => {
   await page.goto("/auth/email-link");
   await fillTextbox(page, "Email", "callum@crewgrid.test");
+  await captureScreen(page, "sign-in-by-email");
+
   await clickButton(page, "Send sign-in link");
   await expect(page.getByText("Check your email")).toBeVisible();
   await captureScreen(page, "sign-in-code");
@@ -60,7 +70,7 @@ test("sign-in link", async ({ page, server }) => {
   await requestMagicLink({ client: server.createClient(), body: { email } });
   await page.goto(await waitForMagicLink(server, email));
   await expect(page.getByText("Finish signing in")).toBeVisible();
-  await captureScreen(page, "magic-link");
+  await captureScreen(page, "magic-link", ["desktop"]);
 
   await clickButton(page, "Sign in to Crewgrid");
   await expect(page.getByText("Set a new password")).toBeVisible();
@@ -81,7 +91,10 @@ test("address confirmation", async ({ page, server }) => {
 });
 
 test("onboarding", async ({ page, server }) => {
-  await openApp(page, await createNewAccount(server));
+  await openApp(page, await createNewAccount(server, "eilidh@example.com"));
+  await clickButton(page, "Continue");
+  await captureScreen(page, "onboarding-invalid");
+
   await clickButton(page, "Country");
   await captureScreen(page, "onboarding-country", ["desktop"]);
 

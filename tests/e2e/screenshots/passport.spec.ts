@@ -30,6 +30,10 @@ test("career passport", async ({ page, server }) => {
   await captureScreen(page, "passport/contact-details");
   await page.getByRole("button", { name: "Done" }).click();
 
+  await page.getByRole("button", { name: "Paper size" }).click();
+  await captureScreen(page, "passport/paper-size");
+  await page.getByRole("radio", { name: "Letter" }).click();
+
   await page.getByRole("radio", { name: "Classic" }).click();
   await setOnline(page, false);
   await expect(page.getByRole("main").getByText("Offline", { exact: true })).toBeVisible();

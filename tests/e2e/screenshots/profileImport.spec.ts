@@ -1,6 +1,7 @@
 import { createLinkedInArchive } from "../../support/createLinkedInArchive";
-import { captureScreen, expect, openApp, setOnline, test } from "../support";
+import { captureScreen, expect, holdRequests, openApp, setOnline, test } from "../support";
 import { chooseFile } from "../support/chooseFile";
+import { clickButton } from "../support/pageActions";
 
 test("profile import", async ({ page, server }) => {
   const member = await server.createMember({ name: "Adaeze Obi" });
@@ -19,7 +20,15 @@ test("profile import", async ({ page, server }) => {
   await chooseFile(page, "Choose files", createLinkedInArchive());
   await expect(page.getByText("8 entries found")).toBeVisible();
   await captureScreen(page, "import/review", ["small", "desktop", "tall"]);
-  await page.getByRole("button", { name: "Import 6 entries" }).click();
+
+  await clickButton(page, "Discard import");
+  await captureScreen(page, "import/discard");
+  await clickButton(page, "Cancel");
+
+  const releaseRequests = await holdRequests(page, "/me/import");
+  await clickButton(page, "Import 6 entries");
+  await captureScreen(page, "import/submitting");
+  await releaseRequests();
   await expect(page.getByText("6 entries added to your profile")).toBeVisible();
 
   await openApp(page, member, "/import");

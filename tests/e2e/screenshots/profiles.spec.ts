@@ -41,7 +41,7 @@ test("another member's profile", async ({ page, server }) => {
   const marta = await server.signIn({ email: "marta@crewgrid.test", password: viewer.password });
   await openApp(page, viewer, `/members/${marta.id}`);
   await expect(page.getByText(/^Self-declared/)).toBeVisible();
-  await captureScreen(page, "profiles/member", ["small", "tall"]);
+  await captureScreen(page, "profiles/member", ["small", "desktop", "tall"]);
 });
 
 test("long and right-to-left content", async ({ page, server }) => {
@@ -80,6 +80,10 @@ test("loading, error and not found", async ({ page, server }) => {
   await expect(page.getByText("This profile isn’t available")).toBeVisible();
   await captureScreen(page, "profiles/not-found");
 
+  await page.goto("/profile/hobbies/99");
+  await expect(page.getByRole("heading", { level: 2 })).toBeVisible();
+  await captureScreen(page, "profiles/entry-not-found");
+
   await failRequests(page, PROFILE_PATH);
   await openApp(page, member, "/profile");
   await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
@@ -90,6 +94,9 @@ test("header editor", async ({ page, server }) => {
   await openApp(page, await server.signInToDemo("member"), "/profile/edit");
   await expect(page.getByLabel("Phone number")).toBeVisible();
   await captureScreen(page, "profiles/edit-header", ["tall"]);
+
+  await setOnline(page, false);
+  await captureScreen(page, "profiles/edit-header-offline");
 });
 
 test("experience editor", async ({ page, server }) => {

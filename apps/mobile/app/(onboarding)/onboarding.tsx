@@ -8,19 +8,23 @@ import { UploadProgress } from "../../components/forms/UploadProgress";
 import { DetailsFields } from "../../components/onboarding/DetailsFields";
 import { ProfilePreview } from "../../components/onboarding/ProfilePreview";
 import { StepProgress } from "../../components/onboarding/StepProgress";
-import { Button } from "../../components/ui/Button";
+import { SwitchAccountPrompt } from "../../components/onboarding/SwitchAccountPrompt";
 import { useOnboardingForm } from "../../hooks/onboarding/useOnboardingForm";
 import { useOnboardingSteps } from "../../hooks/onboarding/useOnboardingSteps";
-import { useSession } from "../../hooks/useSession";
+import { isEarlyCareer } from "../../utils/memberTypes";
 
 export default function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
-  const { signOut } = useSession();
   const onboardingForm = useOnboardingForm();
   const { form, isSubmitting, upload } = onboardingForm;
   const { stepIndex, stepName, completeStep, openPreviousStep } =
     useOnboardingSteps(onboardingForm);
   const categoryCount = useWatch({ control: form.control, name: "categories" }).length;
+  const memberType = useWatch({ control: form.control, name: "memberType" });
+  const title =
+    stepName === "categories" && isEarlyCareer(memberType)
+      ? t("onboarding.categories.earlyCareerTitle")
+      : t(`onboarding.${stepName}.title`);
 
   const submitLabels = {
     details: t("common.continue"),
@@ -34,7 +38,7 @@ export default function OnboardingScreen(): ReactElement {
   return (
     <StepScreen
       key={stepName}
-      title={t(`onboarding.${stepName}.title`)}
+      title={title}
       summary={t(`onboarding.${stepName}.summary`)}
       titleContent={<StepProgress stepIndex={stepIndex} />}
       backButton={stepIndex === 0 ? "none" : "back"}
@@ -48,7 +52,7 @@ export default function OnboardingScreen(): ReactElement {
       {stepName === "details" && (
         <>
           <DetailsFields form={form} />
-          <Button variant="text" size="small" label={t("onboarding.signOut")} onPress={signOut} />
+          <SwitchAccountPrompt />
         </>
       )}
       {stepName === "categories" && <CategoryGridField control={form.control} name="categories" />}

@@ -22,11 +22,12 @@ export default function ImportScreen(): ReactElement {
     () => sourceItems && profile && buildImportPreview(sourceItems, profile),
     [sourceItems, profile],
   );
-  const hasSelectableEntries = preview?.entries.some(({ status }) => status !== "existing");
+  const selectableEntries = preview?.entries.filter(({ status }) => status !== "existing") ?? [];
+  const hasSelectableEntries = selectableEntries.length > 0;
 
   const footer = hasSelectableEntries ? (
     <ImportButton
-      entries={preview.entries.filter(selection.isSelected)}
+      entries={selectableEntries.filter(selection.isSelected)}
       onImported={discardDraft}
     />
   ) : (

@@ -3,6 +3,7 @@ import Mail from "lucide-react-native/icons/mail";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { BrandTitle } from "../../components/auth/BrandTitle";
 import { StepScreen } from "../../components/auth/StepScreen";
 import { EmailField } from "../../components/forms/EmailField";
 import { PasswordField } from "../../components/forms/PasswordField";
@@ -25,6 +26,7 @@ export default function SignInScreen(): ReactElement {
   return (
     <StepScreen
       title={t("auth.signIn.heading")}
+      titleContent={<BrandTitle />}
       summary={t("auth.signIn.summary")}
       submitLabel={t("auth.signIn.title")}
       onSubmit={submit}
@@ -58,13 +60,18 @@ export default function SignInScreen(): ReactElement {
           />
         </Row>
       </Column>
-      <Column gap="xl">
-        <Divider />
+      <Divider />
+      <Column gap="sm">
         <Button
           variant="neutral"
           icon={Mail}
           label={t("auth.emailLink")}
           onPress={() => openWithEmail("/auth/email-link")}
+        />
+        <Button
+          variant="text"
+          label={t("auth.signIn.signUpInstead")}
+          onPress={() => router.replace("/sign-up")}
         />
       </Column>
     </StepScreen>

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { BrandTitle } from "../../components/auth/BrandTitle";
 import { NewPasswordField } from "../../components/auth/NewPasswordField";
 import { SignUpAgreement } from "../../components/auth/SignUpAgreement";
 import { StepScreen } from "../../components/auth/StepScreen";
@@ -15,6 +16,7 @@ export default function SignUpScreen(): ReactElement {
   return (
     <StepScreen
       title={t("auth.signUp.title")}
+      titleContent={<BrandTitle />}
       summary={t("auth.signUp.summary")}
       submitLabel={t("auth.createAccount")}
       onSubmit={submit}

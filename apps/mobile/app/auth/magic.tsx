@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { BrandFrame } from "../../components/auth/BrandFrame";
 import { MagicLinkPrompt } from "../../components/auth/MagicLinkPrompt";
 import { MagicSignIn } from "../../components/auth/MagicSignIn";
 import { DetailScreen } from "../../components/layout/DetailScreen";
@@ -22,11 +23,13 @@ export default function MagicLinkScreen(): ReactElement {
   return (
     <MagicSignIn key={token} onComplete={completeSignIn}>
       {(onVerified) => (
-        <DetailScreen title={t("auth.signIn.title")} backButton="close">
-          <ScrollContent>
-            <MagicLinkPrompt token={token} onVerified={onVerified} />
-          </ScrollContent>
-        </DetailScreen>
+        <BrandFrame>
+          <DetailScreen title={t("auth.signIn.title")} backButton="close">
+            <ScrollContent>
+              <MagicLinkPrompt token={token} onVerified={onVerified} />
+            </ScrollContent>
+          </DetailScreen>
+        </BrandFrame>
       )}
     </MagicSignIn>
   );

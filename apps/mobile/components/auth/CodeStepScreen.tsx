@@ -1,3 +1,4 @@
+import MailOpen from "lucide-react-native/icons/mail-open";
 import type { ReactElement, ReactNode } from "react";
 import type { FieldPath } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -33,6 +34,7 @@ export function CodeStepScreen<Values extends { code: string }>({
   return (
     <StepScreen
       {...stepProps}
+      icon={MailOpen}
       title={t("auth.code.title")}
       onSubmit={submit}
       isSubmitting={isSubmitting}

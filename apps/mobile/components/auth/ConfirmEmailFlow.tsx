@@ -1,3 +1,4 @@
+import MailCheck from "lucide-react-native/icons/mail-check";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -31,6 +32,7 @@ export function ConfirmEmailFlow({ email }: { email: string }): ReactElement {
   if (hasCode) return <ConfirmationCodeStep email={email} />;
   return (
     <StepScreen
+      icon={MailCheck}
       title={t("auth.confirmEmail.title")}
       summary={t("auth.confirmEmail.summary", { email })}
       submitLabel={t("auth.confirmEmail.send")}

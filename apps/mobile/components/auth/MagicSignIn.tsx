@@ -1,5 +1,6 @@
 import type { Session } from "@crewgrid/api-client";
 import { Stack } from "expo-router";
+import KeyRound from "lucide-react-native/icons/key-round";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -23,6 +24,7 @@ function RevokedPasswordStep({ session, onComplete }: RevokedPasswordStepProps):
   return (
     <StepScreen
       backButton="none"
+      icon={KeyRound}
       title={t("auth.revokedPassword.title")}
       summary={t("auth.revokedPassword.summary")}
       submitLabel={t("auth.revokedPassword.save")}

@@ -8,7 +8,7 @@ import { StepScreen, type StepScreenProps } from "./StepScreen";
 
 export type CodeStepProps = { email: string; onBack: () => void };
 
-type MailedCodeFlowProps = Pick<StepScreenProps, "title" | "summary" | "submitLabel"> & {
+type MailedCodeFlowProps = Pick<StepScreenProps, "icon" | "title" | "summary" | "submitLabel"> & {
   purpose: SignedOutCodePurpose;
   initialEmail?: string;
   codeStep: ComponentType<CodeStepProps>;

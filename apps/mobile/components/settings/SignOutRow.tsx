@@ -2,13 +2,11 @@ import LogOut from "lucide-react-native/icons/log-out";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useSession } from "../../hooks/useSession";
-import { ConfirmSheet } from "../ui/ConfirmSheet";
 import { ListRow } from "../ui/ListRow";
+import { SignOutSheet } from "./SignOutSheet";
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
-  const { signOut } = useSession();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -19,14 +17,7 @@ export function SignOutRow(): ReactElement {
         hasChevron={false}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        title={t("settings.signOut.confirmTitle")}
-        message={t("settings.signOut.confirmMessage")}
-        confirmLabel={t("settings.signOut.confirm")}
-        onConfirm={signOut}
-      />
+      <SignOutSheet isOpen={isConfirming} onClose={() => setIsConfirming(false)} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
+import Mail from "lucide-react-native/icons/mail";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -12,6 +13,7 @@ export default function EmailLinkScreen(): ReactElement {
     <MailedCodeFlow
       purpose="signIn"
       initialEmail={email}
+      icon={Mail}
       title={t("auth.magicLink.title")}
       summary={t("auth.magicLink.summary")}
       submitLabel={t("auth.magicLink.send")}

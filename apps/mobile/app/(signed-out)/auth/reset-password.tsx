@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
+import KeyRound from "lucide-react-native/icons/key-round";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -12,6 +13,7 @@ export default function ResetPasswordScreen(): ReactElement {
     <MailedCodeFlow
       purpose="resetPassword"
       initialEmail={email}
+      icon={KeyRound}
       title={t("auth.resetPassword.title")}
       summary={t("auth.resetPassword.summary")}
       submitLabel={t("auth.resetPassword.send")}

@@ -22,6 +22,7 @@ export const auth = {
     title: "Sign in",
     heading: "Welcome back",
     summary: "Sign in to catch up with your crew.",
+    signUpInstead: "I’m new to Crewgrid",
     forgotPassword: "Forgot your password?",
     expired: "You were signed out. Sign in again to carry on; your drafts are safe.",
   },

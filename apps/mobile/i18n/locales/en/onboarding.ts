@@ -1,6 +1,7 @@
 export const onboarding = {
   progress: "{{step}} of {{stepCount}}",
   progressLabel: "Step {{step}} of {{stepCount}}",
+  account: "Signed in as {{email}}",
   signOut: "Use another account",
   details: {
     title: "Tell us who you are",
@@ -14,12 +15,13 @@ export const onboarding = {
   },
   categories: {
     title: "Where do you work in energy?",
+    earlyCareerTitle: "Which parts of energy interest you?",
     summary: "Pick up to five. They shape your feed.",
     continueWithCount: "Continue with {{count}}",
   },
   photo: {
     title: "Put a face to your name",
-    summary: "A photo helps your old crew recognise you. You can also add one later.",
+    summary: "A photo helps colleagues and classmates recognise you. You can also add one later.",
     label: "Profile photo",
     finish: "Finish",
   },
