@@ -1,7 +1,8 @@
-import { getMe, listPosts, logout, register, requestMagicLink } from "@crewgrid/api-client";
+import { getMe, listPosts, logout, requestMagicLink } from "@crewgrid/api-client";
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { createEmailAddress, waitForMagicLink } from "../../../tests/support/authMail";
+import { waitForMagicLink } from "../../../tests/support/authMail";
+import { createNewAccount } from "../../../tests/support/newAccounts";
 import {
   fillField,
   pressButton,
@@ -88,12 +89,11 @@ it("neither shows nor stores a response that arrives after its account signed ou
 });
 
 it("delivers a sign-out that was made offline, also after a restart", async () => {
-  const credentials = { email: createEmailAddress(), password: "north sea sunrise" };
-  await register({ client: server.createClient(), body: credentials });
-  const member = await server.signIn(credentials);
+  const member = await createNewAccount(server);
   const app = await renderApp(server, { member });
   app.device.network.setOnline(false);
   await pressButton("Use another account");
+  await pressButton("Sign out of this device");
   await app.restart();
 
   app.device.network.setOnline(true);

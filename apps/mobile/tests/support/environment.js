@@ -1,5 +1,10 @@
 const ReactNativeEnvironment = require("@react-native/jest-preset/jest/react-native-env");
 
+// jest kills a worker, with a warning, unless it exits within 500 ms. Node needs longer to free a
+// heap that has held the app, and `process.exit` skips that step. A leaked handle is still
+// reported, because `beforeExit` fires only when the event loop is empty.
+process.once("beforeExit", () => process.exit());
+
 module.exports = class AppEnvironment extends ReactNativeEnvironment {
   timers = new Set();
 

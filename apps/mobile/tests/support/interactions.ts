@@ -2,9 +2,14 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 type Name = string | RegExp;
 
+// A `findBy` query yields before it resolves, and `fireEvent` ignores an element that has been
+// remounted in between. So these functions query again, synchronously, before they fire.
+
 /** Waits until the control exists and is enabled, then presses it. */
 export async function pressControl(role: string, name: Name): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const options = { name, disabled: false };
+  await screen.findByRole(role, options);
+  fireEvent.press(screen.getByRole(role, options));
 }
 
 export function pressButton(name: Name): Promise<void> {
@@ -13,7 +18,8 @@ export function pressButton(name: Name): Promise<void> {
 
 /** Waits until the field exists, then replaces its text. */
 export async function fillField(label: Name, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await screen.findByLabelText(label);
+  fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
 /** Fills in and submits the Sign in screen, which must be open or opening. */

@@ -1,15 +1,14 @@
 import { setImmediate as flushPromises } from "node:timers/promises";
-import { DeviceEventEmitter } from "react-native";
+import { DeviceEventEmitter, NativeModules } from "react-native";
 
 import { subscribeToConnectivity } from "../subscribeToConnectivity";
 
-// Only the native module is replaced, so these tests run NetInfo's own reachability logic.
-jest.mock("@react-native-community/netinfo/src/internal/nativeModule", () => ({
-  configure: jest.fn(),
-  addListener: jest.fn(),
-  removeListeners: jest.fn(),
-  getCurrentState: async () => ({ type: "cellular", isConnected: true, isInternetReachable: true }),
-}));
+// Only the native module is a mock, so these tests run NetInfo's own reachability logic.
+NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({
+  type: "cellular",
+  isConnected: true,
+  isInternetReachable: true,
+});
 
 async function subscribeWithResponse(status: number) {
   globalThis.fetch = jest.fn().mockResolvedValue({ status });
