@@ -55,7 +55,7 @@ export function TabScreen({
               </Text>
               <Row gap="xs">
                 <RefreshButton />
-                <HeaderActions />
+                {!isWideWindow && <HeaderActions />}
               </Row>
             </Row>
             {search ? <Column style={styles.search}>{search}</Column> : null}

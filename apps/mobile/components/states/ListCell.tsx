@@ -18,7 +18,9 @@ export function ListCell({ variant, isFirst, isLast, children }: ListCellProps):
   const styles = useStyles();
   if (variant === "cards") return <View style={!isLast && styles.card}>{children}</View>;
   return (
-    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+    <View
+      style={[styles.row, isFirst && styles.firstRow, isLast ? styles.lastRow : styles.overlap]}
+    >
       {children}
       {!isLast && <Divider />}
     </View>
@@ -34,6 +36,8 @@ const useStyles = createThemedStyles(({ colors, spacing, radius }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  // FlashList ignores a height change of up to 1 px, which would leave a gap between two rows.
+  overlap: { paddingBottom: 1, marginBottom: -1 },
   firstRow: { borderTopWidth: 1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
   lastRow: {
     borderBottomWidth: 1,

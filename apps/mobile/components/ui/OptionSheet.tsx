@@ -3,6 +3,7 @@ import { Fragment, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useIsWideWindow } from "../../theme/useIsWideWindow";
 import { searchByName } from "../../utils/nameSearch";
 import { type Option, OptionRow } from "./OptionRow";
 import { SearchField } from "./SearchField";
@@ -21,10 +22,17 @@ function SearchableOptions<Value extends string>({
   renderOption,
 }: SearchableOptionsProps<Value>): ReactElement {
   const { t } = useTranslation();
+  // On a phone, the keyboard would cover half of the options.
+  const shouldFocusSearch = useIsWideWindow();
   const [query, setQuery] = useState("");
   return (
     <>
-      <SearchField value={query} onChangeText={setQuery} placeholder={t("common.search")} />
+      <SearchField
+        autoFocus={shouldFocusSearch}
+        value={query}
+        onChangeText={setQuery}
+        placeholder={t("common.search")}
+      />
       <FlashList
         data={searchByName(options, query)}
         keyExtractor={(option) => option.value}
