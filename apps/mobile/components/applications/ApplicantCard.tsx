@@ -37,7 +37,7 @@ function ContactDetails({
   const { email, phone } = details;
   const subject = t("applications.review.emailSubject", { title: application.job.title });
 
-  function openApp(url: string): void {
+  function openExternalApp(url: string): void {
     openURL(url).catch(() => showErrorToast(t("applications.review.noApp")));
   }
 
@@ -58,7 +58,7 @@ function ContactDetails({
           size="small"
           icon={Mail}
           label={t("applications.review.email")}
-          onPress={() => openApp(buildMailUrl(email, subject))}
+          onPress={() => openExternalApp(buildMailUrl(email, subject))}
           style={styles.action}
         />
         {phone !== null && (
@@ -67,7 +67,7 @@ function ContactDetails({
             size="small"
             icon={Phone}
             label={t("applications.review.call")}
-            onPress={() => openApp(buildPhoneUrl(phone))}
+            onPress={() => openExternalApp(buildPhoneUrl(phone))}
             style={styles.action}
           />
         )}

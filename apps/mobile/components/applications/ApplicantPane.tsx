@@ -5,8 +5,8 @@ import { useApplicationQuery } from "../../hooks/applications/applicationQueries
 import { createThemedStyles } from "../../theme/createThemedStyles";
 import { ScreenFooter } from "../layout/ScreenFooter";
 import { QueryView } from "../states/QueryView";
-import { canChangeStatus, ReceivedApplication } from "./ReceivedApplication";
-import { StatusFooter } from "./StatusFooter";
+import { ApplicationView } from "./ApplicationView";
+import { canChangeStatus, StatusFooter } from "./StatusFooter";
 
 /** The open applicant, beside the list on a wide window. */
 export function ApplicantPane({
@@ -23,7 +23,7 @@ export function ApplicantPane({
       <QueryView query={query}>
         {(application) => (
           <>
-            <ReceivedApplication application={application} />
+            <ApplicationView application={application} />
             {hasFooter && canChangeStatus(application) && (
               <ScreenFooter>
                 <StatusFooter application={application} />

@@ -1,5 +1,5 @@
 import { type ApplicationStatus, zApplicationStatus } from "@crewgrid/api-client";
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -32,8 +32,6 @@ export function ChangeStatusButton({
   const isOnline = useIsOnline();
   const statusChange = useStatusChangeMutation(jobId, applicationIds);
   const [openSheet, setOpenSheet] = useState<"statuses" | FinalStatus>();
-  // iOS dismisses whatever a closing modal presents, so the confirmation mounts one render later.
-  const isPreviousSheetClosed = useDeferredValue(openSheet) === openSheet;
   const closeSheet = (): void => setOpenSheet(undefined);
   const count = applicationIds.length;
 
@@ -74,7 +72,7 @@ export function ChangeStatusButton({
           ))}
         </View>
       </Sheet>
-      {isPreviousSheetClosed && (openSheet === "rejected" || openSheet === "hired") && (
+      {(openSheet === "rejected" || openSheet === "hired") && (
         <ConfirmSheet
           isOpen
           onClose={closeSheet}

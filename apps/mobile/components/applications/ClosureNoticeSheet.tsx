@@ -11,7 +11,7 @@ type ClosureNoticeSheetProps = {
   onClose: () => void;
 };
 
-/** Offers to tell a closed job's undecided applicants. */
+/** Offers to notify a closed job's undecided applicants. */
 export function ClosureNoticeSheet({
   jobId,
   undecidedCount,

@@ -10,9 +10,9 @@ import {
   useDeleteNoteMutation,
   useNoteForm,
 } from "../../hooks/applications/noteMutations";
+import { useAge } from "../../hooks/useAge";
 import { spacing } from "../../theme/tokens";
 import { joinDetails } from "../../utils/text";
-import { formatAge } from "../../utils/time";
 import { ConfirmWriteSheet } from "../forms/ConfirmWriteSheet";
 import { EditTextSheet } from "../forms/EditTextSheet";
 import { IconButton } from "../ui/IconButton";
@@ -52,13 +52,14 @@ function NoteRow({
 }): ReactElement {
   const { t } = useTranslation();
   const deletion = useDeleteNoteMutation(applicationId, note.id);
+  const age = useAge(note.createdAt);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Row style={styles.note}>
       <Column fill gap="xs">
         <LinkedText selectable text={note.text} />
         <Text variant="caption" color="secondary">
-          {joinDetails(note.author?.name ?? t("common.deletedMember"), formatAge(note.createdAt))}
+          {joinDetails(note.author?.name ?? t("common.deletedMember"), age)}
         </Text>
       </Column>
       <IconButton

@@ -71,7 +71,7 @@ export function ReceivedApplication({
         <Banner
           tone="primary"
           icon={Crown}
-          message={t("applications.review.locked")}
+          message={t("applications.review.premiumPrompt")}
           action={{
             label: t("plans.seePremium"),
             onPress: () => router.push(`/companies/${company.id}/plan`),
@@ -80,8 +80,4 @@ export function ReceivedApplication({
       )}
     </ScrollContent>
   );
-}
-
-export function canChangeStatus({ review, withdrawnAt }: ApplicationDetail): boolean {
-  return review?.isPremium === true && withdrawnAt === null;
 }

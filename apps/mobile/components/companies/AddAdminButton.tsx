@@ -1,6 +1,6 @@
 import type { CompanyConsole, MemberSummary } from "@crewgrid/api-client";
 import UserPlus from "lucide-react-native/icons/user-plus";
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAddAdminMutation } from "../../hooks/companies/adminMutations";
@@ -34,8 +34,7 @@ export function AddAdminButton({
   const { t } = useTranslation();
   const [isPicking, setIsPicking] = useState(false);
   const [pickedMember, setPickedMember] = useState<MemberSummary>();
-  // iOS dismisses whatever a closing modal presents, so the confirmation mounts one render later.
-  const isPickerClosed = !useDeferredValue(isPicking);
+
   return (
     <>
       <Button
@@ -50,7 +49,7 @@ export function AddAdminButton({
         excludedUserIds={companyConsole.admins.map(({ userId }) => userId)}
         onSelect={setPickedMember}
       />
-      {pickedMember && isPickerClosed && (
+      {pickedMember && (
         <AddAdminSheet
           companyId={companyConsole.company.id}
           member={pickedMember}

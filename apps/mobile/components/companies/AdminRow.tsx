@@ -16,7 +16,7 @@ export function AdminRow({ companyId, admin, isRemovable }: AdminRowProps): Reac
   const isCurrentUser = useCurrentUser().id === admin.userId;
   const removal = useRemoveAdminMutation(companyId, admin.userId);
   const [isConfirming, setIsConfirming] = useState(false);
-  const wording = isCurrentUser ? "leave" : "remove";
+  const action = isCurrentUser ? "leave" : "remove";
   const { name } = admin;
   return (
     <>
@@ -27,8 +27,8 @@ export function AdminRow({ companyId, admin, isRemovable }: AdminRowProps): Reac
             <Button
               variant="dangerText"
               size="small"
-              label={t(`companies.admins.${wording}.label`)}
-              accessibilityLabel={t(`companies.admins.${wording}.namedLabel`, { name })}
+              label={t(`companies.admins.${action}.label`)}
+              accessibilityLabel={t(`companies.admins.${action}.namedLabel`, { name })}
               onPress={() => setIsConfirming(true)}
             />
           )
@@ -37,9 +37,9 @@ export function AdminRow({ companyId, admin, isRemovable }: AdminRowProps): Reac
       <ConfirmWriteSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
-        title={t(`companies.admins.${wording}.title`, { name })}
-        message={t(`companies.admins.${wording}.message`)}
-        confirmLabel={t(`companies.admins.${wording}.confirm`)}
+        title={t(`companies.admins.${action}.title`, { name })}
+        message={t(`companies.admins.${action}.message`)}
+        confirmLabel={t(`companies.admins.${action}.confirm`)}
         mutation={removal}
         onSuccess={isCurrentUser ? () => router.dismissTo("/profile") : undefined}
       />

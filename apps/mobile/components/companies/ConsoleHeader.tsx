@@ -38,7 +38,7 @@ function Shortcut({ icon, label, href }: ShortcutProps): ReactElement {
   );
 }
 
-/** The company, the ways to its settings, and anything that needs an admin's attention. */
+/** The company, links to its settings, and banners for its verification and plan. */
 export function ConsoleHeader({
   companyConsole,
 }: {
@@ -49,6 +49,7 @@ export function ConsoleHeader({
   const today = useToday();
   const { company, hasPendingOrder } = companyConsole;
   const companyPath = `/companies/${company.id}`;
+  const openPlan = (): void => router.push(`${companyPath}/plan`);
   const premiumExpiry = company.plan === "premium" ? company.planExpiresAt : null;
   const shouldPromptRenewal =
     premiumExpiry !== null &&
@@ -82,15 +83,18 @@ export function ConsoleHeader({
         </Row>
       </Card>
       <VerificationBanner companyConsole={companyConsole} />
-      {hasPendingOrder && <Banner icon={Clock} message={t("plans.order.pendingNotice")} />}
+      {hasPendingOrder && (
+        <Banner
+          icon={Clock}
+          message={t("plans.order.pendingNotice")}
+          action={{ label: t("plans.order.view"), onPress: openPlan }}
+        />
+      )}
       {shouldPromptRenewal && (
         <Banner
           tone="warning"
           message={t("plans.expiresSoon", { date: formatDate(premiumExpiry) })}
-          action={{
-            label: t("plans.renewShort"),
-            onPress: () => router.push(`${companyPath}/plan`),
-          }}
+          action={{ label: t("plans.renewShort"), onPress: openPlan }}
         />
       )}
     </>

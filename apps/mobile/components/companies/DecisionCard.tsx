@@ -9,15 +9,13 @@ import {
   useApprovalMutation,
   useRejectionForm,
 } from "../../hooks/companies/decisionQueries";
+import { useTimeAgo } from "../../hooks/useAge";
 import { spacing } from "../../theme/tokens";
-import { formatTimeAgo } from "../../utils/time";
 import { showSuccessToast } from "../../utils/toast";
 import { ConfirmWriteSheet } from "../forms/ConfirmWriteSheet";
-import { SubmitButton } from "../forms/SubmitButton";
-import { TextField } from "../forms/TextField";
+import { EditTextSheet } from "../forms/EditTextSheet";
 import { Button } from "../ui/Button";
 import { RowGroup } from "../ui/RowGroup";
-import { Sheet } from "../ui/Sheet";
 import { Column, Row } from "../ui/Stack";
 import { CompanyRow } from "./CompanyRow";
 
@@ -25,32 +23,21 @@ type RejectionSheetProps = { target: DecisionTarget; companyName: string; onClos
 
 function RejectionSheet({ target, companyName, onClose }: RejectionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { form, submit, isSubmitting } = useRejectionForm(target, () =>
+  const apiForm = useRejectionForm(target, () =>
     showSuccessToast(t("companies.decisions.declined", { name: companyName })),
   );
   return (
-    <Sheet
-      isOpen
-      onClose={onClose}
+    <EditTextSheet
+      isDestructive
+      apiForm={apiForm}
+      name="reason"
       title={t(`companies.decisions.${target.kind}.rejectTitle`)}
-      footer={
-        <SubmitButton
-          variant="danger"
-          label={t("companies.decisions.declineConfirm")}
-          isLoading={isSubmitting}
-          onPress={submit}
-        />
-      }
-    >
-      <TextField
-        multiline
-        control={form.control}
-        name="reason"
-        label={t("companies.decisions.reason")}
-        hint={t("companies.decisions.reasonHint")}
-        maxLength={MAX_REJECTION_REASON_LENGTH}
-      />
-    </Sheet>
+      label={t("companies.decisions.reason")}
+      hint={t("companies.decisions.reasonHint")}
+      submitLabel={t("companies.decisions.declineConfirm")}
+      maxLength={MAX_REJECTION_REASON_LENGTH}
+      onClose={onClose}
+    />
   );
 }
 
@@ -64,6 +51,7 @@ type DecisionCardProps = {
 export function DecisionCard({ kind, request, children }: DecisionCardProps): ReactElement {
   const { t } = useTranslation();
   const { name } = request.company;
+  const age = useTimeAgo(request.createdAt);
   const target = { kind, id: request.id };
   const approval = useApprovalMutation(target, () =>
     showSuccessToast(t(`companies.decisions.${kind}.approved`, { name })),
@@ -74,7 +62,7 @@ export function DecisionCard({ kind, request, children }: DecisionCardProps): Re
     <RowGroup>
       <CompanyRow
         company={request.company}
-        subtitle={t(`companies.decisions.${kind}.age`, { age: formatTimeAgo(request.createdAt) })}
+        subtitle={t(`companies.decisions.${kind}.age`, { age })}
       />
       <Column gap="sm" style={styles.details}>
         {children}

@@ -8,7 +8,7 @@ import { QueryView } from "../states/QueryView";
 import { RowGroup } from "../ui/RowGroup";
 import { CompanyRow } from "./CompanyRow";
 
-/** The Profile tab's way to each console. Most members have none, so it has no skeleton. */
+/** Links the Profile tab to each company's console. Most members have none, so it has no skeleton. */
 export function MyCompaniesCard(): ReactElement | null {
   const { t } = useTranslation();
   const query = useMyCompaniesQuery();

@@ -5,10 +5,16 @@ import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { formatTimeAgo } from "../../utils/time";
+import { useTimeAgo } from "../../hooks/useAge";
 import { Banner } from "../ui/Banner";
 
-/** Tells an admin what stands between the company and its verified mark. */
+function PendingBanner({ requestedAt }: { requestedAt: string }): ReactElement {
+  const { t } = useTranslation();
+  const age = useTimeAgo(requestedAt);
+  return <Banner icon={Clock} message={t("companies.verification.pending", { age })} />;
+}
+
+/** The verification status of an unverified company, with a link to the request form. */
 export function VerificationBanner({
   companyConsole,
 }: {
@@ -19,10 +25,7 @@ export function VerificationBanner({
   const openForm = (): void => router.push(`/companies/${company.id}/verify`);
 
   if (company.verified) return null;
-  if (request?.status === "pending") {
-    const age = formatTimeAgo(request.createdAt);
-    return <Banner icon={Clock} message={t("companies.verification.pending", { age })} />;
-  }
+  if (request?.status === "pending") return <PendingBanner requestedAt={request.createdAt} />;
   if (request?.rejectionReason) {
     return (
       <Banner

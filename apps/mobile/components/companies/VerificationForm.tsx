@@ -16,7 +16,7 @@ export function VerificationForm({
   companyConsole: CompanyConsole;
 }): ReactElement {
   const { t } = useTranslation();
-  const goBack = useGoBack();
+  const goBack = useGoBack(`/companies/${companyConsole.company.id}/console`);
   const { form, submit, isSubmitting } = useVerificationForm(companyConsole, () => {
     showSuccessToast(t("companies.verification.sent"));
     goBack();
@@ -29,7 +29,12 @@ export function VerificationForm({
       isSubmitting={isSubmitting}
     >
       <Text color="secondary">{t("companies.verification.summary")}</Text>
-      <WebsiteField control={form.control} name="website" />
+      <WebsiteField
+        control={form.control}
+        name="website"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("registrationNumber")}
+      />
       <TextField
         control={form.control}
         name="registrationNumber"

@@ -2,11 +2,10 @@ import type { ReactElement } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import type { PresetFieldProps } from "../forms/Field";
-import { TextField } from "../forms/TextField";
+import { TextField, type TextFieldProps } from "../forms/TextField";
 
 export function WebsiteField<Values extends FieldValues, Output>(
-  props: PresetFieldProps<Values, Output>,
+  props: Omit<TextFieldProps<Values, Output>, "label">,
 ): ReactElement {
   const { t } = useTranslation();
   return (

@@ -1,4 +1,4 @@
-import type { Job } from "@crewgrid/api-client";
+import type { CompanySummary, JobSummary } from "@crewgrid/api-client";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -9,15 +9,17 @@ import { VerifiedMark } from "../ui/VerifiedMark";
 
 const SEPARATOR_WIDTH = 12;
 
+type CompanyLineProps = { company: CompanySummary; job: Pick<JobSummary, "location" | "country"> };
+
 /** "Nordhav Wind · Rostock, Germany", on two lines when one is too short. */
-export function CompanyLine({ job }: { job: Job }): ReactElement {
+export function CompanyLine({ company, job }: CompanyLineProps): ReactElement {
   return (
     <Row wrap style={styles.line}>
       <Row gap="xs" style={styles.shrinkable}>
         <Text variant="caption" color="secondary" numberOfLines={1} style={styles.shrinkable}>
-          {job.company.name}
+          {company.name}
         </Text>
-        {job.company.verified && <VerifiedMark />}
+        {company.verified && <VerifiedMark />}
       </Row>
       <Row style={styles.shrinkable}>
         <Text

@@ -50,7 +50,7 @@ export const JobCard = memo(function JobCard({ job }: { job: Job }): ReactElemen
           <Text variant="heading" numberOfLines={3} style={styles.title}>
             {job.title}
           </Text>
-          <CompanyLine job={job} />
+          <CompanyLine company={company} job={job} />
         </Column>
       </Row>
       <JobTags job={job} />

@@ -18,7 +18,7 @@ const hasManyOptions = ({ options = [] }: FilterDefinition): boolean =>
   options.length > MAX_INLINE_OPTION_COUNT;
 
 const SWITCH_FILTERS = JOB_FILTERS.filter(({ options }) => !options);
-const PICKED_FILTERS = JOB_FILTERS.filter(hasManyOptions);
+const PICKER_FILTERS = JOB_FILTERS.filter(hasManyOptions);
 const INLINE_FILTERS = JOB_FILTERS.filter((filter) => filter.options && !hasManyOptions(filter));
 
 /** Every option as a chip. A second press clears the filter. */
@@ -85,7 +85,7 @@ export function JobFilterSheet({
       }
     >
       <Row wrap style={{ columnGap: spacing.sm }}>
-        {PICKED_FILTERS.map((definition) => (
+        {PICKER_FILTERS.map((definition) => (
           <JobFilterChip key={definition.name} definition={definition} {...controlProps} />
         ))}
       </Row>

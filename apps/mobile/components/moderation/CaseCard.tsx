@@ -12,9 +12,9 @@ import User from "lucide-react-native/icons/user";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useTimeAgo } from "../../hooks/useAge";
 import { spacing } from "../../theme/tokens";
 import { joinDetails } from "../../utils/text";
-import { formatTimeAgo } from "../../utils/time";
 import { MemberRow } from "../members/MemberRow";
 import { OfflineNotice } from "../states/OfflineNotice";
 import { Badge } from "../ui/Badge";
@@ -66,6 +66,7 @@ function CaseAuthors({ reportCase }: { reportCase: ReportCase }): ReactElement[]
 export function CaseCard({ reportCase }: { reportCase: ReportCase }): ReactElement {
   const { t } = useTranslation();
   const { targetType, status, statusChangedAt, authors, reportCount, reports } = reportCase;
+  const age = useTimeAgo(statusChangedAt);
   const latestCaption = targetType === "message" ? "messageSnapshot" : "snapshot";
   return (
     <RowGroup>
@@ -75,7 +76,7 @@ export function CaseCard({ reportCase }: { reportCase: ReportCase }): ReactEleme
         title={t(`moderation.targets.${targetType}`)}
         subtitle={joinDetails(
           t("moderation.reports.reportCount", { count: reportCount }),
-          t(`moderation.reports.statuses.${status}.age`, { age: formatTimeAgo(statusChangedAt) }),
+          t(`moderation.reports.statuses.${status}.age`, { age }),
         )}
         action={<CaseMenu reportCase={reportCase} />}
       />

@@ -1,9 +1,10 @@
+import type { CaseReport } from "@crewgrid/api-client";
 import Flag from "lucide-react-native/icons/flag";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { useAge } from "../../hooks/useAge";
 import { createThemedStyles } from "../../theme/createThemedStyles";
-import { formatAge } from "../../utils/time";
 import { PostImages } from "../posts/PostImages";
 import { ExpandableText } from "../ui/ExpandableText";
 import { Icon } from "../ui/Icon";
@@ -11,9 +12,27 @@ import { Column, Row } from "../ui/Stack";
 import { Text } from "../ui/Text";
 import type { SnapshotGroup } from "./groupReportsBySnapshot";
 
+function ReportReason({ report }: { report: CaseReport }): ReactElement {
+  const styles = useStyles();
+  const age = useAge(report.createdAt);
+  return (
+    <Row gap="sm" align="flex-start">
+      <View style={styles.flag}>
+        <Icon icon={Flag} size={14} color="error" />
+      </View>
+      <Text variant="caption" style={styles.reason}>
+        {report.reason}
+      </Text>
+      <Text variant="caption" color="secondary">
+        {age}
+      </Text>
+    </Row>
+  );
+}
+
 type CaseSnapshotProps = { caption: string; reports: SnapshotGroup };
 
-/** One version of reported content, over the reasons that were given against it. */
+/** One version of reported content, above the reason of each of its reports. */
 export function CaseSnapshot({ caption, reports }: CaseSnapshotProps): ReactElement {
   const styles = useStyles();
   const [{ snapshotTitle, snapshotText, snapshotImages }] = reports;
@@ -27,18 +46,8 @@ export function CaseSnapshot({ caption, reports }: CaseSnapshotProps): ReactElem
         {snapshotText ? <ExpandableText text={snapshotText} /> : null}
         {snapshotImages.length > 0 && <PostImages images={snapshotImages} />}
       </Column>
-      {reports.map(({ id, reason, createdAt }) => (
-        <Row key={id} gap="sm" align="flex-start">
-          <View style={styles.flag}>
-            <Icon icon={Flag} size={14} color="error" />
-          </View>
-          <Text variant="caption" style={styles.reason}>
-            {reason}
-          </Text>
-          <Text variant="caption" color="secondary">
-            {formatAge(createdAt)}
-          </Text>
-        </Row>
+      {reports.map((report) => (
+        <ReportReason key={report.id} report={report} />
       ))}
     </Column>
   );

@@ -2,7 +2,7 @@ import type { Suspension } from "@crewgrid/api-client";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { formatTimeAgo } from "../../utils/time";
+import { useTimeAgo } from "../../hooks/useAge";
 import { MemberRow } from "../members/MemberRow";
 import { Button } from "../ui/Button";
 import { Text } from "../ui/Text";
@@ -12,11 +12,12 @@ export function SuspensionRow({ suspension }: { suspension: Suspension }): React
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const { member, reason, createdAt } = suspension;
+  const age = useTimeAgo(createdAt);
   return (
     <>
       <MemberRow
         member={member}
-        subtitle={t("moderation.suspensions.since", { age: formatTimeAgo(createdAt) })}
+        subtitle={t("moderation.suspensions.since", { age })}
         action={
           <Button
             variant="outline"

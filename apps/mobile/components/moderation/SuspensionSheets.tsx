@@ -8,40 +8,26 @@ import {
   useSuspensionForm,
 } from "../../hooks/moderation/suspensionQueries";
 import { ConfirmWriteSheet } from "../forms/ConfirmWriteSheet";
-import { SubmitButton } from "../forms/SubmitButton";
-import { TextField } from "../forms/TextField";
-import { Sheet } from "../ui/Sheet";
-import { Text } from "../ui/Text";
+import { EditTextSheet } from "../forms/EditTextSheet";
 
 type MemberSheetProps = { member: MemberSummary; onClose: () => void };
 
 export function SuspendMemberSheet({ member, onClose }: MemberSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { form, submit, isSubmitting } = useSuspensionForm(member, onClose);
+  const apiForm = useSuspensionForm(member, onClose);
   return (
-    <Sheet
-      isOpen
-      onClose={onClose}
+    <EditTextSheet
+      isDestructive
+      apiForm={apiForm}
+      name="reason"
       title={t("moderation.suspensions.suspendNamed", { name: member.name })}
-      footer={
-        <SubmitButton
-          variant="danger"
-          label={t("moderation.suspensions.suspendConfirm")}
-          isLoading={isSubmitting}
-          onPress={submit}
-        />
-      }
-    >
-      <Text color="secondary">{t("moderation.suspensions.suspendMessage")}</Text>
-      <TextField
-        multiline
-        control={form.control}
-        name="reason"
-        label={t("moderation.suspensions.reason")}
-        hint={t("moderation.suspensions.reasonHint")}
-        maxLength={MAX_SUSPENSION_REASON_LENGTH}
-      />
-    </Sheet>
+      message={t("moderation.suspensions.suspendMessage")}
+      label={t("moderation.suspensions.reason")}
+      hint={t("moderation.suspensions.reasonHint")}
+      submitLabel={t("moderation.suspensions.suspendConfirm")}
+      maxLength={MAX_SUSPENSION_REASON_LENGTH}
+      onClose={onClose}
+    />
   );
 }
 

@@ -1,6 +1,6 @@
 import type { CaseReport } from "@crewgrid/api-client";
 
-/** Reports that saw the same version of their target. */
+/** Reports that have the same snapshot of their target. */
 export type SnapshotGroup = [CaseReport, ...CaseReport[]];
 
 export function groupReportsBySnapshot(reports: CaseReport[]): SnapshotGroup[] {

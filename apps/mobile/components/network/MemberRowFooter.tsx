@@ -10,7 +10,7 @@ export function MemberRowFooter({ children }: { children: ReactNode }): ReactEle
   return <View style={styles.footer}>{children}</View>;
 }
 
-// The negative margin takes back most of the row's bottom padding.
+// The negative margin offsets most of the row's bottom padding.
 const styles = StyleSheet.create({
   footer: { marginTop: -10, marginLeft: AVATAR_SIZE + spacing.md, paddingBottom: spacing.md },
 });

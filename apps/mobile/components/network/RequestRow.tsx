@@ -2,7 +2,7 @@ import type { Connection, NetworkMember } from "@crewgrid/api-client";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { formatTimeAgo } from "../../utils/time";
+import { useTimeAgo } from "../../hooks/useAge";
 import { MemberRow } from "../members/MemberRow";
 import { Button } from "../ui/Button";
 import { Text } from "../ui/Text";
@@ -30,6 +30,7 @@ function WithdrawButton({ member }: { member: NetworkMember }): ReactElement {
 export function RequestRow({ request }: { request: Connection }): ReactElement {
   const { t } = useTranslation();
   const { id, member, direction, updatedAt } = request;
+  const age = useTimeAgo(updatedAt);
   // The keys reset the buttons' state when the list recycles this row for another request.
   return (
     <>
@@ -39,7 +40,7 @@ export function RequestRow({ request }: { request: Connection }): ReactElement {
         action={direction === "outgoing" && <WithdrawButton key={id} member={member} />}
       >
         <Text variant="small" color="secondary">
-          {t(`network.requests.${direction}.age`, { age: formatTimeAgo(updatedAt) })}
+          {t(`network.requests.${direction}.age`, { age })}
         </Text>
       </MemberRow>
       {direction === "incoming" && (

@@ -27,7 +27,8 @@ function describePrice(price: PlanPrice, prices: PlanPrice[]): string {
 }
 
 export function PlanOrderForm({ details }: { details: PlanDetails }): ReactElement {
-  const goBack = useGoBack();
+  const { company, prices } = details;
+  const goBack = useGoBack(`/companies/${company.id}/plan`);
   const { form, submit, isSubmitting } = usePlanOrderForm(details, () => {
     showSuccessToast(t("plans.order.placed"));
     goBack();
@@ -36,7 +37,7 @@ export function PlanOrderForm({ details }: { details: PlanDetails }): ReactEleme
   const { field: term } = useController({ control, name: "termMonths" });
   return (
     <FormScreen
-      title={t("plans.order.title")}
+      title={t(company.planExpiresAt ? "plans.order.renewTitle" : "plans.order.title")}
       submitLabel={t("plans.order.submit")}
       onSubmit={submit}
       isSubmitting={isSubmitting}
@@ -44,11 +45,11 @@ export function PlanOrderForm({ details }: { details: PlanDetails }): ReactEleme
       <Field label={t("plans.order.term")} hint={t("plans.paidByInvoice")}>
         <View role="radiogroup" aria-label={t("plans.order.term")}>
           <RowGroup>
-            {details.prices.map((price) => (
+            {prices.map((price) => (
               <OptionRow
                 key={price.termMonths}
                 label={t("plans.order.months", { count: price.termMonths })}
-                description={describePrice(price, details.prices)}
+                description={describePrice(price, prices)}
                 isSelected={price.termMonths === term.value}
                 onPress={() => term.onChange(price.termMonths)}
               />
@@ -62,12 +63,16 @@ export function PlanOrderForm({ details }: { details: PlanDetails }): ReactEleme
         label={t("plans.order.billingName")}
         autoCapitalize="words"
         autoComplete="organization"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("billingEmail")}
       />
       <EmailField
         control={control}
         name="billingEmail"
         label={t("plans.order.billingEmail")}
         hint={t("plans.order.billingEmailHint")}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("billingAddress")}
       />
       <TextField
         multiline

@@ -27,9 +27,13 @@ function PersonAction({ person }: { person: Person }): ReactElement | null {
 /** A member with their next action, above what they share with the caller or else their country. */
 export function PersonRow({ person }: { person: Person }): ReactElement {
   const { reasons = [], country } = person;
-  const [strongest] = reasons;
-  const caption = strongest ? (
-    <IconCaption icon={TRAIT_ICONS[strongest.kind]} color="cyan" text={formatReasons(reasons)} />
+  const [primaryReason] = reasons;
+  const caption = primaryReason ? (
+    <IconCaption
+      icon={TRAIT_ICONS[primaryReason.kind]}
+      color="cyan"
+      text={formatReasons(reasons)}
+    />
   ) : (
     country !== undefined && <IconCaption icon={MapPin} text={getCountryName(country)} />
   );

@@ -25,9 +25,8 @@ export function SearchFilterBar({
   filterNames,
   filters,
   onChange,
-}: SearchFilterBarProps): ReactElement | null {
+}: SearchFilterBarProps): ReactElement {
   const { t } = useTranslation();
-  if (filterNames.length === 0) return null;
 
   // Filters in use come first, and the key scrolls the bar back to them when they change.
   const activeNames = filterNames.filter((name) => filters[name] !== undefined);

@@ -30,7 +30,7 @@ function ConnectionsLink({ requestCount }: { requestCount: number }): ReactEleme
   );
 }
 
-/** The People tab before a search: the way to Connections, and Suggested. */
+/** The People tab before a search: the link to Connections, and Suggested. */
 export function SuggestionList({ header }: { header: ReactElement }): ReactElement {
   const { t } = useTranslation();
   const query = useSuggestionsQuery();

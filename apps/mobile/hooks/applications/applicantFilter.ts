@@ -16,7 +16,7 @@ export type ApplicantFilter = {
   availableBy?: string;
 };
 
-/** The values that let every applicant of a stage pass. */
+/** The values that match every applicant of a stage. */
 export const NO_APPLICANT_CONDITIONS = {
   heldRequirements: [],
   country: undefined,
@@ -48,7 +48,7 @@ export function buildExportUrl(jobId: string, filter: ApplicantFilter): string {
 
 type AvailabilityOption = { name: "now" | "month" | "start"; date: string };
 
-/** The values that `availableBy` is offered with. A start date in the past is left out. */
+/** The options for `availableBy`. `jobStartDate` is omitted unless it is after `today`. */
 export function listAvailabilityOptions(
   today: Date,
   jobStartDate?: string | null,

@@ -46,10 +46,11 @@ export function useApplicationQuery(id: string): UseQueryResult<ApplicationDetai
   const { findRecord } = useRecordCache(zApplication);
   return useQuery({
     ...getApplicationOptions({ client, path: { id } }),
-    placeholderData: () => {
+    initialData: () => {
       const application = findRecord(id);
       return application && { ...application, review: null };
     },
+    initialDataUpdatedAt: 0,
   });
 }
 

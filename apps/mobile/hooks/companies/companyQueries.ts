@@ -12,6 +12,7 @@ import {
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { useApiClient } from "../useApiClient";
+import { useIsOnline } from "../useIsOnline";
 import { type PagedQuery, usePagedQuery } from "../usePagedQuery";
 import { useRecordCache } from "../useRecordCache";
 
@@ -37,9 +38,10 @@ export function useCompanyConsoleQuery(id: string): UseQueryResult<CompanyConsol
 export type CompanySearch = { q: string; category?: Category; country?: string };
 
 export function useCompanySearchQuery(search: CompanySearch): PagedQuery<CompanyOverview> {
-  return usePagedQuery(listCompaniesOptions({ client: useApiClient(), query: search }), {
-    shouldKeepPreviousData: true,
-  });
+  const client = useApiClient();
+  // Offline, the previous results would stay on screen as if they matched `search`.
+  const shouldKeepPreviousData = useIsOnline();
+  return usePagedQuery(listCompaniesOptions({ client, query: search }), { shouldKeepPreviousData });
 }
 
 export function useMyCompaniesQuery(): PagedQuery<CompanyOverview> {

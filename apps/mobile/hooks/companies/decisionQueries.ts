@@ -39,6 +39,12 @@ const rejectionSchema = z.object({
   ),
 });
 
+const QUEUE_QUERIES = [
+  "listPlanOrders",
+  "listVerificationRequests",
+  "getModerationCounts",
+] as const;
+
 const queueItemSchema = z.union([zPlanOrder, zVerificationRequest]);
 
 export function usePlanOrdersQuery(): PagedQuery<PlanOrder> {
@@ -54,7 +60,7 @@ function useRemoveFromQueue(): (id: string) => void {
   const invalidateQueries = useInvalidateQueries();
   return (id) => {
     removeRecord(id);
-    invalidateQueries("listPlanOrders", "listVerificationRequests", "getModerationCounts");
+    invalidateQueries(...QUEUE_QUERIES);
   };
 }
 
@@ -64,6 +70,7 @@ export function useApprovalMutation(
 ): UseMutationResult<void, Error, void> {
   const client = useApiClient();
   const removeFromQueue = useRemoveFromQueue();
+  const invalidateQueries = useInvalidateQueries();
   return useMutation({
     mutationFn: async () => {
       await DECISION_ROUTES[kind].approve({ client, path: { id } });
@@ -72,6 +79,8 @@ export function useApprovalMutation(
       onApproved();
       removeFromQueue(id);
     },
+    // A refusal can mean that the request was cancelled, or that another moderator has decided it.
+    onError: () => invalidateQueries(...QUEUE_QUERIES),
   });
 }
 

@@ -2,7 +2,6 @@ import {
   type Company,
   createCompany,
   updateCompany,
-  type UpdateCompanyRequest,
   zCategory,
   zCompanyOverview,
   zCompanySummary,
@@ -21,6 +20,7 @@ import {
   createRequiredTextSchema,
 } from "../../utils/validation";
 import { type ApiForm, useApiForm } from "../useApiForm";
+import { getChangedValues } from "../useDraftForm";
 import { useInvalidateQueries } from "../useInvalidateQueries";
 import { type PhotoUpload, usePhotoUpload } from "../usePhotoUpload";
 import { useRecordCache } from "../useRecordCache";
@@ -46,18 +46,6 @@ type CompanyInput = z.input<typeof companySchema>;
 type CompanyOutput = z.output<typeof companySchema>;
 export type CompanyFormControl = Control<CompanyInput, unknown, CompanyOutput>;
 type CompanyForm = ApiForm<CompanyInput, CompanyOutput> & { upload: PhotoUpload };
-
-/** The form may have started from a cached copy, which must not undo another admin's edits. */
-function omitUnchangedFields(
-  fields: UpdateCompanyRequest,
-  initialCompany: Company,
-): UpdateCompanyRequest {
-  return Object.fromEntries(
-    Object.entries(fields).filter(
-      ([name, value]) => value !== initialCompany[name as keyof Company],
-    ),
-  );
-}
 
 /** Edits `company`, or creates one if it is undefined. */
 export function useCompanyForm(
@@ -92,7 +80,8 @@ export function useCompanyForm(
         bannerUrl: await upload.uploadPhoto(bannerUrl),
         brandColor,
       };
-      const body = omitUnchangedFields({ ...content, ...branding }, initialCompany);
+      // Sending only the changes keeps what another admin changed after the editor opened.
+      const body = getChangedValues({ ...content, ...branding }, initialCompany);
       return updateCompany({ client, path: { id: initialCompany.id }, body });
     },
     onSuccess: ({ data: savedCompany }) => {

@@ -12,11 +12,10 @@ import {
   unsaveJob,
   zJob,
 } from "@crewgrid/api-client";
-import {
-  type UseInfiniteQueryResult,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
+import type {
+  UseInfiniteQueryResult,
+  UseMutationResult,
+  UseQueryResult,
 } from "@tanstack/react-query";
 
 import { toJobQuery } from "../../utils/jobs/filters";
@@ -24,6 +23,7 @@ import { useApiClient } from "../useApiClient";
 import { useInsertListItem } from "../useInsertListItem";
 import { type PagedQuery, usePagedQuery } from "../usePagedQuery";
 import { useRecordCache } from "../useRecordCache";
+import { useRecordQuery } from "../useRecordQuery";
 import { useToggleMutation } from "../useToggleMutation";
 
 export function useJobsQuery(filter: JobFilter): PagedQuery<Job> {
@@ -53,15 +53,8 @@ export function useSavedJobsQuery(): PagedQuery<Job> {
     : query;
 }
 
-/** Starts from the copy in any cached list, so that the job opens without a request. */
 export function useJobQuery(id: string): UseQueryResult<Job> {
-  const client = useApiClient();
-  const { findRecord } = useRecordCache(zJob);
-  return useQuery({
-    ...getJobOptions({ client, path: { id } }),
-    initialData: () => findRecord(id),
-    initialDataUpdatedAt: 0,
-  });
+  return useRecordQuery(getJobOptions({ client: useApiClient(), path: { id } }), zJob, id);
 }
 
 export function useSaveJobMutation(job: Job): UseMutationResult<unknown, Error, boolean> {

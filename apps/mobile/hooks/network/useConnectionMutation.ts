@@ -20,13 +20,13 @@ import { useInvalidateQueries } from "../useInvalidateQueries";
 import { useRecordCache } from "../useRecordCache";
 import { type RelatedMember, useRelationshipCache } from "./useRelationshipCache";
 
-const ANSWERS = {
+const PENDING_REQUEST_ROUTES = {
   accept: acceptConnection,
   decline: declineConnection,
   withdraw: withdrawConnection,
 };
 
-type ConnectionAction = "request" | "remove" | keyof typeof ANSWERS;
+type ConnectionAction = "request" | "remove" | keyof typeof PENDING_REQUEST_ROUTES;
 
 /** Returns what the action changed in the relationship. */
 async function sendAction(
@@ -47,7 +47,7 @@ async function sendAction(
     await removeConnection({ client, path });
     return { connectionState: "none", connectionId: null };
   }
-  const { data } = await ANSWERS[action]({ client, path });
+  const { data } = await PENDING_REQUEST_ROUTES[action]({ client, path });
   return data.member.relationship;
 }
 

@@ -13,6 +13,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { useEffect, useEffectEvent } from "react";
 import { z } from "zod";
 
 import { emailSchema, MAX_NAME_LENGTH, createRequiredTextSchema } from "../../utils/validation";
@@ -30,8 +31,21 @@ const orderSchema = z.object({
   billingAddress: createRequiredTextSchema(MAX_BILLING_ADDRESS_LENGTH),
 });
 
+/** Also refreshes the queries that embed the plan, because a moderator changes it at any time. */
 export function usePlanQuery(companyId: string): UseQueryResult<PlanDetails> {
-  return useQuery(getCompanyPlanOptions({ client: useApiClient(), path: { id: companyId } }));
+  const client = useApiClient();
+  const invalidateQueries = useInvalidateQueries();
+  const query = useQuery(getCompanyPlanOptions({ client, path: { id: companyId } }));
+  const planExpiresAt = query.data?.company.planExpiresAt;
+
+  const invalidateDependentQueries = useEffectEvent(() =>
+    invalidateQueries("getCompanyConsole", "listMyCompanies", "listManagedJobs", "getJob"),
+  );
+  useEffect(() => {
+    if (planExpiresAt) invalidateDependentQueries();
+  }, [planExpiresAt]);
+
+  return query;
 }
 
 /** Returns a function that shows a company's latest order without a round trip. */
@@ -79,8 +93,11 @@ export function usePlanOrderForm(
 export function useCancelOrderMutation(id: string): UseMutationResult<unknown, Error, void> {
   const client = useApiClient();
   const cacheLatestOrder = useCacheLatestOrder();
+  const invalidateQueries = useInvalidateQueries();
   return useMutation({
     mutationFn: () => cancelPlanOrder({ client, path: { id } }),
     onSuccess: ({ data: order }) => cacheLatestOrder(order),
+    // A refusal can mean that a moderator has decided the order.
+    onError: () => invalidateQueries("getCompanyPlan"),
   });
 }

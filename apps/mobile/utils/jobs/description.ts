@@ -1,7 +1,7 @@
 // U+F0B7 and the middle dot are what a list pasted from a word processor begins with.
 const LIST_ITEM_PATTERN = /^[ \t]*[•·*\uf0b7-][ \t]+(.*)$/m;
 
-export type DescriptionBlock = { text: string; isListItem: boolean };
+type DescriptionBlock = { text: string; isListItem: boolean };
 
 /** Separates the lines that begin with a bullet from the text around them. */
 export function splitDescription(description: string): DescriptionBlock[] {

@@ -28,6 +28,13 @@ export default function SearchScreen(): ReactElement {
   const tabs = SEARCH_SECTIONS.map((value) => ({ value, label: t(`search.sections.${value}`) }));
   const isSearching = q !== "" || hasAnyFilter(filters);
 
+  const clearText = (): void => fieldProps.onChangeText("");
+
+  function clearSearch(): void {
+    clearText();
+    search.clearFilters();
+  }
+
   const header = (
     <>
       <SearchFilterBar
@@ -63,7 +70,7 @@ export default function SearchScreen(): ReactElement {
           q={q}
           filters={filters}
           header={header}
-          onClearText={() => fieldProps.onChangeText("")}
+          onClearText={clearText}
           onClearFilters={search.clearFilters}
         />
       )}
@@ -73,6 +80,7 @@ export default function SearchScreen(): ReactElement {
           category={filters.category}
           country={filters.country}
           header={header}
+          onClear={clearSearch}
         />
       )}
       {section === "companies" && (

@@ -3,25 +3,19 @@ import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { isUnavailableError } from "../../../api/errors";
-import { OwnApplication } from "../../../components/applications/OwnApplication";
-import {
-  canChangeStatus,
-  ReceivedApplication,
-} from "../../../components/applications/ReceivedApplication";
-import { StatusFooter } from "../../../components/applications/StatusFooter";
+import { getAvailableData } from "../../../api/errors";
+import { ApplicationView } from "../../../components/applications/ApplicationView";
+import { canChangeStatus, StatusFooter } from "../../../components/applications/StatusFooter";
 import { DetailScreen } from "../../../components/layout/DetailScreen";
 import { QueryView } from "../../../components/states/QueryView";
 import { IconButton } from "../../../components/ui/IconButton";
 import { useApplicationQuery } from "../../../hooks/applications/applicationQueries";
-import { useCurrentUser } from "../../../hooks/useCurrentUser";
 
 export default function ApplicationScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const currentUser = useCurrentUser();
   const query = useApplicationQuery(id);
-  const loadedApplication = isUnavailableError(query.error) ? undefined : query.data;
+  const loadedApplication = getAvailableData(query);
 
   return (
     <DetailScreen
@@ -41,13 +35,7 @@ export default function ApplicationScreen(): ReactElement {
       }
     >
       <QueryView query={query}>
-        {(application) =>
-          application.userId === currentUser.id ? (
-            <OwnApplication application={application} />
-          ) : (
-            <ReceivedApplication application={application} />
-          )
-        }
+        {(application) => <ApplicationView application={application} />}
       </QueryView>
     </DetailScreen>
   );

@@ -55,21 +55,21 @@ export default function ModerationScreen(): ReactElement {
       <QueryView query={query} skeleton={<RowsSkeleton leading="square" />}>
         {(counts) => (
           <ScrollContent>
-            <RowGroup title={t("moderation.hub.queues")}>
+            <RowGroup title={t("moderation.overview.queues")}>
               {QUEUES.map(({ name, icon, tone, titleKey, countField }) => (
                 <ListRow
                   key={name}
                   icon={icon}
                   tone={tone}
                   title={t(titleKey)}
-                  subtitle={t("moderation.hub.waiting", { count: counts[countField] })}
+                  subtitle={t("moderation.overview.waiting", { count: counts[countField] })}
                   trailing={<CountBadge count={counts[countField]} />}
                   hasChevron
                   onPress={() => router.push(`/moderation/${name}`)}
                 />
               ))}
             </RowGroup>
-            <RowGroup title={t("moderation.hub.records")}>
+            <RowGroup title={t("moderation.overview.records")}>
               {RECORD_LISTS.map(({ name, icon }) => (
                 <ListRow
                   key={name}

@@ -4,10 +4,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useAge } from "../../../hooks/useAge";
 import { spacing } from "../../../theme/tokens";
 import { formatLocation } from "../../../utils/countries";
 import { joinDetails } from "../../../utils/text";
-import { formatAge } from "../../../utils/time";
 import { CompanyLogo } from "../../media/CompanyLogo";
 import { Badge } from "../../ui/Badge";
 import { Column, Row } from "../../ui/Stack";
@@ -19,6 +19,7 @@ import { VerifiedMark } from "../../ui/VerifiedMark";
 export function JobHeading({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const { company, publishedAt } = job;
+  const age = useAge(publishedAt);
   return (
     <>
       <Row wrap gap="sm">
@@ -32,10 +33,7 @@ export function JobHeading({ job }: { job: Job }): ReactElement {
               {company.verified && <VerifiedMark />}
             </Row>
             <Text variant="caption" color="secondary">
-              {joinDetails(
-                formatLocation(job.location, job.country),
-                publishedAt && formatAge(publishedAt),
-              )}
+              {joinDetails(formatLocation(job.location, job.country), age)}
             </Text>
           </Column>
         </Touchable>

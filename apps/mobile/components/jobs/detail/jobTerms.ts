@@ -25,7 +25,7 @@ const WORK_SITE_ICONS: Record<WorkSite, LucideIcon> = {
   office: Building,
 };
 
-/** The terms that the job states, the most decisive first. */
+/** The terms that the job states, in display order. */
 export function listJobTerms(job: Job): JobTerm[] {
   const { pay, rotation, startDate, workSite, experienceLevel: level, closingDate, category } = job;
   const terms: JobTerm[] = [];

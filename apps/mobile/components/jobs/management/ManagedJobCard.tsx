@@ -6,11 +6,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useAge } from "../../../hooks/useAge";
 import { spacing } from "../../../theme/tokens";
 import { formatLocation } from "../../../utils/countries";
 import { formatPartialDate } from "../../../utils/partialDate";
 import { joinDetails } from "../../../utils/text";
-import { formatAge, formatDate } from "../../../utils/time";
+import { formatDate } from "../../../utils/time";
 import { Badge } from "../../ui/Badge";
 import { Icon } from "../../ui/Icon";
 import { IconButton } from "../../ui/IconButton";
@@ -44,6 +45,7 @@ type ManagedJobCardProps = { job: Job; onOpenMenu: () => void };
 export function ManagedJobCard({ job, onOpenMenu }: ManagedJobCardProps): ReactElement {
   const { t } = useTranslation();
   const { applicantCount = 0, newApplicantCount = 0 } = job.management ?? {};
+  const age = useAge(job.publishedAt ?? job.createdAt);
   return (
     <RowGroup>
       <ListRow
@@ -51,7 +53,7 @@ export function ManagedJobCard({ job, onOpenMenu }: ManagedJobCardProps): ReactE
         subtitle={joinDetails(
           formatLocation(job.location, job.country),
           t(`jobs.types.${job.type}`),
-          formatAge(job.publishedAt ?? job.createdAt),
+          age,
         )}
         numberOfLines={2}
         onPress={() => router.push(`/jobs/${job.id}`)}

@@ -31,7 +31,7 @@ function PremiumNotice({ job, onClose }: JobSheetProps): ReactElement {
       isDestructive={false}
       title={t("jobs.sponsor.premiumTitle")}
       message={t("jobs.sponsor.premiumMessage")}
-      confirmLabel={t("jobs.sponsor.seePremium")}
+      confirmLabel={t("plans.seePremium")}
       onConfirm={openPlan}
     />
   );

@@ -25,7 +25,7 @@ export const applications = {
     unverified: "Check that it’s real before you send your CV. No real employer asks you to pay.",
     submit: "Send application",
     sent: "Application sent to {{name}}",
-    blocked: {
+    refusals: {
       applied: { title: "You’ve already applied", message: "Follow it under My applications." },
       closed: { title: "This job has closed", message: "It’s no longer taking applications." },
       own: { title: "This is your company’s job", message: "Admins can’t apply for it." },
@@ -63,7 +63,7 @@ export const applications = {
     certificates: "All certificates",
     withdrawn: "This applicant has withdrawn, so their CV and details are no longer shared.",
     companyHidden: "CVs and contact details aren’t shared while your company is hidden.",
-    locked: "Premium ranks all your applicants by certificate, with statuses and notes.",
+    premiumPrompt: "Premium ranks all your applicants by certificate, with statuses and notes.",
   },
   notes: {
     title: "Private notes",
@@ -113,8 +113,8 @@ export const applications = {
     emptyStageMessage: "Choose another status to see the other applicants.",
     noMatchesTitle: "Nobody matches",
     noMatchesMessage: "No applicant with this status passes your filters.",
-    lockedTitle: "Applicant review needs Premium",
-    lockedMessage:
+    premiumRequiredTitle: "Applicant review needs Premium",
+    premiumRequiredMessage:
       "On the free plan, each application reaches you as a notification and an email. Premium lists them all, ranked by certificate.",
     openNotifications: "Open notifications",
   },

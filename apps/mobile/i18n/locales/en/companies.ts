@@ -48,7 +48,7 @@ export const companies = {
     colorInvalid: "Enter a colour code, such as #0E7490.",
     suggestedColors: "Suggested colours",
     suggestedColor: "Suggested colour {{position}}",
-    locked: "A banner and your brand colour come with Premium.",
+    premiumPrompt: "A banner and your brand colour come with Premium.",
   },
   console: {
     title: "Company console",

@@ -195,7 +195,6 @@ export const jobs = {
     premiumTitle: "Premium required",
     premiumMessage:
       "Sponsoring a job needs the Premium plan. It lists your job first in every search that it matches.",
-    seePremium: "See Premium",
   },
   editor: {
     newTitle: "Post a job",

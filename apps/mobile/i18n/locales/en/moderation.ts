@@ -1,6 +1,6 @@
 export const moderation = {
   title: "Moderation",
-  hub: {
+  overview: {
     queues: "To review",
     records: "Records",
     waiting_zero: "Nothing waiting",

@@ -52,6 +52,7 @@ export const plans = {
     pendingSummary:
       "Quote the reference when you pay. We’ll tell you once the payment is confirmed.",
     pendingNotice: "Your Premium order is waiting for payment.",
+    view: "View order",
     howToPay: "How to pay",
     rejectedTitle: "Your last order was declined",
     cancel: "Cancel order",

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { isUnavailableError } from "../../../../api/errors";
+import { getAvailableData } from "../../../../api/errors";
 import { AddAdminButton } from "../../../../components/companies/AddAdminButton";
 import { AdminRow } from "../../../../components/companies/AdminRow";
 import { DetailScreen } from "../../../../components/layout/DetailScreen";
@@ -17,13 +17,11 @@ export default function CompanyAdminsScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useCompanyConsoleQuery(id);
+  const companyConsole = getAvailableData(query);
   return (
     <DetailScreen
       title={t("companies.admins.title")}
-      footer={
-        query.data &&
-        !isUnavailableError(query.error) && <AddAdminButton companyConsole={query.data} />
-      }
+      footer={companyConsole && <AddAdminButton companyConsole={companyConsole} />}
     >
       <QueryView query={query} skeleton={<RowsSkeleton count={3} />}>
         {({ admins }) => (

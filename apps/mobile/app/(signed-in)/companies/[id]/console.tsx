@@ -3,9 +3,9 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { isUnavailableError } from "../../../../api/errors";
+import { getAvailableData } from "../../../../api/errors";
 import { ConsoleHeader } from "../../../../components/companies/ConsoleHeader";
-import { ManagedJobList } from "../../../../components/jobs/ManagedJobList";
+import { ManagedJobList } from "../../../../components/jobs/management/ManagedJobList";
 import { DetailScreen } from "../../../../components/layout/DetailScreen";
 import { CardsSkeleton } from "../../../../components/skeletons/CardsSkeleton";
 import { QueryView } from "../../../../components/states/QueryView";
@@ -19,7 +19,7 @@ export default function CompanyConsoleScreen(): ReactElement {
   const query = useCompanyConsoleQuery(id);
   // Starts the list's request together with the console's.
   useManagedJobsQuery(id, "open");
-  const isAdmin = query.data !== undefined && !isUnavailableError(query.error);
+  const isAdmin = getAvailableData(query) !== undefined;
 
   return (
     <DetailScreen

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { isUnavailableError } from "../../../../api/errors";
+import { getAvailableData } from "../../../../api/errors";
 import { CompanyHeader } from "../../../../components/companies/CompanyHeader";
 import { CompanyMenu } from "../../../../components/companies/CompanyMenu";
 import { CompanyJobList } from "../../../../components/jobs/CompanyJobList";
@@ -22,7 +22,7 @@ export default function CompanyScreen(): ReactElement {
   const query = useCompanyQuery(id);
   // Starts the list's request together with the company's.
   useCompanyJobsQuery(id);
-  const loadedCompany = isUnavailableError(query.error) ? undefined : query.data;
+  const loadedCompany = getAvailableData(query);
 
   return (
     <DetailScreen

@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { isUnavailableError } from "../../../../api/errors";
+import { getAvailableData } from "../../../../api/errors";
 import { DetailScreen } from "../../../../components/layout/DetailScreen";
 import { PlanOverview } from "../../../../components/plans/PlanOverview";
 import { CardsSkeleton } from "../../../../components/skeletons/CardsSkeleton";
@@ -36,7 +36,7 @@ export default function CompanyPlanScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = usePlanQuery(id);
-  const loadedDetails = isUnavailableError(query.error) ? undefined : query.data;
+  const loadedDetails = getAvailableData(query);
   const canOrder = loadedDetails !== undefined && loadedDetails.orders[0]?.status !== "pending";
   return (
     <DetailScreen

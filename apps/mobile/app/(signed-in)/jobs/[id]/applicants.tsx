@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { isUnavailableError } from "../../../../api/errors";
+import { getAvailableData } from "../../../../api/errors";
 import { ApplicantList } from "../../../../components/applications/ApplicantList";
 import { ApplicantPane } from "../../../../components/applications/ApplicantPane";
 import { ExportButton } from "../../../../components/applications/ExportButton";
@@ -12,6 +12,7 @@ import { Column, Row } from "../../../../components/ui/Stack";
 import { useApplicantsQuery } from "../../../../hooks/applications/applicantQueries";
 import { useApplicantSelection } from "../../../../hooks/applications/useApplicantSelection";
 import { useJobQuery } from "../../../../hooks/jobs/jobQueries";
+import { useAndroidBack } from "../../../../hooks/useAndroidBack";
 import { useIsWideWindow } from "../../../../theme/useIsWideWindow";
 
 export default function ApplicantsScreen(): ReactElement {
@@ -23,11 +24,12 @@ export default function ApplicantsScreen(): ReactElement {
   const query = useApplicantsQuery(id, selection.filter);
   const [pressedId, setPressedId] = useState<string>();
 
-  const applicants = isUnavailableError(query.error) ? [] : (query.data?.items ?? []);
+  const applicants = getAvailableData(query)?.items ?? [];
   const openApplicant = isWideWindow
     ? (applicants.find((applicant) => applicant.id === pressedId) ?? applicants[0])
     : undefined;
   const hasSelection = selection.selectedIds.length > 0;
+  useAndroidBack(hasSelection ? selection.clearSelection : undefined);
 
   function openApplication(applicationId: string): void {
     if (isWideWindow) setPressedId(applicationId);

@@ -3,7 +3,7 @@ import BriefcaseBusiness from "lucide-react-native/icons/briefcase-business";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { isUnavailableError } from "../../../../api/errors";
+import { getAvailableData, isUnavailableError } from "../../../../api/errors";
 import { ApplyBar } from "../../../../components/jobs/detail/ApplyBar";
 import { JobDetails } from "../../../../components/jobs/detail/JobDetails";
 import { JobHeaderActions } from "../../../../components/jobs/detail/JobHeaderActions";
@@ -18,8 +18,7 @@ export default function JobScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const jobQuery = useJobQuery(id);
-  const isUnavailable = isUnavailableError(jobQuery.error);
-  const job = isUnavailable ? undefined : jobQuery.data;
+  const job = getAvailableData(jobQuery);
 
   const unavailableState = (
     <EmptyState
@@ -39,7 +38,7 @@ export default function JobScreen(): ReactElement {
       <QueryView
         query={jobQuery}
         skeleton={<CardsSkeleton leading="square" />}
-        errorState={isUnavailable ? unavailableState : undefined}
+        errorState={isUnavailableError(jobQuery.error) ? unavailableState : undefined}
       >
         {(loadedJob) => <JobDetails job={loadedJob} />}
       </QueryView>

@@ -12,7 +12,7 @@ export default function EditCompanyScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useCompanyConsoleQuery(id);
-  const goBack = useGoBack();
+  const goBack = useGoBack(`/companies/${id}/console`);
 
   function closeEditor(): void {
     showSuccessToast(t("companies.form.saved"));

@@ -46,8 +46,8 @@ export default function ApplyScreen(): ReactElement {
             <ScrollContent>
               <EmptyState
                 icon={Briefcase}
-                title={t(`applications.apply.blocked.${reason}.title`)}
-                message={t(`applications.apply.blocked.${reason}.message`)}
+                title={t(`applications.apply.refusals.${reason}.title`)}
+                message={t(`applications.apply.refusals.${reason}.message`)}
                 action={{ label: t("states.notFound.action"), onPress: goBack }}
               />
             </ScrollContent>

@@ -3,13 +3,13 @@ import BriefcaseBusiness from "lucide-react-native/icons/briefcase-business";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useManagedJobsQuery } from "../../hooks/jobs/jobQueries";
-import { ChoiceChips } from "../ui/ChoiceChips";
-import { EmptyState } from "../states/EmptyState";
-import { PagedList } from "../states/PagedList";
-import { SectionHeader } from "../ui/SectionHeader";
-import { ManagedJobCard } from "./management/ManagedJobCard";
-import { ManageJobMenu } from "./management/ManageJobMenu";
+import { useManagedJobsQuery } from "../../../hooks/jobs/jobQueries";
+import { ChoiceChips } from "../../ui/ChoiceChips";
+import { EmptyState } from "../../states/EmptyState";
+import { PagedList } from "../../states/PagedList";
+import { SectionHeader } from "../../ui/SectionHeader";
+import { ManagedJobCard } from "./ManagedJobCard";
+import { ManageJobMenu } from "./ManageJobMenu";
 
 const STATUSES: JobStatus[] = ["open", "draft", "closed"];
 
