@@ -1,14 +1,11 @@
-use std::ops::RangeInclusive;
-
-use chrono::{Datelike, Days, Months, NaiveDate};
+use chrono::{Days, Months, NaiveDate};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use super::InvalidValue;
+use super::{CalendarDate, InvalidValue};
 
 const YEAR_LENGTH: usize = "YYYY".len();
 const MONTH_LENGTH: usize = "YYYY-MM".len();
-const SUPPORTED_YEARS: RangeInclusive<i32> = 1900..=2199;
 
 /// A date that keeps its precision: `YYYY`, `YYYY-MM` or `YYYY-MM-DD`.
 #[derive(Clone, Debug, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, sqlx::Type)]
@@ -53,33 +50,6 @@ fn pad_to_first_day(text: &str) -> String {
         YEAR_LENGTH => format!("{text}-01-01"),
         MONTH_LENGTH => format!("{text}-01"),
         _ => text.to_owned(),
-    }
-}
-
-/// A day without a time zone: `YYYY-MM-DD`.
-#[derive(
-    Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema, sqlx::Type,
-)]
-#[serde(try_from = "String")]
-#[sqlx(transparent)]
-pub struct CalendarDate(pub NaiveDate);
-
-impl TryFrom<String> for CalendarDate {
-    type Error = InvalidValue;
-
-    fn try_from(text: String) -> Result<Self, InvalidValue> {
-        // The comparison rejects the unpadded and signed forms that chrono also parses.
-        let date = text
-            .parse::<NaiveDate>()
-            .ok()
-            .filter(|date| date.to_string() == text)
-            .ok_or(InvalidValue(
-                "Enter a date that exists, such as 2024-03-31.",
-            ))?;
-        if !SUPPORTED_YEARS.contains(&date.year()) {
-            return Err(InvalidValue("Enter a year from 1900 to 2199."));
-        }
-        Ok(Self(date))
     }
 }
 

@@ -7,13 +7,14 @@ mod push;
 
 use std::sync::Arc;
 
-pub use clock::{Clock, SystemClock};
-pub use mailer::{Mail, Mailer, SmtpMailer};
+pub use clock::Clock;
+pub use mailer::{Mail, Mailer};
 pub use media_store::open_media_store;
 use object_store::ObjectStore;
 pub use push::{PushGateway, PushMessage, PushPlatform, PushRegistration, WebhookPushGateway};
 use sqlx::PgPool;
 
+use self::{clock::SystemClock, mailer::SmtpMailer};
 use crate::config::GatewayConfig;
 
 /// The implementations that an entry point passes to the server.

@@ -2,7 +2,7 @@ use actix_web::{HttpResponse, get, post, web};
 use chrono::TimeDelta;
 
 use super::{
-    challenges, passwords, queries, sessions,
+    challenges, passwords, queries, sessions, token_queries,
     types::{ChallengePurpose, Credentials, RegisterRequest, Session, User},
 };
 use crate::{
@@ -98,7 +98,8 @@ pub async fn logout(
     user: AuthenticatedUser,
     state: web::Data<AppState>,
 ) -> ApiResult<HttpResponse> {
-    queries::delete_access_token(&mut *state.pool.acquire().await?, user.access_token_id).await?;
+    token_queries::delete_access_token(&mut *state.pool.acquire().await?, user.access_token_id)
+        .await?;
     state.realtime.publish(Event::AccessTokenRevoked {
         user_id: user.id,
         access_token_id: user.access_token_id,

@@ -2,7 +2,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::{
-    queries,
+    queries, token_queries,
     types::{Session, User},
 };
 use crate::{
@@ -36,7 +36,7 @@ pub async fn revoke_access_tokens(
     retained_token_id: Option<Uuid>,
 ) -> sqlx::Result<RevokedTokens> {
     let access_token_ids =
-        queries::delete_user_access_tokens(connection, user_id, retained_token_id).await?;
+        token_queries::delete_user_access_tokens(connection, user_id, retained_token_id).await?;
     Ok(RevokedTokens {
         user_id,
         access_token_ids,
@@ -56,7 +56,7 @@ pub async fn issue_access_token(
         ));
     }
     let access_token_id =
-        queries::insert_access_token(connection, user_id, state.clock.now()).await?;
+        token_queries::insert_access_token(connection, user_id, state.clock.now()).await?;
     Ok(state.access_tokens.encode(access_token_id)?)
 }
 

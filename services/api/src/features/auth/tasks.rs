@@ -3,7 +3,7 @@ use graphile_worker::{IntoTaskHandlerResult, TaskHandler, WorkerContext, WorkerO
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
-use super::{challenge_queries, mail::compose_challenge_mail, queries, rules};
+use super::{challenge_queries, mail::compose_challenge_mail, rules, token_queries};
 use crate::{
     http::{TOKEN_IDLE_TTL, delete_expired_rate_limits},
     tasks::{Schedule, get_state, schedule_task},
@@ -75,7 +75,7 @@ impl TaskHandler for DeleteExpiredCredentials {
         let state = get_state(&context);
         let now = state.clock.now();
         let mut connection = state.pool.acquire().await?;
-        queries::delete_idle_access_tokens(&mut connection, now - TOKEN_IDLE_TTL).await?;
+        token_queries::delete_idle_access_tokens(&mut connection, now - TOKEN_IDLE_TTL).await?;
         challenge_queries::delete_expired_challenges(&mut connection, now).await?;
         delete_expired_rate_limits(&mut connection, now).await
     }

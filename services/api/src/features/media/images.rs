@@ -25,9 +25,9 @@ const BLURHASH_SOURCE_SIZE: u32 = 32;
 /// A large image takes up to 320 MB once decoded, so only one is in memory at a time.
 static LARGE_IMAGE_LOCK: Mutex<()> = Mutex::new(());
 
-/// Turns the image upright, limits its size and re-encodes it, which drops all metadata.
+/// Applies the EXIF orientation, limits the size and re-encodes the image, which drops all metadata.
 pub fn process_image(content: &[u8], purpose: MediaPurpose) -> ApiResult<ProcessedFile> {
-    let image = limit_size(decode_upright(content)?, MAX_WIDTH);
+    let image = limit_size(decode_oriented_image(content)?, MAX_WIDTH);
     let thumbnail_width = match purpose {
         MediaPurpose::Avatar => AVATAR_THUMBNAIL_WIDTH,
         _ => THUMBNAIL_WIDTH,
@@ -51,7 +51,7 @@ pub fn process_image(content: &[u8], purpose: MediaPurpose) -> ApiResult<Process
     })
 }
 
-fn decode_upright(content: &[u8]) -> ApiResult<DynamicImage> {
+fn decode_oriented_image(content: &[u8]) -> ApiResult<DynamicImage> {
     let Ok(format @ (ImageFormat::Jpeg | ImageFormat::Png | ImageFormat::WebP)) =
         image::guess_format(content)
     else {

@@ -1,10 +1,12 @@
 //! Uploaded images and CVs. The `media_access` migration lists the records that refer to an
 //! upload and who may download it.
 
+mod cleanup_queries;
 mod download_routes;
 mod images;
 mod pdf;
 mod queries;
+mod saved_cv_queries;
 mod saved_cv_routes;
 mod tasks;
 mod types;

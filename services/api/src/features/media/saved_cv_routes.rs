@@ -1,7 +1,7 @@
 use actix_web::{HttpResponse, delete, get, web};
 use uuid::Uuid;
 
-use super::{queries, types::Upload};
+use super::{saved_cv_queries, types::Upload};
 use crate::{
     http::{ApiError, ApiResult, Member, Page},
     state::AppState,
@@ -11,7 +11,8 @@ use crate::{
 #[utoipa::path(responses((status = 200, body = Page<Upload>)))]
 #[get("/me/cvs")]
 pub async fn list_saved_cvs(member: Member, state: web::Data<AppState>) -> ApiResult<HttpResponse> {
-    let items = queries::list_saved_cvs(&mut *state.pool.acquire().await?, member.id).await?;
+    let items =
+        saved_cv_queries::list_saved_cvs(&mut *state.pool.acquire().await?, member.id).await?;
     Ok(HttpResponse::Ok().json(Page {
         items,
         next_cursor: None,
@@ -26,7 +27,7 @@ pub async fn delete_saved_cv(
     state: web::Data<AppState>,
     id: web::Path<Uuid>,
 ) -> ApiResult<HttpResponse> {
-    if !queries::unsave_cv(&mut *state.pool.acquire().await?, member.id, *id).await? {
+    if !saved_cv_queries::unsave_cv(&mut *state.pool.acquire().await?, member.id, *id).await? {
         return Err(ApiError::not_found("CV"));
     }
     Ok(HttpResponse::NoContent().finish())

@@ -4,7 +4,7 @@ use object_store::ObjectStoreExt;
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
-use super::{queries, types::FileVariant};
+use super::{cleanup_queries, types::FileVariant};
 use crate::{
     state::AppState,
     tasks::{Schedule, get_state, schedule_task},
@@ -29,9 +29,9 @@ impl TaskHandler for DeleteUnusedMedia {
 
         let mut transaction = state.pool.begin().await?;
         let unused_ids =
-            queries::lock_unused_uploads(&mut transaction, now - UNUSED_UPLOAD_TTL).await?;
-        queries::delete_unused_uploads(&mut transaction, &unused_ids).await?;
-        let orphaned_ids = queries::list_orphaned_files(&mut transaction, now).await?;
+            cleanup_queries::lock_unused_uploads(&mut transaction, now - UNUSED_UPLOAD_TTL).await?;
+        cleanup_queries::delete_unused_uploads(&mut transaction, &unused_ids).await?;
+        let orphaned_ids = cleanup_queries::list_orphaned_files(&mut transaction, now).await?;
         transaction.commit().await?;
 
         for media_id in orphaned_ids {
@@ -52,5 +52,5 @@ async fn delete_files(state: &AppState, media_id: Uuid) -> anyhow::Result<()> {
             Err(error) => return Err(error.into()),
         }
     }
-    Ok(queries::delete_orphaned_file(&mut *state.pool.acquire().await?, media_id).await?)
+    Ok(cleanup_queries::delete_orphaned_file(&mut *state.pool.acquire().await?, media_id).await?)
 }

@@ -5,7 +5,7 @@ use object_store::ObjectStoreExt;
 use uuid::Uuid;
 
 use super::{
-    images, pdf, queries,
+    cleanup_queries, images, pdf, queries, saved_cv_queries,
     tasks::UNUSED_UPLOAD_TTL,
     types::{FileVariant, MediaPurpose, NewUpload, Upload},
     upload_form::{UploadForm, read_upload_form},
@@ -74,8 +74,12 @@ pub async fn upload_media(
 /// The files count as orphaned until `record_upload` commits, so a crash leaves nothing behind.
 async fn write_files(state: &AppState, upload: &NewUpload) -> ApiResult<()> {
     let delete_after = state.clock.now() + UNUSED_UPLOAD_TTL;
-    queries::insert_orphaned_file(&mut *state.pool.acquire().await?, upload.id, delete_after)
-        .await?;
+    cleanup_queries::insert_orphaned_file(
+        &mut *state.pool.acquire().await?,
+        upload.id,
+        delete_after,
+    )
+    .await?;
 
     let path = FileVariant::Full.build_store_path(upload.id);
     state
@@ -103,13 +107,13 @@ async fn record_upload(state: &AppState, upload: &NewUpload) -> ApiResult<Upload
         return record.ok_or_else(|| ApiError::not_found("file"));
     };
     if upload.purpose == MediaPurpose::Cv
-        && queries::save_cv(&mut transaction, upload).await? > MAX_SAVED_CV_COUNT
+        && saved_cv_queries::save_cv(&mut transaction, upload).await? > MAX_SAVED_CV_COUNT
     {
         let message =
             format!("You can keep {MAX_SAVED_CV_COUNT} CVs. Remove one before you add another.");
         return Err(ApiError::invalid_field("file", message));
     }
-    queries::delete_orphaned_file(&mut transaction, upload.id).await?;
+    cleanup_queries::delete_orphaned_file(&mut transaction, upload.id).await?;
     transaction.commit().await?;
     Ok(record)
 }
