@@ -58,13 +58,23 @@ pub async fn create_database_if_missing(options: &PgConnectOptions) -> Result<()
 
 pub async fn drop_database(options: &PgConnectOptions) -> Result<()> {
     let mut connection = connect_to_server(options).await?;
-    let name = quote_identifier(get_database_name(options)?);
-    execute_statement(
-        &mut connection,
-        format!("DROP DATABASE IF EXISTS {name} WITH (FORCE)"),
+    let name = get_database_name(options)?;
+    // Unless the role is a superuser, `WITH (FORCE)` fails while an autovacuum worker is connected.
+    sqlx::query(
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+         WHERE datname = $1 AND usename = current_user",
     )
+    .bind(name)
+    .execute(&mut connection)
     .await?;
+    let statement = format!("DROP DATABASE IF EXISTS {}", quote_identifier(name));
+    execute_statement(&mut connection, statement).await?;
     Ok(connection.close().await?)
+}
+
+/// Returns `options` with commits that do not wait for the disk, for data that can be recreated.
+pub fn disable_synchronous_commit(options: &PgConnectOptions) -> PgConnectOptions {
+    options.clone().options([("synchronous_commit", "off")])
 }
 
 pub fn get_database_name(options: &PgConnectOptions) -> Result<&str> {

@@ -86,7 +86,7 @@ impl ServerProcess {
         self.child.id()
     }
 
-    pub fn read_log(&self) -> String {
+    fn read_log(&self) -> String {
         let content = std::fs::read(&self.log_file).expect("log_file exists");
         String::from_utf8_lossy(&content).into_owned()
     }

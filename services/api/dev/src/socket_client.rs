@@ -8,7 +8,7 @@ use uuid::Uuid;
 
 use crate::{api_client::ApiClient, members::merge_json};
 
-const RECEIVE_TIMEOUT: Duration = Duration::from_secs(20);
+const RECEIVE_TIMEOUT: Duration = Duration::from_secs(60);
 
 /// A chat socket. It panics on a transport error or when an awaited frame does not arrive.
 pub struct SocketClient {

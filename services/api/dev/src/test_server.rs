@@ -3,7 +3,10 @@ use std::io::Read;
 use anyhow::Result;
 use crewgrid_api::startup;
 use crewgrid_dev::{
-    config::read_test_config, database::TemporaryDatabase, fakes::Fakes, instance::ServerInstance,
+    config::read_test_config,
+    database::{TemporaryDatabase, disable_synchronous_commit},
+    fakes::Fakes,
+    instance::ServerInstance,
 };
 use serde_json::json;
 use url::Url;
@@ -35,7 +38,7 @@ pub async fn serve(options: Options) -> Result<()> {
     let mut config = read_test_config()?;
     let database = TemporaryDatabase::create(&config.database).await?;
     let media_directory = tempfile::tempdir()?;
-    config.database = database.options.clone();
+    config.database = disable_synchronous_commit(&database.options);
     config.app_url = options.app_url.unwrap_or(config.app_url);
     config.news_feed_urls = options.news_feed_url;
     if options.demo {

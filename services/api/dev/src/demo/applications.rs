@@ -24,7 +24,7 @@ struct DemoApplication {
     note: Option<String>,
 }
 
-pub async fn seed_applications(demo: &mut Demo) -> Result<()> {
+pub async fn seed_applications(demo: &Demo) -> Result<()> {
     let data: DemoData = toml::from_str(include_str!("../../data/applications.toml"))?;
     for application in &data.applications {
         seed_application(demo, application).await;

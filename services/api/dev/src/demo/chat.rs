@@ -6,7 +6,7 @@ use serde_json::{Value, json};
 
 use super::{
     Demo,
-    pictures::{Sky, draw_picture},
+    images::{Sky, render_scene},
 };
 
 /// Notifications older than this have been read.
@@ -33,10 +33,10 @@ struct DemoMessage {
     #[serde(default)]
     text: String,
     /// Scene id and sky.
-    picture: Option<(String, Sky)>,
+    image: Option<(String, Sky)>,
 }
 
-pub async fn seed_chat(demo: &mut Demo) -> Result<()> {
+pub async fn seed_chat(demo: &Demo) -> Result<()> {
     let file: ChatFile = toml::from_str(include_str!("../../data/chat.toml"))?;
     for conversation in &file.conversations {
         seed_conversation(demo, conversation).await?;
@@ -70,15 +70,15 @@ async fn seed_conversation(demo: &Demo, conversation: &DemoConversation) -> Resu
     for message in &conversation.messages {
         demo.set_clock_back(TimeDelta::minutes(message.age_minutes));
         let content =
-            json!({ "text": message.text, "imageUrl": upload_picture(demo, message).await });
+            json!({ "text": message.text, "imageUrl": upload_image(demo, message).await });
         let socket = &mut sockets[usize::from(message.sender == conversation.members[1])];
         socket
             .send_frame(json!({ "type": "read", "conversationId": conversation_id }))
             .await;
-        let answer = socket.send_message(conversation_id, content).await;
+        let response = socket.send_message(conversation_id, content).await;
         ensure!(
-            answer["type"] == "message",
-            "a demo message was refused: {answer}"
+            response["type"] == "message",
+            "a demo message was refused: {response}"
         );
     }
     for mut socket in sockets {
@@ -92,11 +92,11 @@ async fn seed_conversation(demo: &Demo, conversation: &DemoConversation) -> Resu
     Ok(())
 }
 
-async fn upload_picture(demo: &Demo, message: &DemoMessage) -> Option<Value> {
-    let (scene_id, sky) = message.picture.as_ref()?;
+async fn upload_image(demo: &Demo, message: &DemoMessage) -> Option<Value> {
+    let (scene_id, sky) = message.image.as_ref()?;
     let sender = demo.get_member(&message.sender);
     let upload = sender
-        .upload_file("chat_image", "picture.png", draw_picture(scene_id, *sky))
+        .upload_file("chat_image", "image.png", render_scene(scene_id, *sky))
         .await;
     Some(upload.expect_success()["url"].take())
 }

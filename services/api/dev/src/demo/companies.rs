@@ -10,7 +10,7 @@ use serde_json::{Value, json};
 use super::Demo;
 
 const COMPANIES: &str = include_str!("../../data/companies.toml");
-const PICTURES: &str = include_str!("../../data/company_pictures.svg");
+const IMAGES: &str = include_str!("../../data/company_images.svg");
 
 #[derive(Deserialize)]
 struct DemoCompanies {
@@ -58,7 +58,7 @@ pub async fn seed_companies(demo: &mut Demo) -> Result<()> {
 
         if let Some(banner_id) = &company.banner {
             let founder = demo.get_member(&company.founder);
-            let banner_url = upload_picture(founder, draw_banner(banner_id)).await;
+            let banner_url = upload_image(founder, render_banner(banner_id)).await;
             let branding = json!({ "bannerUrl": banner_url, "brandColor": company.color });
             founder
                 .patch(format!("/companies/{company_id}"), branding)
@@ -92,7 +92,7 @@ pub async fn seed_admins(demo: &Demo) -> Result<()> {
 async fn create_company(demo: &Demo, company: &DemoCompany) -> String {
     let founder = demo.get_member(&company.founder);
     let mut content = company.content.clone();
-    content["logoUrl"] = upload_picture(founder, draw_logo(company)).await;
+    content["logoUrl"] = upload_image(founder, render_logo(company)).await;
     let created = founder.post("/companies", content).await.expect_success();
     created.get_str("id").to_owned()
 }
@@ -149,18 +149,18 @@ async fn request_verification(demo: &Demo, company: &DemoCompany, company_id: &s
 }
 
 /// Returns the upload's URL.
-async fn upload_picture(owner: &ApiClient, png: Vec<u8>) -> Value {
+async fn upload_image(owner: &ApiClient, png: Vec<u8>) -> Value {
     owner
-        .upload_file("company_image", "picture.png", png)
+        .upload_file("company_image", "image.png", png)
         .await
         .expect_success()["url"]
         .take()
 }
 
-fn draw_logo(DemoCompany { logo, color, .. }: &DemoCompany) -> Vec<u8> {
+fn render_logo(DemoCompany { logo, color, .. }: &DemoCompany) -> Vec<u8> {
     render_png(&format!(
         r##"<svg xmlns="http://www.w3.org/2000/svg" width="216" height="216" viewBox="0 0 48 48">
-            {PICTURES}
+            {IMAGES}
             <rect width="48" height="48" fill="{color}"/>
             <use href="#{logo}" fill="none" stroke="#FFFFFF" stroke-width="2.4"
                 stroke-linecap="round" stroke-linejoin="round"/>
@@ -168,10 +168,10 @@ fn draw_logo(DemoCompany { logo, color, .. }: &DemoCompany) -> Vec<u8> {
     ))
 }
 
-fn draw_banner(banner_id: &str) -> Vec<u8> {
+fn render_banner(banner_id: &str) -> Vec<u8> {
     render_png(&format!(
         r##"<svg xmlns="http://www.w3.org/2000/svg" width="1080" height="360" viewBox="0 0 1200 400">
-            {PICTURES}
+            {IMAGES}
             <use href="#{banner_id}"/>
         </svg>"##
     ))

@@ -25,7 +25,7 @@ struct DemoThread {
     answer_index: Option<usize>,
 }
 
-pub async fn seed_forum(demo: &mut Demo) -> Result<()> {
+pub async fn seed_forum(demo: &Demo) -> Result<()> {
     let file: ForumFile = toml::from_str(include_str!("../../data/forum.toml"))?;
     for thread in file.threads.iter().rev() {
         demo.set_clock_back(TimeDelta::hours(thread.age_hours));

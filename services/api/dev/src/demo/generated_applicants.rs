@@ -10,7 +10,7 @@ use serde::{Deserialize, Serialize};
 use serde_json::json;
 use uuid::Uuid;
 
-use super::{Demo, applications::create_cv, format_email};
+use super::{Demo, add_days_to_today, applications::create_cv, format_email};
 
 const FULLY_CERTIFIED_INTERVAL: usize = 42;
 /// The job is published a few hours earlier.
@@ -110,7 +110,7 @@ async fn prepare_applicant<'template>(
         .await?;
 
     // From a month ago to four months ahead, in no order.
-    let available_from = Utc::now().date_naive() + TimeDelta::days(index as i64 * 37 % 150 - 30);
+    let available_from = add_days_to_today(index as i64 * 37 % 150 - 30);
     Ok(ApplicantRow {
         user_id: Uuid::new_v4(),
         email,

@@ -1,10 +1,10 @@
 use anyhow::Result;
-use chrono::{NaiveDate, TimeDelta, Utc};
+use chrono::{TimeDelta, Utc};
 use crewgrid_dev::{api_client::JsonExt, members::merge_json};
 use serde::Deserialize;
 use serde_json::{Value, json};
 
-use super::Demo;
+use super::{Demo, add_days_to_today};
 
 const EMPLOYER_FILES: [&str; 8] = [
     include_str!("../../data/jobs/nordhav-wind.toml"),
@@ -101,8 +101,4 @@ async fn create_job(demo: &Demo, employer: &Employer, job: &DemoJob) -> String {
             .expect_success();
     }
     job_id.to_owned()
-}
-
-fn add_days_to_today(day_count: i64) -> NaiveDate {
-    Utc::now().date_naive() + TimeDelta::days(day_count)
 }

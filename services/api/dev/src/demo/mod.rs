@@ -5,12 +5,12 @@ mod chat;
 mod companies;
 mod forum;
 mod generated_applicants;
+mod images;
 mod jobs;
 mod members;
 mod moderation;
 mod network;
 mod news;
-mod pictures;
 mod posts;
 mod profiles;
 mod projects;
@@ -18,9 +18,12 @@ mod projects;
 use std::{collections::BTreeMap, net::Ipv4Addr, path::Path};
 
 use anyhow::Result;
-use chrono::{TimeDelta, Utc};
+use chrono::{NaiveDate, TimeDelta, Utc};
 use crewgrid_api::config::Config;
-use crewgrid_dev::{fakes::Fakes, instance::ServerInstance, members::SignedInMember};
+use crewgrid_dev::{
+    database::disable_synchronous_commit, fakes::Fakes, instance::ServerInstance,
+    members::SignedInMember,
+};
 pub use news::serve_news_feeds;
 
 /// The role and handle of each test login.
@@ -35,14 +38,15 @@ pub fn format_email(handle: &str) -> String {
     format!("{handle}@crewgrid.test")
 }
 
+fn add_days_to_today(day_count: i64) -> NaiveDate {
+    Utc::now().date_naive() + TimeDelta::days(day_count)
+}
+
 pub async fn seed_database(config: &Config, media_directory: &Path) -> Result<()> {
     let fakes = Fakes::default();
     let config = Config {
         bind_address: (Ipv4Addr::LOCALHOST, 0).into(),
-        database: config
-            .database
-            .clone()
-            .options([("synchronous_commit", "off")]),
+        database: disable_synchronous_commit(&config.database),
         ..config.clone()
     };
     let instance = ServerInstance::start(config, fakes.create_gateways(media_directory)?).await?;
@@ -55,16 +59,16 @@ pub async fn seed_database(config: &Config, media_directory: &Path) -> Result<()
 
     members::seed_members(&mut demo).await?;
     companies::seed_companies(&mut demo).await?;
-    profiles::seed_profiles(&mut demo).await?;
-    network::seed_network(&mut demo).await?;
+    profiles::seed_profiles(&demo).await?;
+    network::seed_network(&demo).await?;
     companies::seed_admins(&demo).await?;
     jobs::seed_jobs(&mut demo).await?;
     generated_applicants::seed_generated_applicants(&demo).await?;
-    applications::seed_applications(&mut demo).await?;
+    applications::seed_applications(&demo).await?;
     projects::seed_projects(&mut demo).await?;
-    posts::seed_posts(&mut demo).await?;
-    forum::seed_forum(&mut demo).await?;
-    chat::seed_chat(&mut demo).await?;
+    posts::seed_posts(&demo).await?;
+    forum::seed_forum(&demo).await?;
+    chat::seed_chat(&demo).await?;
     moderation::seed_moderation(&mut demo).await?;
 
     // The mail and push for these past events are not delivered.

@@ -22,7 +22,7 @@ struct MemberNetwork {
     message_privacy: Option<String>,
 }
 
-pub async fn seed_network(demo: &mut Demo) -> Result<()> {
+pub async fn seed_network(demo: &Demo) -> Result<()> {
     let networks: BTreeMap<String, MemberNetwork> =
         toml::from_str(include_str!("../../data/network.toml"))?;
     for (handle, network) in &networks {

@@ -6,7 +6,7 @@ use serde_json::json;
 
 use super::{
     Demo,
-    pictures::{Sky, draw_picture},
+    images::{Sky, render_scene},
 };
 
 #[derive(Deserialize)]
@@ -22,7 +22,7 @@ struct DemoPost {
     text: String,
     /// Scene id and sky.
     #[serde(default)]
-    pictures: Vec<(String, Sky)>,
+    images: Vec<(String, Sky)>,
     /// The title of a demo project.
     project: Option<String>,
     like_count: usize,
@@ -31,7 +31,7 @@ struct DemoPost {
     comments: Vec<(String, String)>,
 }
 
-pub async fn seed_posts(demo: &mut Demo) -> Result<()> {
+pub async fn seed_posts(demo: &Demo) -> Result<()> {
     let file: PostFile = toml::from_str(include_str!("../../data/posts.toml"))?;
     for (post_index, post) in file.posts.iter().enumerate().rev() {
         demo.set_clock_back(TimeDelta::hours(post.age_hours));
@@ -66,9 +66,9 @@ pub async fn seed_posts(demo: &mut Demo) -> Result<()> {
 async fn create_post(demo: &Demo, post: &DemoPost) -> String {
     let author = demo.get_member(&post.author);
     let mut image_urls = Vec::new();
-    for (scene_id, sky) in &post.pictures {
+    for (scene_id, sky) in &post.images {
         let upload = author
-            .upload_file("post_image", "picture.png", draw_picture(scene_id, *sky))
+            .upload_file("post_image", "image.png", render_scene(scene_id, *sky))
             .await;
         image_urls.push(upload.expect_success()["url"].take());
     }

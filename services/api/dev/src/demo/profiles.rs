@@ -1,12 +1,12 @@
 use std::collections::BTreeMap;
 
 use anyhow::{Context, Result};
-use chrono::{Months, NaiveDate, TimeDelta, Utc};
+use chrono::Months;
 use crewgrid_dev::api_client::JsonExt;
 use serde::Deserialize;
 use serde_json::{Value, json};
 
-use super::Demo;
+use super::{Demo, add_days_to_today};
 
 #[derive(Deserialize)]
 #[serde(rename_all = "camelCase")]
@@ -19,7 +19,7 @@ struct DemoProfile {
     other_fields: Value,
 }
 
-pub async fn seed_profiles(demo: &mut Demo) -> Result<()> {
+pub async fn seed_profiles(demo: &Demo) -> Result<()> {
     let profiles: BTreeMap<String, DemoProfile> =
         toml::from_str(include_str!("../../data/profiles.toml"))?;
     let catalogue = demo
@@ -69,8 +69,4 @@ fn build_certification(catalogue: &Value, catalogue_id: &str, day_offset: i64) -
         "issueDate": issue_date,
         "expiryDate": expiry_date,
     }))
-}
-
-fn add_days_to_today(day_count: i64) -> NaiveDate {
-    Utc::now().date_naive() + TimeDelta::days(day_count)
 }

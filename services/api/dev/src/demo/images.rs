@@ -1,4 +1,4 @@
-//! Draws the demo posts' pictures: a scene from `data/scenes.svg` in front of a sky.
+//! Renders the demo posts' images: a scene from `data/scenes.svg` in front of a sky.
 
 use crewgrid_dev::files::render_png;
 use serde::Deserialize;
@@ -42,7 +42,7 @@ impl Sky {
 }
 
 /// `scene_id` is the id of a group in `data/scenes.svg`.
-pub fn draw_picture(scene_id: &str, sky: Sky) -> Vec<u8> {
+pub fn render_scene(scene_id: &str, sky: Sky) -> Vec<u8> {
     let Palette {
         sky_stops: [zenith, middle, horizon],
         ground,
