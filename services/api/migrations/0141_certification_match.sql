@@ -49,7 +49,7 @@ RETURNS TABLE (
     ), member_certifications AS MATERIALIZED (
         SELECT user_id, catalogue_id, expires_on
         FROM certifications WHERE user_id = ANY (member_ids)
-    ), judged AS NOT MATERIALIZED (
+    ), evaluated AS NOT MATERIALIZED (
         SELECT user_id, expires_on, entry.*, CASE
             WHEN expires_on IS NULL AND normally_expires THEN 'expiry_unknown'::requirement_status
             WHEN expires_on < (SELECT to_utc_date(now)) THEN 'expired'
@@ -61,11 +61,11 @@ RETURNS TABLE (
         FROM member_certifications JOIN covering_entries AS entry USING (catalogue_id)
     ), best_modules AS (
         SELECT DISTINCT ON (user_id, position, bundle_id, module_id) *
-        FROM judged WHERE bundle_id IS NOT NULL
+        FROM evaluated WHERE bundle_id IS NOT NULL
         ORDER BY user_id, position, bundle_id, module_id, status, expires_on DESC
     )
     SELECT user_id, position, status, expires_on, ARRAY[catalogue_id]
-    FROM judged WHERE bundle_id IS NULL
+    FROM evaluated WHERE bundle_id IS NULL
     UNION ALL
     SELECT user_id, position, max(status), min(expires_on), array_agg(catalogue_id)
     FROM best_modules

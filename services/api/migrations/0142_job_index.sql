@@ -33,11 +33,18 @@ RETURN array_remove(ARRAY[
     '#visa=' || (criteria).visa_sponsorship
 ], NULL);
 
--- The triggers below maintain both columns. requirement_query holds the requirements as a formula
+-- The triggers below maintain these columns. requirement_query holds the requirements as a formula
 -- over catalogue ids, such as (iwcf-4 | wellsharp-supervisor) & opito-h2s, or is null without any.
-ALTER TABLE jobs ADD COLUMN search_vector tsvector NOT NULL, ADD COLUMN requirement_query tsquery;
+-- full_text_vector adds the description's words to search_vector. It is large enough to be stored
+-- out of line, so it is a separate column that only a search with text reads.
+ALTER TABLE jobs
+    ADD COLUMN search_vector tsvector NOT NULL,
+    ADD COLUMN full_text_vector tsvector NOT NULL,
+    ADD COLUMN requirement_query tsquery;
 
 CREATE INDEX jobs_open_by_lexeme ON jobs USING gin (search_vector) WITH (fastupdate = off)
+WHERE status = 'open';
+CREATE INDEX jobs_open_by_full_text ON jobs USING gin (full_text_vector) WITH (fastupdate = off)
 WHERE status = 'open';
 
 CREATE FUNCTION index_job() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -62,6 +69,7 @@ BEGIN
             NULL, NEW.category, NEW.country, NEW.remote, NEW.job_type, NEW.work_site,
             NEW.experience_level, NEW.visa_sponsorship, NULL
         )));
+    NEW.full_text_vector := strip(NEW.search_vector || build_search_vector(NEW.description, 'D'));
     RETURN NEW;
 END
 $$;
@@ -69,7 +77,8 @@ $$;
 -- Setting search_vector to any value rebuilds it.
 CREATE TRIGGER jobs_index BEFORE INSERT OR UPDATE OF
     title, location, category, country, remote, job_type, work_site, experience_level,
-    visa_sponsorship, search_vector
+    visa_sponsorship,
+    description, search_vector
 ON jobs FOR EACH ROW EXECUTE FUNCTION index_job();
 
 CREATE FUNCTION reindex_requirement_jobs() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -1,8 +1,11 @@
+CREATE FUNCTION build_filter_query(criteria job_filter) RETURNS tsquery LANGUAGE sql STABLE
+RETURN array_to_string(list_filter_lexemes(criteria), ' & ')::tsquery;
+
 -- Covers every field of criteria except holds_certifications. The result is null, and so matches
 -- nothing, if q has no word.
 CREATE FUNCTION build_job_query(criteria job_filter) RETURNS tsquery LANGUAGE plpgsql STABLE AS $$
 DECLARE
-    filter_query tsquery := array_to_string(list_filter_lexemes(criteria), ' & ');
+    filter_query tsquery := build_filter_query(criteria);
     alias_query tsquery;
 BEGIN
     IF criteria.q IS NULL THEN
@@ -13,8 +16,15 @@ BEGIN
 END
 $$;
 
+-- The query for full_text_vector, or null without q. It matches whole words only, because a prefix
+-- or a synonym's phrase would have to be rechecked in thousands of descriptions.
+CREATE FUNCTION build_full_text_query(criteria job_filter) RETURNS tsquery LANGUAGE sql STABLE
+RETURN CASE WHEN (criteria).q IS NOT NULL THEN
+    build_filter_query(criteria) && (build_search_query((criteria).q)).whole_words
+END;
+
 -- The catalogue ids that a member's unexpired certifications could cover. It is a superset of what
--- they hold, which spares match_certifications the jobs that cannot match.
+-- they hold, so match_certifications runs only for the jobs that can match.
 CREATE FUNCTION build_coverable_vector(member_id uuid, now timestamptz) RETURNS tsvector
 LANGUAGE sql STABLE AS $$
     WITH covered AS (
@@ -32,8 +42,8 @@ LANGUAGE sql STABLE AS $$
     ))
 $$;
 
--- A job's sort key in a search. Every page judges sponsorship at searched_at, the time of the first
--- page, so that a sponsorship which starts or ends between two pages moves no job.
+-- A job's sort key in a search. Every page evaluates sponsorship at searched_at, the time of the
+-- first page, so that a sponsorship which starts or ends between two pages moves no job.
 CREATE TYPE job_cursor AS (
     searched_at timestamptz, sponsored boolean, published_at timestamptz, id uuid
 );
@@ -47,6 +57,7 @@ CREATE FUNCTION search_jobs(
 ) RETURNS SETOF job_cursor LANGUAGE plpgsql STABLE ROWS 20 AS $$
 DECLARE
     job_query tsquery := build_job_query(criteria);
+    full_text_query tsquery := build_full_text_query(criteria);
     coverable_vector tsvector :=
         CASE WHEN criteria.holds_certifications THEN build_coverable_vector(viewer_id, now) END;
     unsponsored_before timestamptz :=
@@ -61,7 +72,9 @@ BEGIN
         SELECT *, coverable_vector IS NOT NULL AND requirement_query IS NOT NULL AS needs_match
         FROM jobs
         -- ts_match_vq is the operator @@ without its index.
-        WHERE status = 'open' AND ts_match_vq(search_vector, job_query)
+        WHERE status = 'open'
+          AND (ts_match_vq(search_vector, job_query)
+               OR ts_match_vq(full_text_vector, full_text_query))
           AND coverable_vector @@ requirement_query IS NOT FALSE
     )
     SELECT previous.searched_at, sponsored, published_at, id
@@ -76,7 +89,8 @@ BEGIN
         ORDER BY published_at DESC, id DESC
     ) UNION ALL (
         SELECT false, published_at, id, needs_match FROM candidates
-        WHERE published_at <= scan_end AND search_vector @@ job_query
+        WHERE published_at <= scan_end
+          AND (search_vector @@ job_query OR full_text_vector @@ full_text_query)
         ORDER BY published_at DESC, id DESC
     ) OFFSET 0) AS candidate
     -- OFFSET 0 keeps these checks above the sorts, where they stop once the page is full.
@@ -95,8 +109,9 @@ CREATE TABLE saved_job_searches (
     id uuid PRIMARY KEY,
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     criteria job_filter NOT NULL,
-    -- build_job_query(criteria), stored because each new job is checked against every row.
+    -- Both are built from criteria, and stored because each new job is checked against every row.
     job_query tsquery,
+    full_text_query tsquery,
     alerts_enabled boolean NOT NULL DEFAULT true,
     created_at timestamptz NOT NULL,
     UNIQUE (user_id, criteria)

@@ -44,6 +44,7 @@ CREATE TYPE project_view AS (
 );
 
 -- The projects that viewer_id may see and that pass the filters, each of which may be null.
+-- The stored member_count is the same for every viewer, so blocked members are subtracted here.
 CREATE FUNCTION list_project_views(
     viewer_id uuid, category_filter category, status_filter project_status
 ) RETURNS TABLE (
@@ -54,10 +55,14 @@ CREATE FUNCTION list_project_views(
         owner_id,
         (SELECT summarize_member(profiles) FROM profiles WHERE user_id = owner_id),
         title,
-        description,
-        category,
-        status,
-        member_count,
+        description, category, status,
+        member_count - (
+            SELECT count(DISTINCT user_id) FROM list_blocked_member_ids(viewer_id) AS blocked
+            WHERE (
+                SELECT NOT is_suspended(user_id) FROM project_members
+                WHERE user_id = blocked.user_id AND project_id = id
+            )
+        ),
         (
             SELECT CASE user_id WHEN owner_id THEN 'owner' ELSE 'member' END::project_role
             FROM project_members WHERE user_id = viewer_id AND project_id = id

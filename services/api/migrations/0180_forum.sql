@@ -35,7 +35,7 @@ CREATE TABLE forum_replies (
 );
 
 CREATE INDEX forum_replies_by_thread ON forum_replies (thread_id, created_at, id);
-CREATE INDEX forum_replies_by_author ON forum_replies (author_id);
+CREATE INDEX forum_replies_by_author ON forum_replies (author_id, thread_id);
 CREATE INDEX forum_replies_search ON forum_replies USING gin (search_vector) WITH (fastupdate = off);
 
 ALTER TABLE forum_threads ADD FOREIGN KEY (answer_id) REFERENCES forum_replies ON DELETE SET NULL;
@@ -76,6 +76,7 @@ CREATE TYPE thread_view AS (
     created_at timestamptz, edited_at timestamptz
 );
 
+-- The stored reply_count is the same for every viewer, so blocked members' replies are subtracted.
 CREATE FUNCTION list_thread_views(viewer_id uuid)
 RETURNS TABLE (
     id uuid, category category, last_activity_at timestamptz, search_vector tsvector,
@@ -84,7 +85,16 @@ RETURNS TABLE (
     SELECT id, category, last_activity_at, search_vector, (
         id, author_id,
         (SELECT summarize_member(profiles) FROM profiles WHERE user_id = author_id),
-        category, title, body, reply_count,
+        category, title, body,
+        reply_count - (
+            -- With a plain join, the planner reads every reply of the thread.
+            SELECT count(DISTINCT reply_id)
+            FROM list_blocked_member_ids(viewer_id) AS blocked, unnest(ARRAY(
+                SELECT id FROM forum_replies
+                WHERE author_id = blocked.user_id AND thread_id = thread.id
+                  AND NOT hidden AND NOT is_suspended(author_id)
+            )) AS reply_id
+        ),
         (SELECT reply FROM list_reply_views(viewer_id, thread.id) WHERE id = answer_id),
         hidden, last_activity_at, created_at, edited_at
     )::thread_view

@@ -92,7 +92,8 @@ CREATE TYPE notification_view AS (
     link_id uuid, read boolean, created_at timestamptz
 );
 
--- The notifications whose actor and subject the recipient may see.
+-- The notifications whose actor and subject the recipient may see. For an application,
+-- list_job_applications checks the actor.
 CREATE VIEW visible_notifications AS
 SELECT id, recipient_id, read, created_at, (
     id,
@@ -115,5 +116,7 @@ SELECT id, recipient_id, read, created_at, (
     created_at
 )::notification_view AS notification_view
 FROM notifications,
-    check_visibility(recipient_id, actor_id, false),
+    check_visibility(
+        recipient_id, CASE WHEN subject ->> 'type' <> 'application' THEN actor_id END, false
+    ),
     describe_notification_subject(notifications);

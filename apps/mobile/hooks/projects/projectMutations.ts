@@ -4,6 +4,7 @@ import {
   getProjectQueryKey,
   joinProject,
   leaveProject,
+  type LeaveProjectResponse,
   type Project,
   transferProject,
   zLinkedProject,
@@ -37,7 +38,7 @@ export function useCacheProject(): (project: Project) => void {
 }
 
 function useMembershipMutation(
-  send: (client: Client) => Promise<{ data: Project }>,
+  send: (client: Client) => Promise<{ data: LeaveProjectResponse }>,
 ): ProjectMutation {
   const client = useApiClient();
   const cacheProject = useCacheProject();
@@ -45,7 +46,12 @@ function useMembershipMutation(
   return useMutation({
     mutationFn: async () => {
       const { data: project } = await send(client);
-      cacheProject(project);
+      if (project) {
+        cacheProject(project);
+      } else {
+        // The member has left a project that they may no longer see.
+        invalidateQueries("getProject", "listProjects");
+      }
       invalidateQueries("listProjectMembers");
     },
   });

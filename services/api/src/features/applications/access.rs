@@ -5,7 +5,7 @@ use uuid::Uuid;
 use super::{queries, types::Application};
 use crate::{
     features::{companies, jobs},
-    http::ApiResult,
+    http::{ApiError, ApiResult},
 };
 
 /// Returns 403 unless `user_id` is an admin of the job's company, on the premium plan.
@@ -19,7 +19,8 @@ pub async fn require_job_reviewer(
     require_premium_admin(connection, user_id, job.company_id, now).await
 }
 
-/// As [`require_job_reviewer`], and 404 for a member who is no party to the application.
+/// As [`require_job_reviewer`], and 404 for a member who is no party to the application. An
+/// applicant who has since become an admin gets 403.
 pub async fn require_application_reviewer(
     connection: &mut PgConnection,
     user_id: Uuid,
@@ -28,6 +29,11 @@ pub async fn require_application_reviewer(
 ) -> ApiResult<Application> {
     let application =
         queries::get_visible_application(connection, user_id, application_id, now).await?;
+    if application.user_id == user_id {
+        return Err(ApiError::forbidden(
+            "You cannot review your own application.",
+        ));
+    }
     require_premium_admin(connection, user_id, application.company.id, now).await?;
     Ok(application)
 }

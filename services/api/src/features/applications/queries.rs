@@ -59,6 +59,23 @@ pub async fn list_own_applications(
     .await
 }
 
+/// Returns the company's admins who are not suspended and have no block with `applicant_id`.
+pub async fn list_recipient_ids(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+    applicant_id: Uuid,
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!(
+        "SELECT user_id FROM company_admins
+         WHERE company_id = $1 AND NOT is_suspended(user_id)
+           AND user_id NOT IN (SELECT user_id FROM list_blocked_member_ids($2))",
+        company_id,
+        applicant_id,
+    )
+    .fetch_all(connection)
+    .await
+}
+
 /// Stores nothing if the member has applied to the job, or `application_id` exists.
 pub async fn insert_application(
     connection: &mut PgConnection,

@@ -10,7 +10,7 @@ use super::{
 };
 use crate::{
     features::{
-        companies, jobs,
+        jobs,
         media::{self, MediaPurpose},
         notifications::{NotificationEvent, create_notifications},
     },
@@ -73,7 +73,7 @@ pub async fn create_application(
     Ok(HttpResponse::Created().json(application))
 }
 
-/// Checks that `applicant_id` may apply to the job, and returns the admins of its company.
+/// Checks that `applicant_id` may apply to the job, and returns the admins who receive it.
 async fn lock_job_for_applicant(
     connection: &mut PgConnection,
     applicant_id: Uuid,
@@ -81,10 +81,16 @@ async fn lock_job_for_applicant(
     now: DateTime<Utc>,
 ) -> ApiResult<Vec<Uuid>> {
     let job = jobs::lock_open_job(connection, applicant_id, job_id, now).await?;
-    let admin_ids = companies::list_admin_ids(connection, job.company_id).await?;
+    let admin_ids = queries::list_recipient_ids(connection, job.company_id, applicant_id).await?;
     if admin_ids.contains(&applicant_id) {
         return Err(ApiError::forbidden(
             "You are an admin of this company, so you cannot apply for its jobs.",
+        ));
+    }
+    if admin_ids.is_empty() {
+        // The message omits the cause, which would reveal a block or a suspension.
+        return Err(ApiError::conflict(
+            "This company cannot take your application at the moment.",
         ));
     }
     Ok(admin_ids)

@@ -6,8 +6,8 @@ use uuid::Uuid;
 
 use crate::features::jobs::ApplicationStatus;
 
-/// Skips an application that is withdrawn, has `status` already, or is not to `job_id`. Returns the
-/// applicants of the others.
+/// Skips an application that is withdrawn, has `status` already, or is not one to `job_id` that
+/// `admin_id` may review. Returns the applicants of the others.
 pub async fn update_statuses(
     connection: &mut PgConnection,
     admin_id: Uuid,
@@ -22,7 +22,7 @@ pub async fn update_statuses(
                WHERE id = ANY (ARRAY(
                    SELECT id FROM applications
                    WHERE id = ANY ($3) AND job_id = $2 AND status <> $4 AND withdrawn_at IS NULL
-                     AND EXISTS (SELECT FROM check_visibility($1, user_id, false))
+                     AND (SELECT true FROM list_job_applications($1, $2) WHERE user_id = applications.user_id)
                    ORDER BY id FOR NO KEY UPDATE
                ))
                RETURNING id, user_id

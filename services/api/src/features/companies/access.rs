@@ -70,3 +70,33 @@ pub async fn lock_administered_company(
     lock_company(connection, company_id).await?;
     require_company_admin(connection, user_id, company_id).await
 }
+
+/// Returns 403 if `moderator_id` is an admin of the company, or submitted its pending plan order or
+/// verification request before leaving it.
+pub async fn require_independent_moderator(
+    connection: &mut PgConnection,
+    moderator_id: Uuid,
+    company_id: Uuid,
+) -> ApiResult<()> {
+    let has_conflict = sqlx::query_scalar!(
+        r#"SELECT EXISTS (
+               SELECT FROM company_admins WHERE company_id = $2 AND user_id = $1
+               UNION ALL
+               SELECT FROM plan_orders
+               WHERE company_id = $2 AND orderer_id = $1 AND status = 'pending'
+               UNION ALL
+               SELECT FROM verification_requests
+               WHERE company_id = $2 AND requester_id = $1 AND status = 'pending'
+           ) AS "exists!""#,
+        moderator_id,
+        company_id,
+    )
+    .fetch_one(connection)
+    .await?;
+    if has_conflict {
+        return Err(ApiError::forbidden(
+            "This is your own company, so another moderator must decide.",
+        ));
+    }
+    Ok(())
+}

@@ -3,17 +3,21 @@
 mod access;
 mod admin_queries;
 mod admin_routes;
+mod brand_color;
 mod list_queries;
 mod list_routes;
 mod queries;
 mod routes;
-mod rules;
 mod types;
 mod verification_queries;
 mod verification_routes;
 mod verification_types;
+mod website_url;
 
-pub use access::{AdministeredCompany, lock_administered_company, require_company_admin};
+pub use access::{
+    AdministeredCompany, lock_administered_company, require_company_admin,
+    require_independent_moderator,
+};
 pub use admin_queries::{list_admin_ids, remove_admin_from_companies};
 pub use queries::{get_visible_company, lock_company, set_company_hidden, set_plan_expiry};
 pub use types::{CompanyOverview, CompanySummary, RejectionRequest};

@@ -5,8 +5,7 @@ use uuid::Uuid;
 use validator::Validate;
 
 use super::{
-    rules::{BrandColor, WebsiteUrl},
-    verification_types::VerificationRequest,
+    brand_color::BrandColor, verification_types::VerificationRequest, website_url::WebsiteUrl,
 };
 use crate::domain::{Category, CountryCode, MediaUrl, MemberSummary};
 

@@ -2,7 +2,7 @@ use actix_web::{HttpResponse, get, post, web};
 use uuid::Uuid;
 
 use super::{
-    access::lock_administered_company,
+    access::{lock_administered_company, require_independent_moderator},
     admin_queries,
     queries::{lock_company, set_verified},
     types::RejectionRequest,
@@ -78,11 +78,12 @@ pub async fn list_verification_requests(
 #[utoipa::path(responses((status = 200, body = VerificationRequest)))]
 #[post("/moderation/verification-requests/{id}/approve")]
 pub async fn approve_verification_request(
-    _moderator: Moderator,
+    moderator: Moderator,
     state: web::Data<AppState>,
     id: web::Path<Uuid>,
 ) -> ApiResult<HttpResponse> {
-    let request = decide_request(&state, *id, VerificationStatus::Approved, None).await?;
+    let request =
+        decide_request(&state, moderator, *id, VerificationStatus::Approved, None).await?;
     Ok(HttpResponse::Ok().json(request))
 }
 
@@ -92,13 +93,14 @@ pub async fn approve_verification_request(
 )]
 #[post("/moderation/verification-requests/{id}/reject")]
 pub async fn reject_verification_request(
-    _moderator: Moderator,
+    moderator: Moderator,
     state: web::Data<AppState>,
     id: web::Path<Uuid>,
     body: ValidJson<RejectionRequest>,
 ) -> ApiResult<HttpResponse> {
     let reason = Some(body.0.reason);
-    let request = decide_request(&state, *id, VerificationStatus::Rejected, reason).await?;
+    let request =
+        decide_request(&state, moderator, *id, VerificationStatus::Rejected, reason).await?;
     Ok(HttpResponse::Ok().json(request))
 }
 
@@ -114,6 +116,7 @@ fn require_rejected(status: VerificationStatus) -> ApiResult<()> {
 /// A repeat of the same decision changes nothing.
 async fn decide_request(
     state: &AppState,
+    moderator: Moderator,
     request_id: Uuid,
     status: VerificationStatus,
     rejection_reason: Option<String>,
@@ -123,6 +126,7 @@ async fn decide_request(
         .await?
         .company
         .id;
+    require_independent_moderator(&mut transaction, moderator.id, company_id).await?;
     // Read the request again under the lock: a new name or logo may have deleted it meanwhile.
     lock_company(&mut transaction, company_id).await?;
     let mut request = queries::get_request(&mut transaction, request_id).await?;

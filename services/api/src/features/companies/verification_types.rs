@@ -4,7 +4,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 use validator::Validate;
 
-use super::{rules::WebsiteUrl, types::CompanySummary};
+use super::{types::CompanySummary, website_url::WebsiteUrl};
 use crate::domain::MemberSummary;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]

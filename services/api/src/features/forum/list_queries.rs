@@ -1,5 +1,5 @@
 //! The category conditions are ranges, because with an equality the planner scans
-//! `forum_threads_by_activity`, which is slow for a quiet category.
+//! `forum_threads_by_activity`, which is slow for a category with few recent threads.
 
 use sqlx::PgConnection;
 use uuid::Uuid;
@@ -16,7 +16,14 @@ pub async fn list_categories(
 ) -> sqlx::Result<Vec<ForumCategory>> {
     sqlx::query_as!(
         ForumCategory,
-        r#"SELECT forum.category AS "category!: _", thread_count AS "thread_count!",
+        r#"WITH blocked_threads AS MATERIALIZED (
+               SELECT category FROM list_visible_threads(NULL)
+               WHERE author_id = ANY (ARRAY(SELECT user_id FROM list_blocked_member_ids($1)))
+           )
+           SELECT forum.category AS "category!: _",
+                  thread_count - (
+                      SELECT count(*)::integer FROM blocked_threads WHERE category = forum.category
+                  ) AS "thread_count!",
                   title AS "latest_thread_title?", last_activity_at AS "last_activity_at?"
            FROM forum_categories AS forum LEFT JOIN LATERAL (
                SELECT title, last_activity_at FROM list_visible_threads($1)

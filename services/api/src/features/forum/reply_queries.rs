@@ -63,6 +63,21 @@ pub async fn get_visible_reply(
     .ok_or_else(|| ApiError::not_found("reply"))
 }
 
+pub async fn is_reply_author(
+    connection: &mut PgConnection,
+    member_id: Uuid,
+    reply_id: Uuid,
+) -> sqlx::Result<bool> {
+    sqlx::query_scalar!(
+        r#"SELECT EXISTS (SELECT FROM forum_replies WHERE id = $2 AND author_id = $1)
+               AS "exists!""#,
+        member_id,
+        reply_id,
+    )
+    .fetch_one(connection)
+    .await
+}
+
 /// Returns false if a reply with `reply_id` exists.
 pub async fn insert_reply(
     connection: &mut PgConnection,

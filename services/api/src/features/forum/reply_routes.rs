@@ -89,7 +89,10 @@ pub async fn delete_reply(
     id: web::Path<Uuid>,
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
-    require_own_reply(&mut transaction, member.id, *id).await?;
+    // An author can also delete their reply from a thread that they may no longer see.
+    if !reply_queries::is_reply_author(&mut transaction, member.id, *id).await? {
+        require_own_reply(&mut transaction, member.id, *id).await?;
+    }
     reply_queries::delete_reply(&mut transaction, *id).await?;
     transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())

@@ -10,7 +10,7 @@ use super::{
     types::{Job, ManagedJobFilter, ManagedJobPage},
 };
 use crate::{
-    features::companies::require_company_admin,
+    features::companies::{get_visible_company, require_company_admin},
     http::{ApiResult, Member, Page, PageQuery, TimeCursor, ValidQuery},
     state::AppState,
 };
@@ -53,6 +53,10 @@ pub async fn list_company_jobs(
     let mut connection = state.pool.acquire().await?;
     let jobs =
         load_company_page(&mut connection, member.id, *id, JobStatus::Open, &page, now).await?;
+    // A visible job implies a visible company, so only an empty page needs the check for 404.
+    if jobs.items.is_empty() {
+        get_visible_company(&mut connection, member.id, *id, now).await?;
+    }
     Ok(HttpResponse::Ok().json(jobs))
 }
 

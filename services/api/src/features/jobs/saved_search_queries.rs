@@ -35,8 +35,9 @@ pub async fn upsert_saved_search(
 ) -> sqlx::Result<SavedSearch> {
     sqlx::query_as!(
         SavedSearch,
-        r#"INSERT INTO saved_job_searches (id, user_id, criteria, job_query, created_at)
-           VALUES ($1, $2, $3, build_job_query($3), $4)
+        r#"INSERT INTO saved_job_searches
+               (id, user_id, criteria, job_query, full_text_query, created_at)
+           VALUES ($1, $2, $3, build_job_query($3), build_full_text_query($3), $4)
            ON CONFLICT (user_id, criteria) DO UPDATE SET alerts_enabled = true
            RETURNING id, criteria AS "filter: JobFilter", alerts_enabled, created_at"#,
         Uuid::now_v7(),
@@ -89,7 +90,8 @@ pub async fn list_alerted_member_ids(
 ) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
         "SELECT DISTINCT user_id FROM saved_job_searches AS search, list_open_jobs(user_id, $2) AS job
-         WHERE job.id = $1 AND alerts_enabled AND job.search_vector @@ job_query
+         WHERE job.id = $1 AND alerts_enabled
+           AND (job.search_vector @@ job_query OR job.full_text_vector @@ full_text_query)
            AND ((criteria).holds_certifications IS NOT TRUE OR holds_all_requirements(job.id, user_id, $2))
            AND NOT EXISTS (
                SELECT FROM company_admins WHERE company_id = job.company_id AND user_id = search.user_id

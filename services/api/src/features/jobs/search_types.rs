@@ -16,7 +16,7 @@ use crate::{
 #[into_params(parameter_in = Query)]
 #[sqlx(type_name = "job_filter")]
 pub struct JobFilter {
-    /// Words of the role, company, location or a required certification.
+    /// Words of the role, company, location, description or a required certification.
     #[serde(default, deserialize_with = "deserialize_search_text")]
     #[validate(length(max = 150))]
     #[param(max_length = 150)]

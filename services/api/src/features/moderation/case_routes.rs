@@ -105,6 +105,12 @@ async fn change_case_status(
     let now = state.clock.now();
     let mut transaction = state.pool.begin().await?;
     let case = case_queries::lock_case(&mut transaction, report_id).await?;
+    let author_ids: Vec<Uuid> = case.authors.iter().map(|author| author.user_id).collect();
+    if author_ids.contains(&moderator.id) {
+        return Err(ApiError::forbidden(
+            "This report is about you or your content, so another moderator must decide.",
+        ));
+    }
     if case.status == status {
         return Ok(HttpResponse::Ok().json(case));
     }
@@ -124,7 +130,6 @@ async fn change_case_status(
     if hidden != was_hidden {
         targets::set_target_hidden(&mut transaction, case.target_type, case.target_id, hidden)
             .await?;
-        let author_ids: Vec<Uuid> = case.authors.iter().map(|author| author.user_id).collect();
         let event = create_decision_event(&case, hidden);
         notifications = create_notifications(
             state,

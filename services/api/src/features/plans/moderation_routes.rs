@@ -33,41 +33,50 @@ pub async fn list_plan_orders(
 #[utoipa::path(responses((status = 200, body = PlanOrder)))]
 #[post("/moderation/plan-orders/{id}/confirm")]
 pub async fn confirm_plan_order(
-    _moderator: Moderator,
+    moderator: Moderator,
     state: web::Data<AppState>,
     id: web::Path<Uuid>,
 ) -> ApiResult<HttpResponse> {
-    let order = decide_order(&state, *id, PlanOrderStatus::Confirmed, None).await?;
+    let order = decide_order(&state, moderator, *id, PlanOrderStatus::Confirmed, None).await?;
     Ok(HttpResponse::Ok().json(order))
 }
 
 #[utoipa::path(request_body = RejectionRequest, responses((status = 200, body = PlanOrder)))]
 #[post("/moderation/plan-orders/{id}/reject")]
 pub async fn reject_plan_order(
-    _moderator: Moderator,
+    moderator: Moderator,
     state: web::Data<AppState>,
     id: web::Path<Uuid>,
     body: ValidJson<RejectionRequest>,
 ) -> ApiResult<HttpResponse> {
-    let order = decide_order(&state, *id, PlanOrderStatus::Rejected, Some(body.0.reason)).await?;
+    let order = decide_order(
+        &state,
+        moderator,
+        *id,
+        PlanOrderStatus::Rejected,
+        Some(body.0.reason),
+    )
+    .await?;
     Ok(HttpResponse::Ok().json(order))
 }
 
 async fn decide_order(
     state: &AppState,
+    moderator: Moderator,
     order_id: Uuid,
     status: PlanOrderStatus,
     rejection_reason: Option<String>,
 ) -> ApiResult<PlanOrder> {
     let mut transaction = state.pool.begin().await?;
     let mut order = queries::lock_order(&mut transaction, order_id).await?;
+    let company_id = order.company.id;
+    companies::require_independent_moderator(&mut transaction, moderator.id, company_id).await?;
     if !rules::check_transition(order.status, status)? {
         return Ok(order);
     }
 
     // create_plan_order holds this lock while its insert waits for an update of the pending order,
     // so taking the lock after that update could deadlock.
-    let company_id = order.company.id;
     let current_expiry = companies::lock_company(&mut transaction, company_id).await?;
     order.status = status;
     order.rejection_reason = rejection_reason;

@@ -50,8 +50,8 @@ pub fn calculate_plan_expiry(
 }
 
 /// Returns the threshold of the latest reminder that is due for a plan that expires soon.
-pub fn select_reminder_threshold(time_left: TimeDelta) -> i32 {
-    if time_left <= TimeDelta::days(FINAL_REMINDER_DAYS.into()) {
+pub fn select_reminder_threshold(remaining_time: TimeDelta) -> i32 {
+    if remaining_time <= TimeDelta::days(FINAL_REMINDER_DAYS.into()) {
         FINAL_REMINDER_DAYS
     } else {
         FIRST_REMINDER_DAYS

@@ -9,6 +9,7 @@ pub async fn list_members(
     connection: &mut PgConnection,
     viewer_id: Uuid,
     project: &Project,
+    name_query: &str,
     after: TimeCursor,
     row_limit: i64,
 ) -> sqlx::Result<Vec<ProjectMember>> {
@@ -19,6 +20,10 @@ pub async fn list_members(
                   joined_at AS "joined_at!"
            FROM project_members JOIN list_visible_profiles($1) AS profile USING (user_id)
            WHERE project_id = $2 AND (joined_at, user_id) > ($4, $5)
+             AND ($7 = '' OR (
+                 SELECT search_vector FROM member_search_documents
+                 WHERE user_id = project_members.user_id
+             ) @@ (SELECT build_tagged_query('name', split_search_query($7), ':*')))
            ORDER BY joined_at, user_id LIMIT $6"#,
         viewer_id,
         project.id,
@@ -26,6 +31,7 @@ pub async fn list_members(
         after.time,
         after.id,
         row_limit,
+        name_query,
     )
     .fetch_all(connection)
     .await

@@ -3,7 +3,7 @@ use uuid::Uuid;
 
 use super::{
     member_queries, queries,
-    types::{Project, ProjectMember, ProjectStatus, TransferProjectRequest},
+    types::{Project, ProjectMember, ProjectMemberFilter, ProjectStatus, TransferProjectRequest},
 };
 use crate::{
     features::notifications::{NotificationEvent, create_notifications},
@@ -12,12 +12,16 @@ use crate::{
 };
 
 /// Lists the members in the order in which they joined.
-#[utoipa::path(params(PageQuery), responses((status = 200, body = Page<ProjectMember>)))]
+#[utoipa::path(
+    params(ProjectMemberFilter, PageQuery),
+    responses((status = 200, body = Page<ProjectMember>))
+)]
 #[get("/projects/{id}/members")]
 pub async fn list_project_members(
     member: Member,
     state: web::Data<AppState>,
     id: web::Path<Uuid>,
+    filter: ValidQuery<ProjectMemberFilter>,
     page: ValidQuery<PageQuery>,
 ) -> ApiResult<HttpResponse> {
     let after = page.decode_cursor()?.unwrap_or(TimeCursor::OLDEST);
@@ -27,6 +31,7 @@ pub async fn list_project_members(
         &mut connection,
         member.id,
         &project,
+        filter.query.trim(),
         after,
         page.get_row_limit(),
     )
@@ -74,7 +79,8 @@ pub async fn join_project(
     Ok(HttpResponse::Ok().json(joined_project))
 }
 
-#[utoipa::path(responses((status = 200, body = Project)))]
+/// A member can also leave a project that they may no longer see. The response is then 204.
+#[utoipa::path(responses((status = 200, body = Project), (status = 204)))]
 #[delete("/projects/{id}/membership")]
 pub async fn leave_project(
     member: Member,
@@ -82,19 +88,18 @@ pub async fn leave_project(
     id: web::Path<Uuid>,
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
-    if queries::lock_visible_project(&mut transaction, member.id, *id)
-        .await?
-        .owner_id
-        == member.id
-    {
+    if queries::lock_project(&mut transaction, *id).await? == Some(member.id) {
         return Err(ApiError::conflict(
             "Transfer this project to another member before you leave it.",
         ));
     }
     member_queries::delete_member(&mut transaction, *id, member.id).await?;
-    let project = queries::get_visible_project(&mut transaction, member.id, *id).await?;
+    let project = queries::find_visible_project(&mut transaction, member.id, *id).await?;
     transaction.commit().await?;
-    Ok(HttpResponse::Ok().json(project))
+    Ok(match project {
+        Some(project) => HttpResponse::Ok().json(project),
+        None => HttpResponse::NoContent().finish(),
+    })
 }
 
 /// Makes another member the owner. The caller stays a member.

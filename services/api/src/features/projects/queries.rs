@@ -8,12 +8,11 @@ use crate::{
     http::{ApiError, ApiResult},
 };
 
-/// Returns 404 unless `viewer_id` may see the project.
-pub async fn get_visible_project(
+pub async fn find_visible_project(
     connection: &mut PgConnection,
     viewer_id: Uuid,
     project_id: Uuid,
-) -> ApiResult<Project> {
+) -> sqlx::Result<Option<Project>> {
     sqlx::query_scalar!(
         r#"SELECT project AS "project!: Project" FROM list_project_views($1, NULL, NULL)
            WHERE id = $2"#,
@@ -21,22 +20,40 @@ pub async fn get_visible_project(
         project_id,
     )
     .fetch_optional(connection)
-    .await?
-    .ok_or_else(|| ApiError::not_found("project"))
+    .await
+}
+
+/// Returns 404 unless `viewer_id` may see the project.
+pub async fn get_visible_project(
+    connection: &mut PgConnection,
+    viewer_id: Uuid,
+    project_id: Uuid,
+) -> ApiResult<Project> {
+    find_visible_project(connection, viewer_id, project_id)
+        .await?
+        .ok_or_else(|| ApiError::not_found("project"))
 }
 
 /// Locks the project, so that its owner, status and members do not change before the commit.
+/// Returns its `owner_id`.
+pub async fn lock_project(
+    connection: &mut PgConnection,
+    project_id: Uuid,
+) -> sqlx::Result<Option<Uuid>> {
+    sqlx::query_scalar!(
+        "SELECT owner_id FROM projects WHERE id = $1 FOR NO KEY UPDATE",
+        project_id
+    )
+    .fetch_optional(connection)
+    .await
+}
+
 pub async fn lock_visible_project(
     connection: &mut PgConnection,
     viewer_id: Uuid,
     project_id: Uuid,
 ) -> ApiResult<Project> {
-    sqlx::query!(
-        "SELECT FROM projects WHERE id = $1 FOR NO KEY UPDATE",
-        project_id
-    )
-    .execute(&mut *connection)
-    .await?;
+    lock_project(connection, project_id).await?;
     get_visible_project(connection, viewer_id, project_id).await
 }
 

@@ -102,3 +102,13 @@ pub struct ProjectFilter {
     /// Lists the projects that this member owns or has joined.
     pub member_id: Option<Uuid>,
 }
+
+#[derive(Deserialize, Validate, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct ProjectMemberFilter {
+    /// Each word must start a word of the member's name.
+    #[serde(default)]
+    #[validate(length(max = 150))]
+    #[param(max_length = 150)]
+    pub query: String,
+}

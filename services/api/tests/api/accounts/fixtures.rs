@@ -6,7 +6,7 @@ use crate::{
     applications::fixtures::build_application_body,
     companies::fixtures::{build_order_body, confirm_order, update_company},
     jobs::fixtures::{create_employer, save_job},
-    moderation::fixtures::{Scenario, create_record, report_content},
+    moderation::fixtures::{Scenario, report_content},
     profiles::fixtures::{SECTION_NAMES, create_entry},
     support::*,
 };

@@ -2,7 +2,7 @@ use serde_json::json;
 use uuid::Uuid;
 
 use super::fixtures::*;
-use crate::{companies::fixtures::list_notification_kinds, support::*};
+use crate::support::*;
 
 #[tokio::test]
 async fn application_appears_in_the_applicants_own_list_as_submitted() {

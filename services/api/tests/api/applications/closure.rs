@@ -1,7 +1,7 @@
 use serde_json::json;
 
 use super::fixtures::*;
-use crate::{companies::fixtures::list_notification_kinds, support::*};
+use crate::support::*;
 
 async fn send_closure_notices(hiring: &Hiring) -> ApiResponse {
     hiring

@@ -74,6 +74,10 @@ impl Hiring {
                 .expect_success();
         }
         self.app.advance_clock(chrono::TimeDelta::seconds(1));
+        self.apply_as(member).await
+    }
+
+    pub async fn apply_as(&self, member: SignedInMember) -> TestApplicant {
         let application = self.send_application(&member).await.expect_success();
         TestApplicant {
             member,

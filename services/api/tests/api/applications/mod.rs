@@ -4,5 +4,7 @@ mod closure;
 mod export;
 pub mod fixtures;
 mod notes;
+mod own_application;
 mod privacy;
+mod recipients;
 mod statuses;

@@ -1,10 +1,7 @@
 use serde_json::{Value, json};
 
 use super::fixtures::*;
-use crate::{
-    companies::fixtures::{create_premium_company, list_notification_kinds},
-    support::*,
-};
+use crate::{companies::fixtures::create_premium_company, support::*};
 
 fn build_shortlisting(applicants: &[&TestApplicant]) -> Value {
     let ids: Vec<_> = applicants

@@ -1,6 +1,6 @@
 use crewgrid_dev::network::{block_member, connect_members};
 use reqwest::Method;
-use serde_json::{Value, json};
+use serde_json::json;
 
 use crate::support::*;
 
@@ -11,15 +11,6 @@ struct AuthorRecords {
     post_id: String,
     thread_id: String,
     project_id: String,
-}
-
-async fn create_record(author: &SignedInMember, path: &str, body: Value) -> String {
-    author
-        .post(path, body)
-        .await
-        .expect_success()
-        .get_str("id")
-        .to_owned()
 }
 
 /// Returns a viewer who was connected to an author until one of them blocked the other.

@@ -4,10 +4,6 @@ use serde_json::json;
 use super::fixtures::*;
 use crate::support::*;
 
-fn build_admin_path(company_id: &str, member: &SignedInMember) -> String {
-    format!("/companies/{company_id}/admins/{}", member.id)
-}
-
 #[tokio::test]
 async fn added_admin_can_open_the_console() {
     let app = spawn_app().await;

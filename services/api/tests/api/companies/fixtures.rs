@@ -11,11 +11,7 @@ pub async fn create_company(admin: &ApiClient) -> String {
 
 pub async fn create_company_with(admin: &ApiClient, overrides: Value) -> String {
     let defaults = json!({ "name": "Nordhav Wind", "about": "We operate wind farms." });
-    let company = admin
-        .post("/companies", merge_json(defaults, overrides))
-        .await
-        .expect_success();
-    company.get_str("id").to_owned()
+    create_record(admin, "/companies", merge_json(defaults, overrides)).await
 }
 
 /// Returns the id of a company whose premium plan runs for 12 months.
@@ -37,11 +33,7 @@ pub fn build_order_body(term_months: i32) -> Value {
 /// Returns the id of a pending order.
 pub async fn place_order(admin: &ApiClient, company_id: &str, term_months: i32) -> String {
     let path = format!("/companies/{company_id}/plan-orders");
-    let order = admin
-        .post(path, build_order_body(term_months))
-        .await
-        .expect_success();
-    order.get_str("id").to_owned()
+    create_record(admin, path, build_order_body(term_months)).await
 }
 
 pub async fn confirm_order(moderator: &ApiClient, order_id: &str) -> ApiResponse {
@@ -53,6 +45,16 @@ pub async fn buy_premium(app: &TestApp, admin: &ApiClient, company_id: &str, ter
     let order_id = place_order(admin, company_id, term_months).await;
     let moderator = app.create_moderator().await;
     confirm_order(&moderator, &order_id).await.expect_success();
+}
+
+pub async fn request_verification(admin: &ApiClient, company_id: &str) -> ApiResponse {
+    let evidence = json!({ "website": "nordhav.example", "registrationNumber": "HRB 14521" });
+    admin
+        .post(
+            format!("/companies/{company_id}/verification-requests"),
+            evidence,
+        )
+        .await
 }
 
 pub async fn get_company(viewer: &ApiClient, company_id: &str) -> Value {
@@ -71,10 +73,21 @@ pub async fn update_company(admin: &ApiClient, company_id: &str, changes: Value)
 /// Returns a new member who is connected to `admin` and also administers the company.
 pub async fn add_admin(app: &TestApp, admin: &SignedInMember, company_id: &str) -> SignedInMember {
     let member = app.create_member().await;
-    connect_members(admin, &member).await;
-    let path = format!("/companies/{company_id}/admins/{}", member.id);
-    admin.put(path, json!({})).await.expect_success();
+    make_admin(admin, &member, company_id).await;
     member
+}
+
+/// Connects `member` to `admin`, who then adds them to the company's admins.
+pub async fn make_admin(admin: &SignedInMember, member: &SignedInMember, company_id: &str) {
+    connect_members(admin, member).await;
+    admin
+        .put(build_admin_path(company_id, member), json!({}))
+        .await
+        .expect_success();
+}
+
+pub fn build_admin_path(company_id: &str, member: &SignedInMember) -> String {
+    format!("/companies/{company_id}/admins/{}", member.id)
 }
 
 pub async fn hide_company(app: &TestApp, company_id: &str) {
@@ -82,13 +95,4 @@ pub async fn hide_company(app: &TestApp, company_id: &str) {
     set_company_hidden(&mut connection, company_id.parse().unwrap(), true)
         .await
         .unwrap();
-}
-
-/// Returns the `kind` of each of the member's notifications, newest first.
-pub async fn list_notification_kinds(member: &ApiClient) -> Vec<String> {
-    let page = member.get("/notifications").await.expect_success();
-    page.collect_field("kind")
-        .into_iter()
-        .map(str::to_owned)
-        .collect()
 }

@@ -11,16 +11,6 @@ struct PendingVerification {
     request_id: String,
 }
 
-async fn request_verification(admin: &ApiClient, company_id: &str) -> ApiResponse {
-    let evidence = json!({ "website": "nordhav.example", "registrationNumber": "HRB 14521" });
-    admin
-        .post(
-            format!("/companies/{company_id}/verification-requests"),
-            evidence,
-        )
-        .await
-}
-
 impl PendingVerification {
     async fn create() -> Self {
         let app = spawn_app().await;

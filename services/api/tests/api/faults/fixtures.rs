@@ -68,17 +68,6 @@ pub async fn execute_sql(app: &TestApp, statements: &'static str) {
         .unwrap();
 }
 
-/// Waits until `query` returns a row.
-pub async fn wait_for_row(app: &TestApp, query: &str) {
-    wait_until(async || {
-        let row = sqlx::query(AssertSqlSafe(query))
-            .fetch_optional(&app.state.pool)
-            .await;
-        row.unwrap().is_some()
-    })
-    .await;
-}
-
 /// Blocks writes to `table_name` until the transaction ends, which keeps a request in flight.
 pub async fn lock_table(app: &TestApp, table_name: &str) -> PgTransaction<'static> {
     let mut transaction = app.state.pool.begin().await.unwrap();

@@ -113,7 +113,10 @@ async fn two_instances_fetch_a_news_feed_once_at_startup() {
                             VALUES ('ingest_news', now(), now() + interval '1 day')";
     execute_sql(&app, disable_schedule).await;
 
+    // An instance that starts after a fetch repeats it, so no task may run until both have started.
+    let queue_lock = lock_table(&app, "graphile_worker._private_jobs").await;
     let processes = start_two_instances(&app, &[("NEWS_FEED_URLS", feed_url.as_str())]).await;
+    queue_lock.rollback().await.unwrap();
 
     drain_tasks(&app, processes).await;
     assert_eq!(feeds.list_response_statuses().len(), 1);

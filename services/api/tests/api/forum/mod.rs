@@ -10,23 +10,13 @@ use crate::support::*;
 pub async fn create_thread(author: &ApiClient, overrides: Value) -> String {
     let defaults =
         json!({ "category": "upstream", "title": "Rotation advice", "body": "Which pattern?" });
-    author
-        .post("/forum/threads", merge_json(defaults, overrides))
-        .await
-        .expect_success()
-        .get_str("id")
-        .to_owned()
+    create_record(author, "/forum/threads", merge_json(defaults, overrides)).await
 }
 
 /// Returns the reply's id.
 pub async fn create_reply(author: &ApiClient, thread_id: &str, body: &str) -> String {
-    let response = author
-        .post(
-            format!("/forum/threads/{thread_id}/replies"),
-            json!({ "body": body }),
-        )
-        .await;
-    response.expect_success().get_str("id").to_owned()
+    let path = format!("/forum/threads/{thread_id}/replies");
+    create_record(author, path, json!({ "body": body })).await
 }
 
 /// Returns the app, the thread's author, another member and the thread's id.

@@ -114,7 +114,7 @@ async fn deleting_the_only_reply_restores_the_thread() {
 }
 
 #[tokio::test]
-async fn only_the_author_can_change_a_reply() {
+async fn another_member_cannot_change_a_reply() {
     let (_app, thread_author, replier, thread_id) = spawn_app_with_thread().await;
     let path = format!(
         "/forum/replies/{}",
@@ -129,10 +129,35 @@ async fn only_the_author_can_change_a_reply() {
         .delete(&path)
         .await
         .expect_error(403, "forbidden");
-    assert_eq!(
-        replier.patch(&path, json!({ "body": "Edited" })).await.body["body"],
-        "Edited"
-    );
+}
+
+#[tokio::test]
+async fn author_can_edit_a_reply() {
+    let (_app, _thread_author, replier, thread_id) = spawn_app_with_thread().await;
+    let reply_id = create_reply(&replier, &thread_id, "First").await;
+
+    let response = replier
+        .patch(
+            format!("/forum/replies/{reply_id}"),
+            json!({ "body": "Edited" }),
+        )
+        .await;
+
+    assert_eq!(response.expect_success()["body"], "Edited");
+}
+
+#[tokio::test]
+async fn author_can_delete_a_reply_in_a_thread_that_they_may_no_longer_see() {
+    let (app, thread_author, replier, thread_id) = spawn_app_with_thread().await;
+    let reply_id = create_reply(&replier, &thread_id, "First").await;
+    insert_block(&app, &thread_author, &replier).await;
+
+    replier
+        .delete(format!("/forum/replies/{reply_id}"))
+        .await
+        .expect_success();
+
+    assert_eq!(app.count_rows("forum_replies").await, 0);
 }
 
 #[tokio::test]

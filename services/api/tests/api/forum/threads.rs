@@ -58,6 +58,16 @@ async fn suspended_authors_thread_leaves_its_category() {
 }
 
 #[tokio::test]
+async fn category_count_leaves_out_a_blocked_authors_thread() {
+    let (app, author, member, _thread_id) = spawn_app_with_thread().await;
+    create_thread(&member, json!({})).await;
+
+    insert_block(&app, &author, &member).await;
+
+    assert_eq!(get_category(&member, "upstream").await["threadCount"], 1);
+}
+
+#[tokio::test]
 async fn reply_moves_its_thread_to_the_top_of_the_category() {
     let (_app, author, member, thread_id) = spawn_app_with_thread().await;
     create_thread(&author, json!({ "title": "Newer" })).await;

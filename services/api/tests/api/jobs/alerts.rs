@@ -1,7 +1,7 @@
 use serde_json::{Value, json};
 
 use super::fixtures::*;
-use crate::{companies::fixtures::list_notification_kinds, support::*};
+use crate::support::*;
 
 /// Returns the saved search's path.
 async fn save_search(member: &ApiClient, filter: Value) -> String {
@@ -53,6 +53,22 @@ async fn saved_search_alerts_only_to_jobs_that_match() {
         .await;
     employer
         .create_job(json!({ "title": "Welder", "country": "NO" }))
+        .await;
+
+    assert_eq!(
+        list_announcements(&app, &member).await,
+        ["saved_search_matched"]
+    );
+}
+
+#[tokio::test]
+async fn saved_search_matches_the_description() {
+    let app = spawn_app().await;
+    let (employer, member) = (create_employer(&app).await, app.create_member().await);
+    save_search(&member, json!({ "q": "gearbox" })).await;
+
+    employer
+        .create_job(json!({ "description": "Gearbox overhauls." }))
         .await;
 
     assert_eq!(

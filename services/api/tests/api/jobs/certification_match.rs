@@ -74,13 +74,13 @@ async fn status_depends_on_the_expiry_date_and_the_start_date() {
 }
 
 #[tokio::test]
-async fn job_without_a_start_date_is_judged_today() {
+async fn job_without_a_start_date_is_evaluated_today() {
     let requirement = match_requirement_on(None, &["opito-bosiet"], &[("BOSIET", Some(0))]).await;
     assert_eq!(requirement["status"], "valid");
 }
 
 #[tokio::test]
-async fn job_with_a_past_start_date_is_judged_today() {
+async fn job_with_a_past_start_date_is_evaluated_today() {
     let certifications = [("BOSIET", Some(-1))];
     let requirement = match_requirement_on(Some(-30), &["opito-bosiet"], &certifications).await;
     assert_eq!(requirement["status"], "expired");

@@ -116,9 +116,5 @@ pub async fn save_job(member: &ApiClient, job_id: &str) -> ApiResponse {
 
 /// Returns the ids on the first page at `path`.
 pub async fn list_ids(viewer: &ApiClient, path: impl AsRef<str>) -> Vec<String> {
-    let page = viewer.get(path).await.expect_success();
-    page.collect_field("id")
-        .into_iter()
-        .map(str::to_owned)
-        .collect()
+    list_field_values(viewer, path, "id").await
 }

@@ -87,6 +87,41 @@ async fn text_finds_a_job_by_role_company_location_or_certificate() {
 }
 
 #[tokio::test]
+async fn text_finds_a_job_by_words_of_its_description() {
+    let app = spawn_app().await;
+    let employer = create_employer(&app).await;
+    employer.create_job(json!({})).await;
+    let job_id = employer
+        .create_job(json!({ "description": "Gearbox overhauls near Tromsø." }))
+        .await;
+
+    for text in ["gearbox", "tromso overhauls", "gearbox technician"] {
+        assert_eq!(
+            search_ids(&employer.admin, text).await,
+            [job_id.as_str()],
+            "{text}"
+        );
+    }
+}
+
+#[tokio::test]
+async fn filters_apply_to_a_match_in_the_description() {
+    let app = spawn_app().await;
+    let employer = create_employer(&app).await;
+    employer
+        .create_job(json!({ "description": "Gearbox", "country": "DE" }))
+        .await;
+    let job_id = employer
+        .create_job(json!({ "description": "Gearbox", "country": "NO" }))
+        .await;
+
+    assert_eq!(
+        list_ids(&employer.admin, "/jobs?q=gearbox&country=NO").await,
+        [job_id]
+    );
+}
+
+#[tokio::test]
 async fn one_word_of_a_spelled_out_certificate_does_not_match() {
     let app = spawn_app().await;
     let employer = create_employer(&app).await;
@@ -172,14 +207,13 @@ async fn search_continues_in_order_past_the_jobs_that_it_scans_by_date() {
     .await
     .unwrap();
 
-    let page = employer
-        .admin
-        .get("/jobs?remote=true")
-        .await
-        .expect_success();
+    for path in ["/jobs?remote=true", "/jobs?remote=true&q=role"] {
+        let page = employer.admin.get(path).await.expect_success();
 
-    assert_eq!(
-        page.collect_field("title"),
-        ["999", "1000", "1001", "1002", "1003"]
-    );
+        assert_eq!(
+            page.collect_field("title"),
+            ["999", "1000", "1001", "1002", "1003"],
+            "{path}"
+        );
+    }
 }

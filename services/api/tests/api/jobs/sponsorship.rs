@@ -17,7 +17,7 @@ async fn create_mixed_jobs(app: &TestApp, employer: &Employer) -> Vec<String> {
 }
 
 /// Reads two jobs, runs `change`, and reads the rest.
-async fn list_ids_around(viewer: &ApiClient, change: impl AsyncFnOnce()) -> Vec<String> {
+async fn list_ids_across_change(viewer: &ApiClient, change: impl AsyncFnOnce()) -> Vec<String> {
     let first_page = viewer.get("/jobs?limit=2").await.expect_success();
     change().await;
     let next_path = format!("/jobs?cursor={}", first_page.get_str("nextCursor"));
@@ -164,7 +164,7 @@ async fn sponsorship_that_expires_between_pages_repeats_no_job() {
     let employer = create_premium_employer(&app).await;
     let expected_ids = create_mixed_jobs(&app, &employer).await;
 
-    let ids = list_ids_around(&employer.admin, async || {
+    let ids = list_ids_across_change(&employer.admin, async || {
         app.advance_clock(TimeDelta::days(2))
     })
     .await;
@@ -178,7 +178,7 @@ async fn sponsorship_that_starts_between_pages_skips_no_job() {
     let employer = create_premium_employer(&app).await;
     let expected_ids = create_mixed_jobs(&app, &employer).await;
 
-    let ids = list_ids_around(&employer.admin, async || {
+    let ids = list_ids_across_change(&employer.admin, async || {
         employer
             .sponsor_job(&app, &expected_ids[3], 1)
             .await

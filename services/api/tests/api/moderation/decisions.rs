@@ -2,7 +2,7 @@ use serde_json::json;
 use uuid::Uuid;
 
 use super::fixtures::*;
-use crate::{companies::fixtures::list_notification_kinds, support::*};
+use crate::support::*;
 
 #[tokio::test]
 async fn hiding_moves_the_case_out_of_the_open_queue() {

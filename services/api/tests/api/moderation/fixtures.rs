@@ -23,11 +23,6 @@ pub fn build_marker(target_type: &str) -> String {
     format!("marked{target_type}")
 }
 
-pub async fn create_record(client: &ApiClient, path: impl AsRef<str>, body: Value) -> String {
-    let record = client.post(path, body).await.expect_success();
-    record.get_str("id").to_owned()
-}
-
 /// An author with content of every reportable type, and a viewer who has interacted with it all.
 pub struct Scenario {
     pub app: TestApp,

@@ -1,7 +1,10 @@
 use serde_json::{Value, json};
 
 use super::fixtures::*;
-use crate::{security::operations::list_operations, support::*};
+use crate::{
+    security::operations::{Operation, list_operations},
+    support::*,
+};
 
 /// A path prefix, and the key in `Scenario::ids` of a record that its routes accept.
 const PATH_RECORDS: [(&str, &str); 9] = [
@@ -201,7 +204,26 @@ async fn images_of_hidden_content_return_404() {
 }
 
 #[tokio::test]
-async fn hidden_post_returns_404_to_reads_and_writes() {
+async fn every_read_route_under_a_hidden_record_returns_404() {
+    let scenario = Scenario::create().await;
+    let mut operations = list_operations();
+    operations.retain(Operation::is_read_by_id);
+
+    for target_type in ["post", "thread", "project", "job", "company", "profile"] {
+        scenario.hide_target(target_type).await;
+
+        let paths = operations
+            .iter()
+            .map(|operation| operation.build_path(&scenario.ids[target_type]))
+            .filter(|path| path.starts_with(&scenario.build_target_path(target_type)));
+        for path in paths {
+            assert_eq!(scenario.viewer.get(&path).await.status, 404, "{path}");
+        }
+    }
+}
+
+#[tokio::test]
+async fn hidden_post_cannot_be_commented_on_or_liked() {
     let scenario = Scenario::create().await;
     let member = scenario.app.create_member().await;
     let path = scenario.build_target_path("post");
@@ -209,8 +231,6 @@ async fn hidden_post_returns_404_to_reads_and_writes() {
     scenario.hide_target("post").await;
 
     for response in [
-        member.get(&path).await,
-        member.get(format!("{path}/comments")).await,
         member
             .post(format!("{path}/comments"), json!({ "text": "Hi" }))
             .await,

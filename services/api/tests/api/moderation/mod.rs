@@ -1,3 +1,4 @@
+mod conflicts_of_interest;
 mod decisions;
 pub mod fixtures;
 mod hidden_content;

@@ -2,10 +2,7 @@ use serde_json::json;
 use uuid::Uuid;
 
 use super::fixtures::*;
-use crate::{
-    companies::fixtures::list_notification_kinds, profiles::fixtures::collect_entry_field,
-    support::*,
-};
+use crate::{profiles::fixtures::collect_entry_field, support::*};
 
 #[tokio::test]
 async fn queue_shows_each_target_type_with_its_content_and_author() {

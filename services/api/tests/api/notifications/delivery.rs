@@ -7,7 +7,7 @@ use async_trait::async_trait;
 use crewgrid_api::gateways::{Mail, Mailer};
 
 use super::*;
-use crate::applications::fixtures::Hiring;
+use crate::{applications::fixtures::Hiring, companies::fixtures::add_admin};
 
 async fn set_comment_preference(member: &ApiClient, push: bool, mail: bool) {
     let preference = json!({ "topic": "comments", "push": push, "mail": mail });
@@ -91,6 +91,7 @@ async fn enabled_mail_links_the_subject_and_the_preferences() {
 #[tokio::test]
 async fn suspended_member_gets_no_mail() {
     let hiring = Hiring::create_free().await;
+    add_admin(&hiring.app, &hiring.admin, &hiring.company_id).await;
     insert_suspension(&hiring.app, &hiring.admin).await;
 
     hiring.create_applicant().await;

@@ -22,11 +22,7 @@ async fn comment_on_post(commenter: &SignedInMember, author: &SignedInMember) ->
 }
 
 async fn list_texts(recipient: &ApiClient) -> Vec<String> {
-    let page = recipient.get("/notifications").await.expect_success();
-    page.collect_field("text")
-        .into_iter()
-        .map(String::from)
-        .collect()
+    list_field_values(recipient, "/notifications", "text").await
 }
 
 async fn get_unread_count(recipient: &ApiClient) -> Value {

@@ -24,10 +24,10 @@ async fn get_plan_expiry(hiring: &Hiring) -> DateTime<Utc> {
 }
 
 async fn advance_to_days_before_expiry(hiring: &Hiring, day_count: i64) {
-    let time_left = get_plan_expiry(hiring).await - hiring.app.state.clock.now();
+    let remaining_time = get_plan_expiry(hiring).await - hiring.app.state.clock.now();
     hiring
         .app
-        .advance_clock(time_left - TimeDelta::days(day_count));
+        .advance_clock(remaining_time - TimeDelta::days(day_count));
 }
 
 async fn advance_to_expiry(hiring: &Hiring) {
@@ -110,12 +110,15 @@ async fn expiry_date_is_returned_only_to_admins() {
 async fn admins_are_reminded_once_14_days_and_once_3_days_before_the_expiry() {
     let hiring = Hiring::create_premium().await;
 
-    for (days_left, expected_count) in [(15, 0), (14, 1), (4, 1), (3, 2), (1, 2)] {
-        advance_to_days_before_expiry(&hiring, days_left).await;
+    for (remaining_days, expected_count) in [(15, 0), (14, 1), (4, 1), (3, 2), (1, 2)] {
+        advance_to_days_before_expiry(&hiring, remaining_days).await;
         hiring.app.run_task(SendPlanExpiryReminders {}).await;
 
         let kinds = list_notification_kinds(&hiring.admin).await;
         let reminder_count = kinds.iter().filter(|kind| *kind == "plan_expiring").count();
-        assert_eq!(reminder_count, expected_count, "with {days_left} days left");
+        assert_eq!(
+            reminder_count, expected_count,
+            "with {remaining_days} days left"
+        );
     }
 }

@@ -1,4 +1,4 @@
-use serde_json::json;
+use serde_json::{Value, json};
 
 use super::{create_project, join_project};
 use crate::support::*;
@@ -9,6 +9,14 @@ async fn spawn_app_with_project(status: &str) -> (TestApp, SignedInMember, Signe
     let (owner, member) = (app.create_member().await, app.create_member().await);
     let project_id = create_project(&owner, json!({ "status": status })).await;
     (app, owner, member, project_id)
+}
+
+async fn get_member_count(viewer: &ApiClient, project_id: &str) -> Value {
+    viewer
+        .get(format!("/projects/{project_id}"))
+        .await
+        .expect_success()["memberCount"]
+        .take()
 }
 
 #[tokio::test]
@@ -105,10 +113,7 @@ async fn suspended_member_leaves_the_count() {
 
     insert_suspension(&app, &member).await;
 
-    assert_eq!(
-        owner.get(format!("/projects/{project_id}")).await.body["memberCount"],
-        1
-    );
+    assert_eq!(get_member_count(&owner, &project_id).await, 1);
 }
 
 #[tokio::test]
@@ -129,4 +134,70 @@ async fn leaving_removes_the_join_notification() {
             .get_items()
             .is_empty()
     );
+}
+
+#[tokio::test]
+async fn member_search_matches_the_start_of_each_word_of_a_name() {
+    let (app, owner, _member, project_id) = spawn_app_with_project("active").await;
+    for profile in [
+        json!({ "name": "Sofía Muñoz" }),
+        json!({ "name": "Owen Reid", "headline": "Munitions Diver" }),
+    ] {
+        let member = app.create_member_with(profile).await;
+        join_project(&member, &project_id).await.expect_success();
+    }
+
+    for text in ["MUN", "munoz+so"] {
+        let page = owner
+            .get(format!("/projects/{project_id}/members?query={text}"))
+            .await
+            .expect_success();
+
+        let names: Vec<_> = page
+            .get_items()
+            .iter()
+            .map(|row| row["member"].get_str("name"))
+            .collect();
+        assert_eq!(names, ["Sofía Muñoz"], "{text}");
+    }
+}
+
+#[tokio::test]
+async fn members_who_block_each_other_are_subtracted_once_from_each_others_count() {
+    let (app, owner, viewer, project_id) = spawn_app_with_project("active").await;
+    let blocked = app.create_member().await;
+    for member in [&viewer, &blocked] {
+        join_project(member, &project_id).await.expect_success();
+    }
+
+    insert_block(&app, &viewer, &blocked).await;
+    insert_block(&app, &blocked, &viewer).await;
+
+    assert_eq!(get_member_count(&viewer, &project_id).await, 2);
+    assert_eq!(get_member_count(&owner, &project_id).await, 3);
+}
+
+#[tokio::test]
+async fn blocked_and_suspended_member_is_subtracted_once() {
+    let (app, owner, member, project_id) = spawn_app_with_project("active").await;
+    join_project(&member, &project_id).await.expect_success();
+
+    insert_block(&app, &owner, &member).await;
+    insert_suspension(&app, &member).await;
+
+    assert_eq!(get_member_count(&owner, &project_id).await, 1);
+}
+
+#[tokio::test]
+async fn member_can_leave_a_project_that_they_may_no_longer_see() {
+    let (app, owner, member, project_id) = spawn_app_with_project("active").await;
+    join_project(&member, &project_id).await.expect_success();
+    insert_block(&app, &owner, &member).await;
+
+    let response = member
+        .delete(format!("/projects/{project_id}/membership"))
+        .await;
+
+    assert_eq!(response.status, 204);
+    assert_eq!(app.count_rows("project_members").await, 1);
 }

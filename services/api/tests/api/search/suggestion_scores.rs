@@ -17,8 +17,8 @@ use crate::support::*;
 const MEMBER_COUNT: usize = 72;
 const SUGGESTION_COUNT: usize = 20;
 
-/// What a member wrote, and what it means. An empty meaning is no employer.
-type Spelling = (&'static str, &'static str);
+/// A name as typed, and its canonical name, which is empty for a name that is no employer.
+type NameVariant = (&'static str, &'static str);
 
 const CATEGORIES: &[&str] = &[
     "exploration",
@@ -30,7 +30,7 @@ const CATEGORIES: &[&str] = &[
     "upstream",
     "downstream",
 ];
-const EMPLOYERS: &[Spelling] = &[
+const EMPLOYERS: &[NameVariant] = &[
     ("Equinor", "equinor"),
     ("STATOIL ASA", "equinor"),
     ("Ørsted A/S", "orsted"),
@@ -43,7 +43,7 @@ const EMPLOYERS: &[Spelling] = &[
     ("Self-employed", ""),
     ("Freelance", ""),
 ];
-const SCHOOLS: &[Spelling] = &[
+const SCHOOLS: &[NameVariant] = &[
     ("École des Mines", "mines"),
     ("ecole des mines", "mines"),
     ("Granite City College", "granite"),
@@ -63,8 +63,8 @@ const COMPETENCIES: &[&str] = &[
 #[derive(Debug)]
 struct GeneratedProfile {
     categories: Vec<&'static str>,
-    employers: Vec<Spelling>,
-    schools: Vec<Spelling>,
+    employers: Vec<NameVariant>,
+    schools: Vec<NameVariant>,
     competencies: Vec<&'static str>,
 }
 
@@ -97,14 +97,15 @@ fn count_shared(first: &[&str], second: &[&str]) -> u64 {
     shared.len() as u64
 }
 
-fn count_shared_meanings(first: &[Spelling], second: &[Spelling]) -> u64 {
-    let list_meanings = |items: &[Spelling]| items.iter().map(|item| item.1).collect::<Vec<_>>();
-    count_shared(&list_meanings(first), &list_meanings(second))
+fn count_shared_organizations(first: &[NameVariant], second: &[NameVariant]) -> u64 {
+    let list_canonical_names =
+        |items: &[NameVariant]| items.iter().map(|item| item.1).collect::<Vec<_>>();
+    count_shared(&list_canonical_names(first), &list_canonical_names(second))
 }
 
 fn calculate_score(first: &GeneratedProfile, second: &GeneratedProfile) -> u64 {
-    3 * count_shared_meanings(&first.employers, &second.employers)
-        + 3 * count_shared_meanings(&first.schools, &second.schools)
+    3 * count_shared_organizations(&first.employers, &second.employers)
+        + 3 * count_shared_organizations(&first.schools, &second.schools)
         + 2 * count_shared(&first.categories, &second.categories)
         + count_shared(&first.competencies, &second.competencies)
 }

@@ -34,12 +34,25 @@ impl Operation {
         segments.collect::<Vec<_>>().join("/")
     }
 
-    pub fn has_parameter(&self, name: &str) -> bool {
-        let mut parameters = self.definition["parameters"]
+    pub fn list_parameters(&self) -> impl Iterator<Item = &'static Value> + use<> {
+        self.definition["parameters"]
             .as_array()
             .into_iter()
-            .flatten();
-        parameters.any(|parameter| parameter["name"] == name)
+            .flatten()
+    }
+
+    pub fn has_parameter(&self, name: &str) -> bool {
+        self.list_parameters()
+            .any(|parameter| parameter["name"] == name)
+    }
+
+    /// Whether this is a GET whose only required inputs are the ids in its path.
+    pub fn is_read_by_id(&self) -> bool {
+        self.method == Method::GET
+            && self.path.contains('{')
+            && self
+                .list_parameters()
+                .all(|parameter| parameter["in"] == "path" || parameter["required"] != true)
     }
 }
 

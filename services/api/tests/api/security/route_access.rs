@@ -57,6 +57,19 @@ async fn every_moderation_route_returns_403_to_a_member() {
 }
 
 #[tokio::test]
+async fn every_read_route_returns_404_for_an_unknown_id() {
+    let app = spawn_app().await;
+    let member = app.create_member().await;
+    let mut operations = list_operations();
+    operations.retain(Operation::is_read_by_id);
+    assert!(!operations.is_empty());
+
+    let names = list_operations_without_status(&member, &operations, 404).await;
+
+    assert!(names.is_empty(), "no 404 from {names:?}");
+}
+
+#[tokio::test]
 async fn migrations_create_no_account() {
     assert_eq!(spawn_app().await.count_rows("users").await, 0);
 }

@@ -8,7 +8,10 @@ use crewgrid_api::{
     tasks::enqueue_tasks,
 };
 use crewgrid_dev::{
-    config::read_test_config, database::TemporaryDatabase, fakes::Fakes, instance::ServerInstance,
+    config::read_test_config,
+    database::{TemporaryDatabase, disable_synchronous_commit},
+    fakes::Fakes,
+    instance::ServerInstance,
     members,
 };
 use graphile_worker::TaskHandler;
@@ -16,7 +19,7 @@ use serde_json::{Value, json};
 use sqlx::AssertSqlSafe;
 use tempfile::TempDir;
 
-use super::{SignedInMember, generate_email};
+use super::{SignedInMember, database::DatabaseGuard, generate_email};
 
 /// The real server on a database of its own. It dereferences to its `ServerInstance`.
 pub struct TestApp {
@@ -25,7 +28,7 @@ pub struct TestApp {
     pub fakes: Fakes,
     pub gateways: Gateways,
     pub media_directory: TempDir,
-    _database: TemporaryDatabase,
+    _database: DatabaseGuard,
 }
 
 pub async fn spawn_app() -> TestApp {
@@ -36,7 +39,8 @@ pub async fn spawn_app() -> TestApp {
 pub async fn spawn_app_with(customize: impl AsyncFnOnce(&mut Config, &mut Gateways)) -> TestApp {
     let mut config = read_test_config().unwrap();
     let database = TemporaryDatabase::create(&config.database).await.unwrap();
-    config.database = database.options.clone();
+    config.database = disable_synchronous_commit(&database.options);
+    let database = DatabaseGuard::new(database);
     let media_directory = tempfile::tempdir().unwrap();
     let fakes = Fakes::default();
     let mut gateways = fakes.create_gateways(media_directory.path()).unwrap();

@@ -1,5 +1,8 @@
 mod app;
+mod database;
 mod fixtures;
+mod polling;
+mod requests;
 
 pub use app::{TestApp, spawn_app, spawn_app_with};
 pub use crewgrid_dev::{
@@ -7,3 +10,5 @@ pub use crewgrid_dev::{
     members::{PASSWORD, SignedInMember, generate_email, merge_json},
 };
 pub use fixtures::*;
+pub use polling::*;
+pub use requests::*;

@@ -27,13 +27,6 @@ pub struct Generator {
     invalid_value_probability: f64,
 }
 
-fn list_parameters(operation: &Operation) -> impl Iterator<Item = &'static Value> + use<> {
-    operation.definition["parameters"]
-        .as_array()
-        .into_iter()
-        .flatten()
-}
-
 fn get_body_schema(operation: &Operation) -> Option<&'static Value> {
     let content = operation.definition["requestBody"]["content"].as_object()?;
     Some(&content.values().next()?["schema"])
@@ -53,7 +46,8 @@ impl Generator {
         let fields = get_body_schema(operation)
             .into_iter()
             .flat_map(list_properties);
-        let input_names: Vec<_> = list_parameters(operation)
+        let input_names: Vec<_> = operation
+            .list_parameters()
             .map(|parameter| parameter.get_str("name"))
             .chain(fields.map(|(name, _)| name.as_str()))
             .collect();
@@ -79,7 +73,7 @@ impl Generator {
     ) -> GeneratedRequest {
         self.invalid_value_probability = invalid_value_probability;
         let mut parameters = Vec::new();
-        for parameter in list_parameters(operation) {
+        for parameter in operation.list_parameters() {
             if parameter["required"] == true || self.random.random_bool(OPTIONAL_INPUT_PROBABILITY)
             {
                 parameters.push((
@@ -102,7 +96,7 @@ impl Generator {
         request: &GeneratedRequest,
     ) -> Vec<(String, GeneratedRequest)> {
         let mut requests = Vec::new();
-        for parameter in list_parameters(operation) {
+        for parameter in operation.list_parameters() {
             let schema = &parameter["schema"];
             if schema["maxLength"].is_number() || schema["maximum"].is_number() {
                 let mut request = request.clone();

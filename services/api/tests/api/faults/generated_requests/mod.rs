@@ -10,7 +10,7 @@ use crewgrid_dev::feed_server::FeedServer;
 use futures_util::{StreamExt, stream};
 
 use self::{contract::Contract, generator::Generator, records::Records, request::GeneratedRequest};
-use super::fixtures::{ProductionServer, wait_for_row};
+use super::fixtures::ProductionServer;
 use crate::{
     security::operations::{Operation, list_operations},
     support::*,

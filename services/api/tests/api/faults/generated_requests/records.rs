@@ -29,10 +29,6 @@ fn get_id(record: &Value) -> String {
     record.get_str("id").to_owned()
 }
 
-async fn post_record(client: &ApiClient, path: impl AsRef<str>, body: Value) -> String {
-    get_id(&client.post(path, body).await.expect_success())
-}
-
 impl<'a> Records<'a> {
     pub async fn create(app: &'a TestApp) -> Self {
         Self {
@@ -82,7 +78,7 @@ impl<'a> Records<'a> {
             }
             "companyId" => create_company(owner).await,
             "noteId" => {
-                post_record(
+                create_record(
                     owner,
                     format!("/applications/{parent_id}/notes"),
                     json!({ "text": "Call" }),
@@ -120,7 +116,7 @@ impl<'a> Records<'a> {
             }
             "conversations" => {
                 let id =
-                    post_record(peer, "/conversations", json!({ "recipientId": owner.id })).await;
+                    create_record(peer, "/conversations", json!({ "recipientId": owner.id })).await;
                 let mut socket = SocketClient::connect(peer).await.unwrap();
                 socket.send_message(&id, json!({ "text": "Hello" })).await;
                 id
@@ -152,7 +148,7 @@ impl<'a> Records<'a> {
                 return vec![get_id(&open), get_id(&actioned)];
             }
             "saved-searches" => {
-                post_record(owner, "/me/saved-searches", json!({ "q": "turbine" })).await
+                create_record(owner, "/me/saved-searches", json!({ "q": "turbine" })).await
             }
             "threads" => {
                 let id = create_thread(owner, json!({})).await;
@@ -198,11 +194,11 @@ impl<'a> Records<'a> {
 
     async fn create_application(&self, applicant: &ApiClient, job_id: &str) -> String {
         let body = build_application_body(applicant).await;
-        post_record(applicant, format!("/jobs/{job_id}/applications"), body).await
+        create_record(applicant, format!("/jobs/{job_id}/applications"), body).await
     }
 
     async fn create_comment(&self, post_id: &str) -> String {
-        post_record(
+        create_record(
             &self.owner,
             format!("/posts/{post_id}/comments"),
             json!({ "text": "Agreed." }),
@@ -224,6 +220,6 @@ impl<'a> Records<'a> {
         );
         let evidence =
             json!({ "website": "https://nordhav.example", "registrationNumber": "HRB 1" });
-        post_record(&self.owner, path, evidence).await
+        create_record(&self.owner, path, evidence).await
     }
 }
