@@ -80,7 +80,7 @@ CREATE TYPE requirement_match AS (
 );
 
 CREATE TYPE certification_match AS (
-    held_count integer, judged_on date, requirements requirement_match[]
+    held_count integer, evaluated_on date, requirements requirement_match[]
 );
 
 -- Every requirement of the job with its status for one member. This is PL/pgSQL, which keeps the

@@ -16,7 +16,7 @@ export function formatRequirementName({ accepted }: RequirementMatch): string {
 /** "2 of 4 on the start date", or "2 of 4 today". */
 export function formatMatchSummary(match: CertificationMatch, now = new Date()): string {
   // The server's days are in UTC, which is also how `Date` parses a date without a time.
-  const key = new Date(match.judgedOn) > now ? "countOnStartDate" : "countToday";
+  const key = new Date(match.evaluatedOn) > now ? "countOnStartDate" : "countToday";
   return t(`jobs.match.${key}`, { heldCount: match.heldCount, count: match.requirements.length });
 }
 

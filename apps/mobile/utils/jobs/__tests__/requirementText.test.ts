@@ -31,8 +31,8 @@ it("describes an applicant in the third person", () => {
 it.each([
   ["2027-01-08", "1 of 1 today"],
   ["2027-01-09", "1 of 1 on the start date"],
-])("summarises a match judged on %s as %s", (judgedOn, expected) => {
-  const match = { heldCount: 1, judgedOn, requirements: [bosiet] };
+])("summarises a match evaluated on %s as %s", (evaluatedOn, expected) => {
+  const match = { heldCount: 1, evaluatedOn, requirements: [bosiet] };
 
   expect(formatMatchSummary(match, new Date("2027-01-08T23:00:00Z"))).toBe(expected);
 });

@@ -14,7 +14,7 @@ pub struct CertificationMatch {
     /// How many requirements are `valid` or `equivalent`.
     pub held_count: i32,
     /// The job's start date, or today if that is later or the job has none.
-    pub judged_on: CalendarDate,
+    pub evaluated_on: CalendarDate,
     pub requirements: Vec<RequirementMatch>,
 }
 
