@@ -39,6 +39,8 @@ async fn spawn_app_with_webhook() -> (TestApp, web::Data<Mutex<Webhook>>) {
         server
             .workers(1)
             .disable_signals()
+            // The gateway could otherwise reuse a connection just as its idle timeout closes it.
+            .keep_alive(None)
             .listen(listener)
             .unwrap()
             .run(),
