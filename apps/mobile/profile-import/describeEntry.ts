@@ -8,9 +8,9 @@ import type { EntryKind } from "./sourceContent";
 export type EntryDescription = { label: string; details?: string };
 
 const DESCRIBERS: { [Kind in EntryKind]: (content: EntryContents[Kind]) => EntryDescription } = {
-  name: ({ text }) => ({ label: text }),
-  headline: ({ text }) => ({ label: text }),
-  careerGoals: ({ text }) => ({ label: text }),
+  name: ({ text }) => ({ label: text, details: t("profileImport.kinds.name") }),
+  headline: ({ text }) => ({ label: text, details: t("profileImport.kinds.headline") }),
+  careerGoals: ({ text }) => ({ label: text, details: t("profileImport.kinds.careerGoals") }),
   experiences: ({ title, employer, startDate, endDate }) => ({
     label: title || employer,
     details: joinDetails(title && employer, formatDateRange(startDate, endDate)),

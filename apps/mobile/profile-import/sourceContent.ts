@@ -3,9 +3,8 @@ import { t } from "../i18n";
 /** The profile fields that hold one value, which an import replaces. */
 const DETAIL_KINDS = ["name", "headline", "careerGoals"] as const;
 
-/** In the order of the preview. After the details come the sections, which an import adds to. */
-export const ENTRY_KINDS = [
-  ...DETAIL_KINDS,
+/** The profile sections, which an import adds to, in the order of the preview. */
+export const SECTION_KINDS = [
   "experiences",
   "educations",
   "certifications",
@@ -14,6 +13,8 @@ export const ENTRY_KINDS = [
   "languages",
   "hobbies",
 ] as const;
+
+export const ENTRY_KINDS = [...DETAIL_KINDS, ...SECTION_KINDS] as const;
 
 type DetailKind = (typeof DETAIL_KINDS)[number];
 

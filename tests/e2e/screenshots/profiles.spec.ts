@@ -19,7 +19,7 @@ test("own profile", async ({ page, server }) => {
 
   await page.getByRole("button", { name: "Share profile" }).click();
   await captureScreen(page, "profiles/share");
-  await page.keyboard.press("Escape");
+  await page.getByRole("button", { name: "Close" }).first().click();
 
   await setOnline(page, false);
   await captureScreen(page, "profiles/own-offline");

@@ -1,5 +1,5 @@
 import { createPasswordlessMember, createUnconfirmedMember } from "../../support/newAccounts";
-import { captureScreen, expect, openApp, setOnline, test } from "../support";
+import { captureScreen, expect, failRequests, openApp, setOnline, test } from "../support";
 import { clickButton, fillTextbox } from "../support/pageActions";
 
 test("settings", async ({ page, server }) => {
@@ -48,6 +48,11 @@ test("feedback and deletion", async ({ page, server }) => {
   await openApp(page, await server.signInToDemo("member"), "/settings/feedback");
   await page.getByRole("radio", { name: "Bug" }).click();
   await captureScreen(page, "settings/feedback");
+  await fillTextbox(page, "Your message", "My CV upload stops at 80% on the rig’s Wi-Fi.");
+  await failRequests(page, "/feedback");
+  await clickButton(page, "Send");
+  await expect(page.getByText(/temporarily unavailable/)).toBeVisible();
+  await captureScreen(page, "settings/feedback-failed");
 
   await page.goto("/settings/delete-account");
   await expect(page.getByText("Deleted for good")).toBeVisible();

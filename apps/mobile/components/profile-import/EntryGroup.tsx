@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import type { EntrySelection } from "../../hooks/profile-import/useImportDraft";
 import type { PreviewEntry } from "../../profile-import/buildImportPreview";
 import { spacing } from "../../theme/tokens";
+import { joinDetails } from "../../utils/text";
 import { ExpandableRowGroup } from "../profiles/ExpandableRowGroup";
 import { Button } from "../ui/Button";
 import { ListRow } from "../ui/ListRow";
@@ -13,7 +14,7 @@ import { Text } from "../ui/Text";
 
 type EntryGroupProps = { title: string; entries: PreviewEntry[]; selection: EntrySelection };
 
-/** The entries of one kind. Those that are not yet on the profile can be selected. */
+/** One card of entries. Those that are not yet on the profile can be selected. */
 export function EntryGroup({ title, entries, selection }: EntryGroupProps): ReactElement | null {
   const { t } = useTranslation();
   if (entries.length === 0) return null;
@@ -35,9 +36,10 @@ export function EntryGroup({ title, entries, selection }: EntryGroupProps): Reac
         <OptionRow
           role="checkbox"
           label={entry.label}
-          description={
-            entry.status === "replacing" ? t("profileImport.preview.replacing") : entry.details
-          }
+          description={joinDetails(
+            entry.details,
+            entry.status === "replacing" && t("profileImport.preview.replacing"),
+          )}
           isSelected={isSelected(entry)}
           onPress={() => setSelected([entry], !isSelected(entry))}
         />

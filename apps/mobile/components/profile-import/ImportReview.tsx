@@ -5,7 +5,11 @@ import { useTranslation } from "react-i18next";
 
 import type { EntrySelection } from "../../hooks/profile-import/useImportDraft";
 import type { ImportPreview } from "../../profile-import/buildImportPreview";
-import { ENTRY_KINDS, type ImportProblem } from "../../profile-import/sourceContent";
+import {
+  type ImportProblem,
+  isDetailKind,
+  SECTION_KINDS,
+} from "../../profile-import/sourceContent";
 import { ScrollContent } from "../layout/ScrollContent";
 import { ExpandableRowGroup } from "../profiles/ExpandableRowGroup";
 import { EmptyState } from "../states/EmptyState";
@@ -80,7 +84,12 @@ export function ImportReview({ preview, selection }: ImportReviewProps): ReactEl
   return (
     <ScrollContent>
       <ReviewSummary preview={preview} />
-      {ENTRY_KINDS.map((kind) => (
+      <EntryGroup
+        title={t("profileImport.preview.details")}
+        entries={preview.entries.filter(({ kind }) => isDetailKind(kind))}
+        selection={selection}
+      />
+      {SECTION_KINDS.map((kind) => (
         <EntryGroup
           key={kind}
           title={t(`profileImport.kinds.${kind}`)}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { FeedbackCard } from "../../../components/feedback/FeedbackCard";
 import { DetailScreen } from "../../../components/layout/DetailScreen";
-import { EmptyState } from "../../../components/states/EmptyState";
+import { ModerationEmptyState } from "../../../components/moderation/ModerationEmptyState";
 import { PagedList } from "../../../components/states/PagedList";
 import { useFeedbackQuery } from "../../../hooks/feedback/useFeedbackQuery";
 
@@ -18,7 +18,7 @@ export default function FeedbackListScreen(): ReactElement {
         getKey={(feedback) => feedback.id}
         renderItem={(feedback) => <FeedbackCard feedback={feedback} />}
         emptyState={
-          <EmptyState
+          <ModerationEmptyState
             icon={MessageSquareText}
             title={t("moderation.feedback.emptyTitle")}
             message={t("moderation.feedback.emptyMessage")}

@@ -41,6 +41,7 @@ function EducationFields({ form }: { form: FormOf<typeof educationSection> }): R
         control={control}
         name="field"
         label={t("profiles.education.field")}
+        placeholder={t("profiles.education.fieldPlaceholder")}
         autoCapitalize="words"
       />
       <PeriodFields

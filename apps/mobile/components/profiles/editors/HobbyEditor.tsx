@@ -9,7 +9,14 @@ import { type EditorProps, SectionEditor } from "./SectionEditor";
 function HobbyFields({ form }: { form: FormOf<typeof hobbySection> }): ReactElement {
   const { t } = useTranslation();
   return (
-    <TextField autoFocus control={form.control} name="name" label={t("profiles.hobby.name")} />
+    <TextField
+      autoFocus
+      control={form.control}
+      name="name"
+      label={t("profiles.hobby.name")}
+      placeholder={t("profiles.hobby.namePlaceholder")}
+      enterKeyHint="done"
+    />
   );
 }
 

@@ -20,6 +20,7 @@ function LanguageFields({ form }: { form: FormOf<typeof languageSection> }): Rea
         control={form.control}
         name="name"
         label={t("profiles.language.name")}
+        placeholder={t("profiles.language.namePlaceholder")}
         autoCapitalize="words"
       />
       <PickerField

@@ -17,6 +17,7 @@ function TrainingFields({ form }: { form: FormOf<typeof trainingSection> }): Rea
         control={control}
         name="name"
         label={t("profiles.training.name")}
+        placeholder={t("profiles.training.namePlaceholder")}
         enterKeyHint="next"
         onSubmitEditing={() => setFocus("provider")}
       />
@@ -24,6 +25,7 @@ function TrainingFields({ form }: { form: FormOf<typeof trainingSection> }): Rea
         control={control}
         name="provider"
         label={t("profiles.training.provider")}
+        placeholder={t("profiles.training.providerPlaceholder")}
         autoCapitalize="words"
       />
       <DateField

@@ -3,14 +3,11 @@ import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import { Children, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
-import { sizes, spacing } from "../../../theme/tokens";
 import { getEditorPath, type SectionName } from "../../../utils/profileSections";
 import { IconButton } from "../../ui/IconButton";
-import { Text } from "../../ui/Text";
-import { Touchable } from "../../ui/Touchable";
 import { ExpandableRowGroup } from "../ExpandableRowGroup";
+import { EmptySectionRow } from "./EmptySectionRow";
 
 export type SectionProps = { profile: Profile; isOwner: boolean };
 
@@ -55,17 +52,7 @@ export function SectionCard({
       footer={footer}
     >
       {children}
-      {isEmpty && (
-        <Touchable onPress={() => openEditor(name)} style={styles.prompt}>
-          <Text variant="label" weight="regular" color="secondary">
-            {t(`profiles.sections.${name}.empty`)}
-          </Text>
-        </Touchable>
-      )}
+      {isEmpty && <EmptySectionRow name={name} onPress={() => openEditor(name)} />}
     </ExpandableRowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  prompt: { minHeight: sizes.control, justifyContent: "center", paddingVertical: spacing.md },
-});

@@ -25,7 +25,7 @@ export const profileImport = {
     title: "Review your import",
     found_one: "1 entry found",
     found_other: "{{count}} entries found",
-    instructions: "Untick anything that you want to leave out.",
+    instructions: "Untick anything you don’t want.",
     nothingNew: "There is nothing new to add to your profile.",
     nothingFound: "Nothing to import",
     nothingFoundMessage: "No profile entries could be read from what you chose.",
@@ -33,6 +33,7 @@ export const profileImport = {
     problemCount_one: "1 item can’t be imported. It is listed at the end, with the reason.",
     problemCount_other:
       "{{count}} items can’t be imported. They are listed at the end, with the reasons.",
+    details: "About you",
     existing: "Already on your profile",
     replacing: "Replaces your current one",
     selectAll: "Tick all",

@@ -34,7 +34,7 @@ export const settings = {
     setHint: "You sign in with email links for now",
     summary: "You stay signed in here. Your other devices will need the new password.",
     current: "Current password",
-    forgotten: "Forgotten it? Sign out, then reset it from the Sign in screen.",
+    forgotten: "Forgotten your current password? Sign out, then reset it from the Sign in screen.",
     save: "Save password",
     saved: "Your password is saved.",
   },

@@ -3,7 +3,8 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FormScreen } from "../../../../components/layout/FormScreen";
+import { DetailScreen } from "../../../../components/layout/DetailScreen";
+import { ScrollContent } from "../../../../components/layout/ScrollContent";
 import { ChangeEmailFlow } from "../../../../components/settings/ChangeEmailFlow";
 import { EmptyState } from "../../../../components/states/EmptyState";
 import { useCurrentUser } from "../../../../hooks/useCurrentUser";
@@ -14,16 +15,18 @@ export default function EmailScreen(): ReactElement {
 
   if (hasPassword) return <ChangeEmailFlow />;
   return (
-    <FormScreen
-      title={t("settings.email.title")}
-      submitLabel={t("settings.password.set")}
-      onSubmit={() => router.push("/settings/password")}
-    >
-      <EmptyState
-        icon={KeyRound}
-        title={t("settings.email.passwordNeededTitle")}
-        message={t("settings.email.passwordNeeded")}
-      />
-    </FormScreen>
+    <DetailScreen title={t("settings.email.title")} backButton="close">
+      <ScrollContent>
+        <EmptyState
+          icon={KeyRound}
+          title={t("settings.email.passwordNeededTitle")}
+          message={t("settings.email.passwordNeeded")}
+          action={{
+            label: t("settings.password.set"),
+            onPress: () => router.push("/settings/password"),
+          }}
+        />
+      </ScrollContent>
+    </DetailScreen>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { NewPasswordField } from "../../../../components/auth/NewPasswordField";
 import { PasswordField } from "../../../../components/forms/PasswordField";
 import { FormScreen } from "../../../../components/layout/FormScreen";
+import { Banner } from "../../../../components/ui/Banner";
 import { Text } from "../../../../components/ui/Text";
 import { usePasswordForm } from "../../../../hooks/settings/accountForms";
 import { useCurrentUser } from "../../../../hooks/useCurrentUser";
@@ -26,7 +27,6 @@ export default function PasswordScreen(): ReactElement {
           control={form.control}
           name="currentPassword"
           label={t("settings.password.current")}
-          hint={t("settings.password.forgotten")}
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus("newPassword")}
         />
@@ -37,6 +37,7 @@ export default function PasswordScreen(): ReactElement {
         label={t("auth.newPassword")}
         onSubmitEditing={submit}
       />
+      {hasPassword && <Banner message={t("settings.password.forgotten")} />}
     </FormScreen>
   );
 }
