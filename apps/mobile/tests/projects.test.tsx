@@ -68,6 +68,18 @@ it("lets the owner leave after transferring the project", async () => {
   expect(data.role).toBe("owner");
 });
 
+it("filters the possible new owners by name", async () => {
+  const { owner, project, path } = await createOwnerWithProject();
+  await addProjectMember(server, project, "Owen Bevan");
+  await addProjectMember(server, project, "Marta Silva");
+  await renderApp(server, { member: owner, path: `${path}/transfer` });
+  await screen.findByText("Owen Bevan");
+
+  await fillField("Search members by name", "sil");
+
+  await waitFor(() => expect(screen.getByText(/Bevan|Silva/)).toHaveTextContent("Marta Silva"));
+});
+
 it("shows its owner a hidden project under a banner", async () => {
   const { owner, project, path } = await createOwnerWithProject();
   await hideContent(server, { targetType: "project", targetId: project.id });

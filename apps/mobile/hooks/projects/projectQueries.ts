@@ -39,13 +39,17 @@ export function useProjectQuery(id: string): UseQueryResult<Project> {
   return useRecordQuery(getProjectOptions({ client: useApiClient(), path: { id } }), zProject, id);
 }
 
-export function useProjectMembersQuery(id: string, limit?: number): PagedQuery<ProjectMember> {
+/** `parameters.query` matches the start of a word in a member's name. */
+export function useProjectMembersQuery(
+  id: string,
+  parameters: { query?: string; limit?: number } = {},
+): PagedQuery<ProjectMember> {
   return usePagedQuery(
-    listProjectMembersOptions({ client: useApiClient(), path: { id }, query: { limit } }),
+    listProjectMembersOptions({ client: useApiClient(), path: { id }, query: parameters }),
   );
 }
 
 /** The members who joined first. */
 export function useFirstMembersQuery(id: string): PagedQuery<ProjectMember> {
-  return useProjectMembersQuery(id, FIRST_MEMBER_COUNT);
+  return useProjectMembersQuery(id, { limit: FIRST_MEMBER_COUNT });
 }

@@ -36,6 +36,8 @@ export const projects = {
   members: {
     title: "Members",
     seeAll: "See all members",
+    search: "Search members by name",
+    noMatchTitle: "No one found",
     emptyTitle: "No other members yet",
     emptyMessage: "Share the project so that others can join.",
   },
