@@ -8,7 +8,8 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { useImageRequest } from "../../hooks/media/useImageRequest";
 import { type MediaSize, useMediaSource } from "../../hooks/useMediaSource";
 import { createThemedStyles } from "../../theme/createThemedStyles";
-import { Badge } from "../ui/Badge";
+import { Icon } from "../ui/Icon";
+import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 import type { ImageSize } from "./calculateAspectRatio";
 
@@ -61,7 +62,12 @@ export function RemoteImage({
         style={[styles.frame, style]}
       >
         {imageElement}
-        <Badge label={prompt} icon={hasFailed ? RotateCw : ImageDown} />
+        <View style={styles.prompt}>
+          <Icon icon={hasFailed ? RotateCw : ImageDown} color="onPrimary" />
+          <Text variant="small" weight="medium" color="onPrimary" align="center">
+            {prompt}
+          </Text>
+        </View>
       </Touchable>
     );
   }
@@ -81,11 +87,19 @@ export function RemoteImage({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, spacing, radius }) => ({
   frame: {
     alignItems: "center",
     justifyContent: "center",
     overflow: "hidden",
     backgroundColor: colors.field,
+  },
+  prompt: {
+    maxWidth: "96%",
+    alignItems: "center",
+    gap: 2,
+    padding: spacing.sm,
+    borderRadius: radius.lg,
+    backgroundColor: colors.scrim,
   },
 }));

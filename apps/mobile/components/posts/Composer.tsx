@@ -41,6 +41,7 @@ export function Composer(source: PostSource): ReactElement {
   const { control } = form;
   const text = useWatch({ control, name: "text" });
   const { field: photos, fieldState: photosState } = useController({ control, name: "imageUrls" });
+  const hasPhotos = photos.value.length > 0;
   const remainingPhotoCount = MAX_POST_IMAGES - photos.value.length;
 
   async function addPhotos(): Promise<void> {
@@ -87,8 +88,15 @@ export function Composer(source: PostSource): ReactElement {
     >
       <ComposerOptions control={control} />
       {isPermissionDenied && <PhotoPermissionBanner onOpenSettings={openSettings} />}
-      <ComposerText control={control} />
-      <ComposerPhotos photos={photos.value} onChange={photos.onChange} />
+      {/* An upload can take minutes, and the request would omit an edit made during it. */}
+      <ComposerText control={control} isReadOnly={isSubmitting} hasPhotos={hasPhotos} />
+      {hasPhotos && (
+        <ComposerPhotos
+          photos={photos.value}
+          isReadOnly={isSubmitting}
+          onChange={photos.onChange}
+        />
+      )}
       <FieldError message={photosState.error?.message} />
     </FormScreen>
   );

@@ -8,7 +8,9 @@ import { FieldError } from "../forms/Field";
 import { Input } from "../ui/Input";
 import { Column } from "../ui/Stack";
 
-export function ComposerText({ control }: { control: PostControl }): ReactElement {
+type ComposerTextProps = { control: PostControl; isReadOnly: boolean; hasPhotos: boolean };
+
+export function ComposerText({ control, isReadOnly, hasPhotos }: ComposerTextProps): ReactElement {
   const { t } = useTranslation();
   const {
     field: { ref, value, onChange },
@@ -22,6 +24,7 @@ export function ComposerText({ control }: { control: PostControl }): ReactElemen
         autoFocus
         multiline
         ref={ref}
+        readOnly={isReadOnly}
         scrollEnabled={false}
         aria-label={t("posts.composer.text")}
         placeholder={t("posts.composer.placeholder")}
@@ -29,7 +32,7 @@ export function ComposerText({ control }: { control: PostControl }): ReactElemen
         onChangeText={onChange}
         isInvalid={fieldState.invalid}
         frameStyle={styles.frame}
-        style={styles.input}
+        style={[styles.input, !hasPhotos && styles.tallInput]}
       />
     </Column>
   );
@@ -37,5 +40,7 @@ export function ComposerText({ control }: { control: PostControl }): ReactElemen
 
 const styles = StyleSheet.create({
   frame: { paddingLeft: 0, borderWidth: 0, backgroundColor: "transparent" },
-  input: { minHeight: 96, paddingVertical: 0, paddingRight: 0, fontSize: 17, lineHeight: 24 },
+  input: { minHeight: 48, paddingVertical: 0, paddingRight: 0, fontSize: 17, lineHeight: 24 },
+  // A tap on the empty space under the text reopens the keyboard.
+  tallInput: { minHeight: 160 },
 });

@@ -17,7 +17,7 @@ export function NoPostsState({
   const authorMessage = t(isOwnList ? "posts.list.emptyOwn" : "posts.list.emptyAuthor");
   const writeAction = {
     label: t("posts.list.write"),
-    onPress: (): void => router.push({ pathname: "/posts/new", params: { projectId } }),
+    onPress: (): void => router.push("/posts/new"),
   };
   return (
     <EmptyState
@@ -25,7 +25,7 @@ export function NoPostsState({
       icon={SquarePen}
       title={t("posts.list.emptyTitle")}
       message={projectId ? t("posts.list.emptyProject") : authorMessage}
-      action={isOwnList || projectId ? writeAction : undefined}
+      action={isOwnList ? writeAction : undefined}
     />
   );
 }

@@ -24,7 +24,7 @@ export function RecentPosts(filter: PostFilter): ReactElement {
           items.length > 0 ? (
             items.map((post) => <PostCard key={post.id} post={post} />)
           ) : (
-            <Card>
+            <Card style={{ padding: 0 }}>
               <NoPostsState {...filter} isCompact />
             </Card>
           )

@@ -29,7 +29,7 @@ export const posts = {
     emptyTitle: "No posts yet",
     emptyOwn: "Share a lesson from the job, or what you’re working on.",
     emptyAuthor: "When this member posts, you’ll see it here.",
-    emptyProject: "Posts that link this project will appear here.",
+    emptyProject: "Members’ updates will appear here.",
     write: "Write a post",
   },
   composer: {
