@@ -12,7 +12,6 @@ import { PagedList } from "../../components/states/PagedList";
 import { IconButton } from "../../components/ui/IconButton";
 import { useNotificationsQuery } from "../../hooks/notifications/notificationQueries";
 import { useMarkNotificationsRead } from "../../hooks/notifications/useMarkNotificationsRead";
-import { spacing } from "../../theme/tokens";
 import { openTab } from "../../utils/openTab";
 
 export default function NotificationsScreen(): ReactElement {
@@ -31,10 +30,7 @@ export default function NotificationsScreen(): ReactElement {
         />
       }
     >
-      <PushPrompt
-        message={t("notifications.push.reason")}
-        style={{ marginHorizontal: spacing.lg, marginTop: spacing.md }}
-      />
+      <PushPrompt message={t("notifications.push.reason")} variant="bar" />
       <PagedList
         query={query}
         variant="rows"

@@ -9,7 +9,6 @@ import type { MessageHistoryState } from "../../hooks/chat/useMessageHistory";
 import { useOutbox } from "../../hooks/chat/useOutbox";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { usePlatform } from "../../hooks/usePlatform";
-import { spacing } from "../../theme/tokens";
 import { PushPrompt } from "../notifications/PushPrompt";
 import { EmptyState } from "../states/EmptyState";
 import { Column } from "../ui/Stack";
@@ -49,10 +48,7 @@ export function ConversationThread({
   return (
     <>
       {conversation.canSend && items.some(({ status }) => status === "sent") && (
-        <PushPrompt
-          message={t("chat.thread.pushReason", { name: peerName })}
-          style={{ marginHorizontal: spacing.lg, marginTop: spacing.md }}
-        />
+        <PushPrompt message={t("chat.thread.pushReason", { name: peerName })} variant="bar" />
       )}
       <MessageList
         items={items}

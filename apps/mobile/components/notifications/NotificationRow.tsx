@@ -61,15 +61,14 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps): 
         <Text>
           <Text weight="semibold">{leadingName}</Text>
           {text.slice(leadingName.length)}
+          {/* The non-breaking spaces keep the age on the line of the last word. */}
+          <Text variant="caption" color="secondary">{`\u00a0·\u00a0${age}`}</Text>
         </Text>
         {excerpt ? (
           <Text variant="caption" color="secondary" numberOfLines={1}>
             {excerpt}
           </Text>
         ) : null}
-        <Text variant="small" color="secondary">
-          {age}
-        </Text>
       </Column>
       {isNew && <View style={styles.unreadDot} />}
     </Touchable>
@@ -83,7 +82,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radius }) => ({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  lines: { gap: 2 },
+  lines: { alignSelf: "center", gap: 2 },
   topicBadge: {
     position: "absolute",
     right: -5,
@@ -93,10 +92,13 @@ const useStyles = createThemedStyles(({ colors, spacing, radius }) => ({
     borderWidth: 2,
     borderColor: colors.card,
   },
+  // In the card's padding beside the avatar, so that it takes no width from the text.
   unreadDot: {
-    marginTop: 6,
-    width: 10,
-    height: 10,
+    position: "absolute",
+    top: spacing.xxl,
+    left: -spacing.md,
+    width: spacing.sm,
+    height: spacing.sm,
     borderRadius: radius.pill,
     backgroundColor: colors.accent,
   },

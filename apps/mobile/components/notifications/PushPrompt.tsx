@@ -1,25 +1,26 @@
-import BellRing from "lucide-react-native/icons/bell-ring";
+import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { StyleProp, ViewStyle } from "react-native";
 
 import { usePushPermission } from "../../hooks/notifications/usePushPermission";
 import { useAccountValue } from "../../hooks/useAccountValue";
+import { createThemedStyles } from "../../theme/createThemedStyles";
 import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
-import { IconTile } from "../ui/IconTile";
-import { Column, Row } from "../ui/Stack";
+import { IconButton } from "../ui/IconButton";
+import { Row } from "../ui/Stack";
 import { Text } from "../ui/Text";
 
 type PushPromptProps = {
   /** What the member gains from notifications at this point. */
   message: string;
-  style?: StyleProp<ViewStyle>;
+  /** `card` scrolls with a list; `bar` spans the screen under its header. */
+  variant?: "card" | "bar";
 };
 
 /** Offers the system's permission dialog, until the member accepts or declines the offer. */
-export function PushPrompt({ message, style }: PushPromptProps): ReactElement | null {
+export function PushPrompt({ message, variant = "card" }: PushPromptProps): ReactElement | null {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { permission, requestPermission } = usePushPermission();
   const [isDismissed, setIsDismissed] = useAccountValue("push-prompt-dismissed", false);
   if (permission !== "undetermined" || isDismissed) return null;
@@ -31,27 +32,35 @@ export function PushPrompt({ message, style }: PushPromptProps): ReactElement | 
   }
 
   return (
-    <Card style={style}>
-      <Row gap="md">
-        <IconTile icon={BellRing} />
-        <Column fill>
-          <Text variant="label">{message}</Text>
-        </Column>
-      </Row>
-      <Row gap="sm" justify="flex-end" wrap>
-        <Button
-          variant="text"
-          size="small"
-          label={t("notifications.push.notNow")}
-          onPress={() => setIsDismissed(true)}
-        />
-        <Button
-          variant="outline"
-          size="small"
-          label={t("notifications.push.turnOn")}
-          onPress={acceptPrompt}
-        />
-      </Row>
-    </Card>
+    <Row style={[styles.prompt, styles[variant]]}>
+      <Text variant="caption" weight="medium" style={styles.message}>
+        {message}
+      </Text>
+      <Button
+        variant="outline"
+        size="small"
+        label={t("notifications.push.turnOn")}
+        onPress={acceptPrompt}
+      />
+      <IconButton
+        icon={X}
+        color="secondary"
+        label={t("notifications.push.notNow")}
+        onPress={() => setIsDismissed(true)}
+      />
+    </Row>
   );
 }
+
+const useStyles = createThemedStyles(({ colors, spacing, radius }) => ({
+  prompt: {
+    paddingLeft: spacing.lg,
+    paddingRight: 6,
+    paddingVertical: spacing.sm,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  card: { borderWidth: 1, borderRadius: radius.lg },
+  bar: { borderBottomWidth: 1 },
+  message: { flex: 1, marginRight: spacing.md },
+}));

@@ -19,7 +19,7 @@ export default function NotificationSettingsScreen(): ReactElement {
         {({ items }) => (
           <ScrollContent>
             <PushStatusBanner />
-            <OfflineNotice />
+            <OfflineNotice message={t("notifications.settingsOffline")} />
             <PreferenceGroups preferences={items} />
           </ScrollContent>
         )}

@@ -4,9 +4,10 @@ export const notifications = {
   emptyMessage: "Connection requests, replies, job news and certificate reminders appear here.",
   emptyAction: "Find people",
   settingsTitle: "Notification settings",
+  settingsOffline: "Reconnect to change these settings.",
   channels: { push: "Push", mail: "Email" },
   push: {
-    reason: "Hear about messages, applications and expiring certificates when the app is closed.",
+    reason: "Get these on your phone when the app is closed.",
     turnOn: "Turn on",
     notNow: "Not now",
     off: "Push notifications are off on this phone.",
