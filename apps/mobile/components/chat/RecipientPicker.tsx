@@ -21,7 +21,11 @@ function RecipientRow({ member }: { member: NetworkMember }): ReactElement {
   const { t } = useTranslation();
   const { canMessage } = member.relationship;
   return canMessage ? (
-    <MemberRow member={member} onPress={() => router.setParams({ recipientId: member.userId })} />
+    <MemberRow
+      member={member}
+      numberOfLines={1}
+      onPress={() => router.setParams({ recipientId: member.userId })}
+    />
   ) : (
     <MemberRow member={member} subtitle={t("chat.new.connectionsOnly")} />
   );

@@ -26,7 +26,7 @@ type DiscussionRowProps = {
 /** A comment or a reply. */
 export function DiscussionRow({ entry, text, menu, children }: DiscussionRowProps): ReactElement {
   return (
-    <Column gap="sm" style={styles.row}>
+    <Column gap="md" style={styles.row}>
       {entry.hidden && <HiddenBanner />}
       <AuthorLine
         author={entry.author}
@@ -45,5 +45,5 @@ export function DiscussionRow({ entry, text, menu, children }: DiscussionRowProp
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  content: { marginLeft: AVATAR_SIZE + spacing.md },
+  content: { marginTop: -spacing.xs, marginLeft: AVATAR_SIZE + spacing.md },
 });

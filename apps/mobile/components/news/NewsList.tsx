@@ -53,7 +53,8 @@ export function NewsList(): ReactElement {
         <EmptyState
           icon={CloudAlert}
           tone="error"
-          title={t("news.unavailable")}
+          title={t("states.error.title")}
+          message={t("news.unavailable")}
           action={{ label: t("common.retry"), isLoading: isRefreshing, onPress: refreshScreen }}
         />
       }

@@ -16,6 +16,7 @@ export const chat = {
     connections: "Your connections",
     noConnectionsTitle: "Who do you want to write to?",
     noConnectionsMessage: "Search by name above. Your connections will be listed here.",
+    refusedTitle: "You can’t start this chat",
     noMatchesTitle: "No one found",
     connectionsOnly: "Takes messages from connections only",
   },

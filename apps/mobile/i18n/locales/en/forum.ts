@@ -5,6 +5,7 @@ export const forum = {
   views: { categories: "Categories", latest: "Latest activity" },
   threadCount_one: "{{formattedCount}} thread",
   threadCount_other: "{{formattedCount}} threads",
+  replyCount_zero: "No replies",
   replyCount_one: "{{formattedCount}} reply",
   replyCount_other: "{{formattedCount}} replies",
   start: "Start a thread",
