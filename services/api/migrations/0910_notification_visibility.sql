@@ -75,7 +75,7 @@ BEGIN
         SELECT conversation_id, text INTO link_id, subject_body
         FROM list_visible_messages(viewer_id) WHERE id = subject_id;
     WHEN 'report' THEN
-        SELECT id INTO link_id FROM reports WHERE id = subject_id;
+        SELECT id, reason INTO link_id, subject_body FROM reports WHERE id = subject_id;
     END CASE;
 
     IF FOUND THEN

@@ -89,15 +89,18 @@ async fn snapshot_keeps_the_image_of_a_deleted_post() {
 }
 
 #[tokio::test]
-async fn report_notifies_moderators() {
+async fn report_notifies_moderators_with_its_reason() {
     let scenario = Scenario::create().await;
 
     scenario.report_target("post").await;
 
-    assert_eq!(
-        list_notification_kinds(&scenario.moderator).await,
-        ["report_filed"]
-    );
+    let page = scenario
+        .moderator
+        .get("/notifications")
+        .await
+        .expect_success();
+    assert_eq!(page.collect_field("kind"), ["report_filed"]);
+    assert_eq!(page.collect_field("excerpt"), ["Spam"]);
 }
 
 #[tokio::test]
