@@ -30,7 +30,8 @@ impl Deref for SignedInMember {
 }
 
 pub fn generate_email() -> String {
-    format!("member-{}@crewgrid.test", Uuid::new_v4().simple())
+    let suffix = Uuid::new_v4().simple().to_string();
+    format!("member-{suffix:.10}@crewgrid.test")
 }
 
 /// Returns `defaults` with the fields of the object `overrides` in place of its own.
