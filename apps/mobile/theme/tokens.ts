@@ -6,6 +6,8 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 
 export const radius = { sm: 6, md: 10, lg: 12, xl: 20, pill: 999 } as const;
 
+export const opacity = { hovered: 0.92, pressed: 0.6, disabled: 0.5 } as const;
+
 export const sizes = {
   touchTarget: 44,
   control: 48,
@@ -41,6 +43,7 @@ const lightColors = {
   ...sharedColors,
   page: "#F3F4F6",
   card: "#FFFFFF",
+  toast: "#FFFFFF",
   field: "#F3F4F6",
   border: "#E5E7EB",
   borderStrong: "#D1D5DB",
@@ -81,6 +84,7 @@ export const darkTheme: Theme = {
     ...sharedColors,
     page: "#0F172A",
     card: "#1E293B",
+    toast: "#334155",
     field: "#334155",
     border: "#334155",
     borderStrong: "#475569",

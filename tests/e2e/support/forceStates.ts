@@ -25,14 +25,11 @@ async function interceptRequests(
 
 /** Forces a loading or submitting state. Calling the result lets the requests continue. */
 export async function holdRequests(page: Page, apiPath: ApiPath): Promise<Restore> {
-  const heldRoutes: Route[] = [];
-  const restore = await interceptRequests(page, apiPath, (route) => heldRoutes.push(route));
-  return async () => {
-    for (const route of heldRoutes) {
-      await route.continue();
-    }
-    await restore();
-  };
+  let releaseRequests: () => void;
+  const release = new Promise<void>((resolve) => (releaseRequests = resolve));
+  // The handler stays installed, because a request that arrives during `unroute` can stay pending.
+  await interceptRequests(page, apiPath, (route) => release.then(() => route.fallback()));
+  return async () => releaseRequests();
 }
 
 /** Forces an error state, until the result is called. */

@@ -35,6 +35,7 @@ export function PhotoField<Values extends FieldValues, Output>({
     shouldKeepTransparency: shape === "logo",
   });
   const photo: Photo | null = field.value;
+  const messageGroup = shape === "avatar" ? "photo" : "image";
 
   async function pickPhoto(): Promise<void> {
     const [attachment] = await pickImages(1);
@@ -58,7 +59,7 @@ export function PhotoField<Values extends FieldValues, Output>({
         <Button
           variant="outline"
           size="small"
-          label={t(photo ? "forms.photo.change" : "forms.photo.add")}
+          label={t(`forms.${messageGroup}.${photo ? "change" : "add"}`)}
           isLoading={isPicking}
           onPress={() => void pickPhoto()}
         />

@@ -23,6 +23,15 @@ const SHORTCUTS = [
   { name: "settings", href: "/settings", icon: Settings },
 ] as const;
 
+/** The first path segments of the pushed screens that belong to a link, besides its own `href`. */
+const RELATED_PATHS: Record<string, string[]> = {
+  home: ["/posts"],
+  search: ["/connections", "/people"],
+  jobs: ["/applications"],
+  community: ["/forum", "/projects"],
+  profile: ["/import", "/moderation", "/passport"],
+};
+
 type SidebarLinkProps = {
   link: (typeof TABS | typeof SHORTCUTS)[number];
   dismissTo?: boolean;
@@ -32,8 +41,8 @@ type SidebarLinkProps = {
 function SidebarLink({ link, dismissTo, count = 0 }: SidebarLinkProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const pathname = usePathname();
-  const isActive = pathname === link.href || pathname.startsWith(`${link.href}/`);
+  const [, firstSegment] = usePathname().split("/");
+  const isActive = [link.href, ...(RELATED_PATHS[link.name] ?? [])].includes(`/${firstSegment}`);
   const color = isActive ? "accent" : "secondary";
   return (
     <Link asChild href={link.href} dismissTo={dismissTo}>

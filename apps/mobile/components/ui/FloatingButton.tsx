@@ -2,8 +2,11 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 
 import { createThemedStyles } from "../../theme/createThemedStyles";
+import { useIsWideWindow } from "../../theme/useIsWideWindow";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
+
+const SIZE = 56;
 
 type FloatingButtonProps = {
   icon: LucideIcon;
@@ -20,12 +23,13 @@ export function FloatingButton({
   isDisabled = false,
 }: FloatingButtonProps): ReactElement {
   const styles = useStyles();
+  const isWideWindow = useIsWideWindow();
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, isDisabled && styles.disabled]}
+      style={[styles.button, isWideWindow && styles.besideColumn, isDisabled && styles.disabled]}
     >
       <Icon icon={icon} size={24} color={isDisabled ? "secondary" : "onPrimary"} />
     </Touchable>
@@ -37,13 +41,14 @@ const useStyles = createThemedStyles(({ colors, spacing, radius }) => ({
     position: "absolute",
     right: spacing.lg,
     bottom: spacing.lg,
-    width: 56,
-    height: 56,
+    width: SIZE,
+    height: SIZE,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.pill,
     backgroundColor: colors.primary,
     boxShadow: `0 6px 16px ${colors.shadow}`,
   },
+  besideColumn: { right: spacing.sm - SIZE, bottom: spacing.xl },
   disabled: { backgroundColor: colors.border },
 }));

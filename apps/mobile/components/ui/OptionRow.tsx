@@ -48,7 +48,7 @@ export function OptionRow({
       onPress={() => onPress()}
       style={styles.row}
     >
-      {icon && <IconTile icon={icon} tone={tone} size={36} />}
+      {icon && <IconTile icon={icon} tone={tone} />}
       <Column fill>
         <Text weight={isSelected ? "semibold" : "regular"}>{label}</Text>
         {description ? (

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Platform, Switch } from "react-native";
 
+import { opacity } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";
 import { ListRow, type ListRowProps } from "./ListRow";
 
@@ -20,6 +21,7 @@ export function Toggle({ label, value, onChange, isDisabled }: ToggleProps): Rea
       value={value}
       onValueChange={onChange}
       disabled={isDisabled}
+      style={isDisabled && { opacity: opacity.disabled }}
       trackColor={{ false: colors.borderStrong, true: colors.primary }}
       thumbColor={colors.onPrimary}
       {...(Platform.OS === "web" && { activeThumbColor: colors.onPrimary })}
@@ -39,6 +41,7 @@ export function SwitchRow({
   return (
     <ListRow
       {...rowProps}
+      titleColor={isDisabled ? "secondary" : "default"}
       trailing={
         <Toggle label={rowProps.title} value={value} onChange={onChange} isDisabled={isDisabled} />
       }

@@ -64,7 +64,7 @@ const useStyles = createThemedStyles(({ colors, radius }) => ({
     borderRadius: radius.lg,
     borderWidth: 1,
     borderColor: colors.borderStrong,
-    backgroundColor: colors.card,
+    backgroundColor: colors.toast,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
   message: { flexShrink: 1 },

@@ -9,6 +9,8 @@ import {
   type ViewStyle,
 } from "react-native";
 
+import { opacity } from "../../theme/tokens";
+
 type TouchableProps = Omit<PressableProps, "style"> & {
   ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
@@ -49,7 +51,7 @@ export function Touchable({ style, isDimmed, ...pressableProps }: TouchableProps
 }
 
 const styles = StyleSheet.create({
-  hovered: { opacity: 0.92 },
-  pressed: { opacity: 0.6 },
-  dimmed: { opacity: 0.5 },
+  hovered: { opacity: opacity.hovered },
+  pressed: { opacity: opacity.pressed },
+  dimmed: { opacity: opacity.disabled },
 });

@@ -12,6 +12,7 @@ describe.each([lightTheme, darkTheme])("$scheme theme", ({ colors, tones }) => {
     ["text", "page"],
     ["text", "card"],
     ["text", "field"],
+    ["text", "toast"],
     ["textSecondary", "page"],
     ["textSecondary", "card"],
     ["textSecondary", "field"],

@@ -23,6 +23,7 @@ export const forms = {
     permissionMessage: "Allow photo access in Settings to add one. You can carry on without it.",
     openSettings: "Open Settings",
   },
+  image: { add: "Add an image", change: "Change image" },
   upload: { progress: "Uploading, {{percent}}%", cancel: "Cancel upload" },
   discard: {
     label: "Discard draft",

@@ -23,6 +23,6 @@ export const states = {
   forbidden: { title: "You don’t have access" },
   hidden: {
     title: "Hidden by a moderator",
-    message: "Only its author and moderators can see this.",
+    message: "Only its author and moderators see it.",
   },
 } as const;
