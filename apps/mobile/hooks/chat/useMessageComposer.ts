@@ -1,5 +1,6 @@
 import type { Upload } from "@crewgrid/api-client";
 import { useMutation } from "@tanstack/react-query";
+import { isCancel } from "axios";
 
 import type { Attachment } from "../../stores/attachments";
 import { countCodePoints } from "../../utils/text";
@@ -19,6 +20,7 @@ export type MessageComposerState = {
   setPhoto: (photo: Attachment | null) => void;
   upload: MediaUpload;
   isUploading: boolean;
+  hasUploadFailed: boolean;
   isTooLong: boolean;
   canSubmit: boolean;
   submit: () => void;
@@ -67,6 +69,8 @@ export function useMessageComposer(conversationId: string): MessageComposerState
     setPhoto,
     upload,
     isUploading: photoUpload.isPending,
+    hasUploadFailed:
+      photoUpload.isError && !isCancel(photoUpload.error) && photoUpload.variables.id === photo?.id,
     isTooLong,
     canSubmit,
     submit,

@@ -50,6 +50,7 @@ export const chat = {
     addPhoto: "Add a photo",
     removePhoto: "Remove the photo",
     photoAttached: "Photo ready to send",
+    photoFailed: "Not sent. Tap Send to retry.",
     tooLong: "Shorten this message to send it.",
     reconnecting: "Reconnecting",
     offline: "Reconnecting when you’re back online",
