@@ -1,4 +1,4 @@
-import { onlineManager } from "@tanstack/react-query";
+import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
 import { useAccountValue } from "../useAccountValue";
@@ -15,23 +15,31 @@ type ImageRequest = {
 
 /**
  * Decides whether the image at `url` is downloaded. The data saver defers it until `requestImage`,
- * on any screen. A failed download is repeated on `requestImage` and when connectivity returns.
+ * on any screen. A failed download is repeated on `requestImage` and after any successful query.
  */
 export function useImageRequest(url: string): ImageRequest {
+  const queryClient = useQueryClient();
   const { isDataSaverEnabled } = usePreferences();
   const [requestedUrls, setRequestedUrls] = useAccountValue("requested-image-urls", NO_URLS);
   // Holds the URL, not a flag, so that a recycled list cell does not pass the failure on.
   const [failedUrl, setFailedUrl] = useState<string>();
   const isDeferred = isDataSaverEnabled && !requestedUrls.includes(url);
+  const hasFailed = failedUrl === url;
 
-  useEffect(() => onlineManager.subscribe((isOnline) => isOnline && setFailedUrl(undefined)), []);
+  // A response shows that the connection works again, after a refresh or a reconnection.
+  useEffect(() => {
+    if (!hasFailed) return;
+    return queryClient.getQueryCache().subscribe((event) => {
+      if (event.type === "updated" && event.action.type === "success") setFailedUrl(undefined);
+    });
+  }, [hasFailed, queryClient]);
 
   function requestImage(): void {
     setFailedUrl(undefined);
     if (isDeferred) setRequestedUrls([url, ...requestedUrls].slice(0, MAX_REQUESTED_URL_COUNT));
   }
 
-  const downloadStatus = failedUrl === url ? "failed" : "requested";
+  const downloadStatus = hasFailed ? "failed" : "requested";
   return {
     status: isDeferred ? "deferred" : downloadStatus,
     requestImage,
