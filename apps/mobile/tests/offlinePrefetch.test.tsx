@@ -9,11 +9,11 @@ import { layOutMessageList, sendMessages, startConversation } from "./support/ch
 const server = setUpServer();
 
 /** The member opens only Home, leaves the app, and later starts it at `path` with no network. */
-async function restartOffline(member: TestMember, path: string, expectedText: string) {
+async function restartOffline(member: TestMember, path: string, cachedText: string) {
   const app = await renderApp(server, { member });
   await screen.findByText("Find people");
   focusManager.setFocused(false);
-  await app.waitUntilStored(expectedText);
+  await app.waitUntilStored(cachedText);
 
   app.device.network.setOnline(false);
   focusManager.setFocused(undefined);
@@ -31,12 +31,20 @@ describe("a screen that was never opened online", () => {
     expect(await screen.findByText(body.name)).toBeOnTheScreen();
   });
 
+  it("shows open jobs", async () => {
+    const { title } = await publishJob(await createEmployer(server), { title: "Cable Jointer" });
+
+    await restartOffline(await server.createMember(), "/jobs", title);
+
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+  });
+
   it("shows saved jobs", async () => {
     const member = await server.createMember();
     const { id, title } = await publishJob(await createEmployer(server));
     await saveJob({ client: member.client, path: { id } });
 
-    await restartOffline(member, "/jobs?tab=saved", title);
+    await restartOffline(member, "/jobs?tab=saved", "listSavedJobs");
 
     expect(await screen.findByText(title)).toBeOnTheScreen();
   });
@@ -46,7 +54,7 @@ describe("a screen that was never opened online", () => {
     const job = await publishJob(await createEmployer(server));
     await applyForJob(member, job);
 
-    await restartOffline(member, "/jobs?tab=applications", job.title);
+    await restartOffline(member, "/jobs?tab=applications", "listMyApplications");
 
     expect(await screen.findByText(job.title)).toBeOnTheScreen();
   });

@@ -44,7 +44,7 @@ export const common = {
   },
   images: {
     tapToLoad: "Tap to load",
-    tapToRetry: "Didn’t load. Tap to retry",
+    tapToRetry: "Tap to retry",
     viewer: "Photo viewer",
     position: "{{position}} of {{total}}",
     photo: "Photo {{position}} of {{total}}",
