@@ -13,7 +13,7 @@ import {
   type PassportSectionName,
 } from "./passportOptions";
 
-export type PassportSource = { profile: Profile; email: string; photoUrl: string | null };
+type PassportSource = { profile: Profile; email: string; photoUrl: string | null };
 
 function joinWithCommas(...parts: (string | false | null)[]): string {
   return parts.filter(Boolean).join(", ");

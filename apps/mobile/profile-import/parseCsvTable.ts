@@ -16,7 +16,7 @@ export type CsvRow = {
 };
 
 /** `columns` holds the header's cells, after `normalizeColumnName`. */
-export type CsvTable = { columns: string[]; rows: CsvRow[] };
+type CsvTable = { columns: string[]; rows: CsvRow[] };
 
 type Candidate = CsvTable & { knownColumnCount: number; errorCount: number };
 

@@ -13,7 +13,7 @@ import { readLinkedInCsv } from "./readLinkedInCsv";
 import type { SourceItem } from "./sourceContent";
 
 /** `readBytes` is called only for a file of a supported type and size. */
-export type ImportFile = { name: string; byteSize: number; readBytes: () => Promise<Uint8Array> };
+type ImportFile = { name: string; byteSize: number; readBytes: () => Promise<Uint8Array> };
 
 function decodeUtf8(bytes: Uint8Array): string {
   try {

@@ -46,6 +46,20 @@ describe("sign-up", () => {
     await screen.findByText(/already exists/);
     expect(screen.getByLabelText("Password")).toHaveDisplayValue(PASSWORD);
   });
+
+  it("opens Onboarding on a retry after a lost response", async () => {
+    const { device } = await renderApp(server, { path: "/sign-up" });
+    const restoreResponses = device.network.loseResponses("POST /auth/register");
+    await fillField("Email", createEmailAddress());
+    await fillField("Password", PASSWORD);
+    await pressButton("Create account");
+    await screen.findByRole("button", { name: "Retry" });
+    restoreResponses();
+
+    await pressButton("Retry");
+
+    expect(await screen.findByText("Tell us who you are")).toBeOnTheScreen();
+  });
 });
 
 describe("sign-in with a password", () => {

@@ -32,6 +32,8 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     width: "38%",
     paddingTop: spacing.xxl,
     paddingBottom: 96,
+    borderRightWidth: 1,
+    borderRightColor: colors.border,
     backgroundColor: colors.navigation,
   },
 }));

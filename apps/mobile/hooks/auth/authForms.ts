@@ -4,7 +4,6 @@ import {
   consumeMagicLink,
   type Credentials,
   login,
-  register,
   resetPassword,
   type Session,
 } from "@crewgrid/api-client";
@@ -21,6 +20,7 @@ import {
 import { type ApiForm, useApiForm } from "../useApiForm";
 import { usePlatform } from "../usePlatform";
 import { useSession } from "../useSession";
+import { registerOrSignIn } from "./registerOrSignIn";
 import { requestCode, type SignedOutCodePurpose } from "./useRequestCodeMutation";
 
 /** True for a failure that belongs to no field. The account screens show it in a banner. */
@@ -33,8 +33,8 @@ export function useSignUpForm(): ApiForm<Credentials> {
   return useApiForm({
     schema: z.object({ email: emailSchema, password: newPasswordSchema }),
     defaultValues: { email: "", password: "" },
-    send: (body, { client }) => register({ client, body }),
-    onSuccess: ({ data }) => startSession(data),
+    send: (body, { client }) => registerOrSignIn(client, body),
+    onSuccess: (session) => startSession(session),
     isErrorHandled: isFormError,
   });
 }

@@ -24,7 +24,7 @@ type CvSource = {
 
 type PreparedCv = { attachment: Attachment; isPassport: boolean };
 
-export type CvUpload = {
+type CvUpload = {
   startUpload: (source: CvSource) => void;
   isRenderingPassport: boolean;
   /** From 0 to 1, or null when nothing is being sent. */

@@ -15,6 +15,7 @@ function CompetencyFields({ form }: { form: FormOf<typeof competencySection> }):
   return (
     <>
       <TextField
+        autoFocus={!form.getValues("name")}
         control={form.control}
         name="name"
         label={t("profiles.competency.name")}

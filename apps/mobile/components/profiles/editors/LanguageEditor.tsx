@@ -17,6 +17,7 @@ function LanguageFields({ form }: { form: FormOf<typeof languageSection> }): Rea
   return (
     <>
       <TextField
+        autoFocus={!form.getValues("name")}
         control={form.control}
         name="name"
         label={t("profiles.language.name")}

@@ -52,7 +52,7 @@ export function checkPeriod(
   if (isCurrent) {
     if (!startDate) addIssue("startDate", t("forms.errors.date"));
   } else if (startDate && !endDate) {
-    addIssue("endDate", t("forms.errors.date"));
+    addIssue("endDate", t("profiles.editor.endDateRequired"));
   } else if (isEndBeforeStart(startDate, endDate)) {
     addIssue("endDate", t("forms.errors.endBeforeStart"));
   }

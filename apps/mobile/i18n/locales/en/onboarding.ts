@@ -9,7 +9,7 @@ export const onboarding = {
     name: "Full name",
     nameRequired: "Enter your name.",
     headline: "Headline",
-    headlinePlaceholder: "E&I Technician, offshore wind",
+    headlinePlaceholder: "For example, E&I Technician",
     headlineRequired: "Say what you do, or what you study.",
     memberType: "I’m a",
   },

@@ -80,6 +80,7 @@ export const profiles = {
     duplicate: "This is already on your profile.",
     startDate: "Start date",
     endDate: "End date",
+    endDateRequired: "Choose a date, or use the switch above if you’re still there.",
     level: "Level",
   },
   sections: {
