@@ -15,11 +15,11 @@ const DEMO_PASSWORD = "crewgrid-demo";
 const MAIL_TIMEOUT_MS = 20_000;
 const POLL_INTERVAL_MS = 100;
 
-export type DemoAccount = "member" | "free-admin" | "premium-admin" | "moderator";
+type DemoAccount = "member" | "free-admin" | "premium-admin" | "moderator";
 
-export type Mail = { recipient: string; subject: string; text: string };
+type Mail = { recipient: string; subject: string; text: string };
 
-export type Push = { userId: string; title: string; body: string; link: string };
+type Push = { userId: string; title: string; body: string; link: string };
 
 export type TestMember = {
   id: string;

@@ -11,7 +11,7 @@ import type { TestMember, TestServer } from "./TestServer";
 export const REPORTED_TEXT = "Send a $350 visa fee to secure your place.";
 export const REPORT_REASON = "Fake job or recruitment scam";
 
-export type ReportedPost = {
+type ReportedPost = {
   author: TestMember;
   reporter: TestMember;
   moderator: TestMember;

@@ -6,7 +6,7 @@ const BASE_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 const TOKEN_REVOKED_CLOSE_CODE = 4401;
 
-export type ChatSocketOptions = {
+type ChatSocketOptions = {
   createWebSocket: () => WebSocket;
   onOpen: () => void;
   onClose: () => void;

@@ -3,7 +3,7 @@ import { Platform } from "react-native";
 
 import type { PushPermission, PushService } from "../platform/PlatformServices";
 
-export type FakePushService = PushService & {
+type FakePushService = PushService & {
   deviceToken: string;
   setPermission: (permission: PushPermission) => void;
   tapNotification: (link: string) => void;

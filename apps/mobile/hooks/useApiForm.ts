@@ -20,7 +20,7 @@ import { useDraftForm } from "./useDraftForm";
 /** A request that has `headers` is repeated once if its response is lost. */
 export type WriteRequest = { client: Client; headers: { "Idempotency-Key": string } };
 
-export type ApiFormOptions<Input extends FieldValues, Output, Result> = {
+type ApiFormOptions<Input extends FieldValues, Output, Result> = {
   schema: ZodType<Output, Input>;
   /** Read once. An editor mounts its form after the record has loaded. */
   defaultValues: NoInfer<DefaultValues<Input>>;

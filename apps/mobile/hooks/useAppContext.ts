@@ -4,7 +4,7 @@ import { createContext, useContext } from "react";
 import type { PlatformServices } from "../platform/PlatformServices";
 import type { Stores } from "../stores/createStores";
 
-export type AppContextValue = { services: PlatformServices; stores: Stores; client: Client };
+type AppContextValue = { services: PlatformServices; stores: Stores; client: Client };
 
 export const AppContext = createContext<AppContextValue | null>(null);
 

@@ -10,7 +10,7 @@ import { usePlatform } from "./usePlatform";
 /** `url` is a path on the server, which is downloaded with the access token. */
 type RemoteFile = { url: string; name: string; type: string };
 
-export type FileSource = RemoteFile | FileContent | LocalFile;
+type FileSource = RemoteFile | FileContent | LocalFile;
 
 /** Opens, shares or saves a file. In the web version, each action is a download. */
 export function useExportFileMutation(

@@ -3,7 +3,7 @@ import { Platform } from "react-native";
 
 import { useAppContext } from "./useAppContext";
 
-export type HapticEffects = {
+type HapticEffects = {
   playSelection: () => void;
   playImpact: () => void;
   playSuccess: () => void;

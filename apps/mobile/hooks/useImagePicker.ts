@@ -6,7 +6,7 @@ import { createAttachment, type Attachment } from "../stores/attachments";
 import { showErrorToast } from "../utils/toast";
 import { usePlatform } from "./usePlatform";
 
-export type ImagePicker = {
+type ImagePicker = {
   /** Resolves to an empty array if the user cancels, denies access or picks an unreadable file. */
   pickImages: (maxCount: number) => Promise<Attachment[]>;
   isPicking: boolean;

@@ -7,7 +7,7 @@ import { useAppContext } from "./useAppContext";
 import { useAuthentication } from "./useAuthentication";
 
 /** The layouts navigate when the session changes, so a caller of these functions does not. */
-export type SessionControls = {
+type SessionControls = {
   user: User | null;
   /** Also replaces the access token of the current account. */
   startSession: (session: ActiveSession) => void;

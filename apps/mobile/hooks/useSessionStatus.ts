@@ -1,7 +1,7 @@
 import { useAuthentication } from "./useAuthentication";
 
 /** Each status has a route group of the same name in `app/`. */
-export type SessionStatus = "signed-out" | "onboarding" | "signed-in";
+type SessionStatus = "signed-out" | "onboarding" | "signed-in";
 
 export function useSessionStatus(): SessionStatus {
   return useAuthentication(({ session }) => {

@@ -6,7 +6,7 @@ import { BYTES_PER_MEGABYTE } from "../utils/fileSize";
 import { MAX_TEXT_FILE_MEGABYTES } from "./limits";
 import { LINKEDIN_FILES } from "./linkedInFiles";
 
-export type ArchivedFile = {
+type ArchivedFile = {
   name: string;
   byteSize: number;
   /** Empty for a file past the size limit, which is not decompressed. */

@@ -4,7 +4,7 @@ import { addMonths } from "date-fns/addMonths";
 import { getDatePrecision, getPeriodStart, toPartialDate } from "./partialDate";
 import { normalizeForSearch } from "./nameSearch";
 
-export type CatalogueOption = {
+type CatalogueOption = {
   value: string;
   label: string;
   description: string;

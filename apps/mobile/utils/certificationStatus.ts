@@ -9,7 +9,7 @@ const EXPIRY_WARNING_DAYS = 90;
 
 const STATUSES_BY_URGENCY = ["expiring", "valid", "expiry_missing", "expired"] as const;
 
-export type CertificationStatus = (typeof STATUSES_BY_URGENCY)[number];
+type CertificationStatus = (typeof STATUSES_BY_URGENCY)[number];
 
 type Expiry = Pick<Certification, "expiryDate" | "isExpiryMissing">;
 

@@ -1,8 +1,7 @@
 export { expect } from "@playwright/test";
 
-export { CV_PATH, PHOTO_PATH } from "../../support/fixtureFiles";
+export { CV_PATH } from "../../support/fixtureFiles";
 export type { TestMember, TestServer } from "../../support/TestServer";
-export { expectNoAccessibilityViolations } from "./accessibility";
 export { captureScreen } from "./captureScreen";
 export { test } from "./fixtures";
 export { failRequests, holdRequests, setOnline } from "./forceStates";

@@ -10,7 +10,7 @@ const EXPORT_DIRECTORY = path.resolve(__dirname, "../../../apps/mobile/dist/web"
 /** The `EXPO_PUBLIC_API_URL` of `npm run export:web`. */
 export const API_PREFIX = "/api";
 
-export type WebServer = { url: string; stop: () => void };
+type WebServer = { url: string; stop: () => void };
 
 function removeApiPrefix(request: IncomingMessage): IncomingMessage {
   request.url = request.url?.slice(API_PREFIX.length);

@@ -8,7 +8,7 @@ import { useChatSocket } from "./useChatSocket";
 
 const NO_MESSAGES: PendingMessage[] = [];
 
-export type ConversationOutbox = {
+type ConversationOutbox = {
   pendingMessages: PendingMessage[];
   sendMessage: (content: Pick<PendingMessage, "text" | "image">) => void;
   retryMessage: (clientMessageId: string) => void;

@@ -28,10 +28,7 @@ export type Passport = {
 
 type ProfileQuery = ReturnType<typeof useOwnProfileQuery>;
 
-export type PassportQuery = Pick<
-  ProfileQuery,
-  "error" | "fetchStatus" | "dataUpdatedAt" | "refetch"
-> & {
+type PassportQuery = Pick<ProfileQuery, "error" | "fetchStatus" | "dataUpdatedAt" | "refetch"> & {
   data: Passport | undefined;
 };
 

@@ -1,6 +1,6 @@
 import type { KeyValueStore } from "../../platform/PlatformServices";
 
-export type MemoryStore = KeyValueStore & { entries: Map<string, string> };
+type MemoryStore = KeyValueStore & { entries: Map<string, string> };
 
 export function createMemoryStore(): MemoryStore {
   const entries = new Map<string, string>();
