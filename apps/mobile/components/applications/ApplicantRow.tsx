@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { createThemedStyles } from "../../theme/createThemedStyles";
+import { useIsNarrowWindow } from "../../theme/useIsNarrowWindow";
 import { getCountryName } from "../../utils/countries";
-import { joinDetails } from "../../utils/text";
 import { MatchBadge } from "../jobs/MatchBadge";
 import { MemberRow } from "../members/MemberRow";
 import { Checkbox } from "../ui/Checkbox";
@@ -36,7 +36,11 @@ export function ApplicantRow({
 }: ApplicantRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrowWindow = useIsNarrowWindow();
   const { applicant: member, status } = applicant;
+  const matchBadge = applicant.shared && (
+    <MatchBadge isCompact heldCount={applicant.heldCount} requiredCount={requirementCount} />
+  );
   return (
     <Row style={isOpen && styles.open}>
       {applicant.withdrawnAt === null && (
@@ -53,25 +57,21 @@ export function ApplicantRow({
           member={member}
           avatarSize={40}
           numberOfLines={1}
-          subtitle={joinDetails(getCountryName(applicant.country), member.headline)}
           hasChevron={false}
-          trailing={
-            applicant.shared &&
-            requirementCount > 0 && (
-              <MatchBadge
-                isCompact
-                heldCount={applicant.heldCount}
-                requiredCount={requirementCount}
-              />
-            )
-          }
+          trailing={!isNarrowWindow && matchBadge}
           onPress={onOpen}
         >
-          {showsStatus && status !== "submitted" && (
-            <Text variant="small" weight="medium" color={STAGE_STYLES[status].tone}>
-              {t(`applications.stages.${status}`)}
+          <Row wrap style={styles.details}>
+            <Text variant="small" color="secondary">
+              {getCountryName(applicant.country)}
             </Text>
-          )}
+            {showsStatus && status !== "submitted" && (
+              <Text variant="small" weight="medium" color={STAGE_STYLES[status].tone}>
+                {t(`applications.stages.${status}`)}
+              </Text>
+            )}
+            {isNarrowWindow && matchBadge}
+          </Row>
         </MemberRow>
       </Column>
     </Row>
@@ -86,4 +86,5 @@ const useStyles = createThemedStyles(({ tones, spacing, radius }) => ({
     backgroundColor: tones.primary.background,
   },
   checkbox: { marginLeft: -spacing.md },
+  details: { columnGap: spacing.sm, marginTop: 2 },
 }));

@@ -85,9 +85,10 @@ export function CompanyHeader({ company, followerCount }: CompanyHeaderProps): R
               icon={LayoutDashboard}
               label={t("companies.manage")}
               onPress={() => router.navigate(`/companies/${company.id}/console`)}
+              style={styles.action}
             />
           ) : (
-            <CompanyFollowButton company={company} />
+            <CompanyFollowButton company={company} style={styles.action} />
           )}
           {website !== null && (
             <Button
@@ -96,6 +97,7 @@ export function CompanyHeader({ company, followerCount }: CompanyHeaderProps): R
               icon={Globe}
               label={t("companies.website")}
               onPress={() => openWebPage(website)}
+              style={styles.action}
             />
           )}
         </Row>
@@ -113,4 +115,5 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   logoFrame: { padding: 2, borderRadius: 17, backgroundColor: colors.paper },
   body: { padding: spacing.lg, paddingBottom: spacing.md },
   actions: { columnGap: spacing.sm },
+  action: { flexGrow: 1 },
 }));

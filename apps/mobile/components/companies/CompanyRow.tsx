@@ -17,7 +17,7 @@ export function CompanyRow({ company, ...rowProps }: CompanyRowProps): ReactElem
       title={company.name}
       titleAccessory={company.verified && <VerifiedMark />}
       numberOfLines={2}
-      leading={<CompanyLogo company={company} />}
+      leading={<CompanyLogo company={company} size={48} />}
       onPress={() => router.push(`/companies/${company.id}`)}
       {...rowProps}
     />

@@ -31,7 +31,7 @@ function RejectionSheet({ target, companyName, onClose }: RejectionSheetProps): 
       isDestructive
       apiForm={apiForm}
       name="reason"
-      title={t(`companies.decisions.${target.kind}.rejectTitle`)}
+      title={t("companies.decisions.declineNamed", { name: companyName })}
       label={t("companies.decisions.reason")}
       hint={t("companies.decisions.reasonHint")}
       submitLabel={t("companies.decisions.declineConfirm")}
@@ -66,13 +66,14 @@ export function DecisionCard({ kind, request, children }: DecisionCardProps): Re
       />
       <Column gap="sm" style={styles.details}>
         {children}
-        <Row wrap justify="flex-end" style={styles.actions}>
+        <Row wrap style={styles.actions}>
           <Button
             variant="neutral"
             size="small"
             label={t("companies.decisions.decline")}
             accessibilityLabel={t("companies.decisions.declineNamed", { name })}
             onPress={() => setOpenSheet("rejection")}
+            style={styles.action}
           />
           <Button
             variant="outline"
@@ -80,6 +81,7 @@ export function DecisionCard({ kind, request, children }: DecisionCardProps): Re
             label={t(`companies.decisions.${kind}.approve`)}
             accessibilityLabel={t(`companies.decisions.${kind}.approveNamed`, { name })}
             onPress={() => setOpenSheet("approval")}
+            style={styles.action}
           />
         </Row>
         <ConfirmWriteSheet
@@ -102,4 +104,5 @@ export function DecisionCard({ kind, request, children }: DecisionCardProps): Re
 const styles = StyleSheet.create({
   details: { paddingVertical: spacing.md },
   actions: { columnGap: spacing.sm },
+  action: { flexGrow: 1 },
 });

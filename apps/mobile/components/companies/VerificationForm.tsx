@@ -1,4 +1,5 @@
 import type { CompanyConsole } from "@crewgrid/api-client";
+import BadgeCheck from "lucide-react-native/icons/badge-check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -7,7 +8,7 @@ import { useGoBack } from "../../hooks/useGoBack";
 import { showSuccessToast } from "../../utils/toast";
 import { TextField } from "../forms/TextField";
 import { FormScreen } from "../layout/FormScreen";
-import { Text } from "../ui/Text";
+import { Banner } from "../ui/Banner";
 import { WebsiteField } from "./WebsiteField";
 
 export function VerificationForm({
@@ -16,7 +17,8 @@ export function VerificationForm({
   companyConsole: CompanyConsole;
 }): ReactElement {
   const { t } = useTranslation();
-  const goBack = useGoBack(`/companies/${companyConsole.company.id}/console`);
+  const { company } = companyConsole;
+  const goBack = useGoBack(`/companies/${company.id}/console`);
   const { form, submit, isSubmitting } = useVerificationForm(companyConsole, () => {
     showSuccessToast(t("companies.verification.sent"));
     goBack();
@@ -28,7 +30,11 @@ export function VerificationForm({
       onSubmit={submit}
       isSubmitting={isSubmitting}
     >
-      <Text color="secondary">{t("companies.verification.summary")}</Text>
+      <Banner
+        icon={BadgeCheck}
+        title={t("companies.verification.summaryTitle", { name: company.name })}
+        message={t("companies.verification.summary")}
+      />
       <WebsiteField
         control={form.control}
         name="website"

@@ -1,4 +1,5 @@
 import type { JobFilter } from "@crewgrid/api-client";
+import { router } from "expo-router";
 import BriefcaseBusiness from "lucide-react-native/icons/briefcase-business";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement, ReactNode } from "react";
@@ -7,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { useJobsQuery } from "../../hooks/jobs/jobQueries";
 import { isSameFilter } from "../../utils/jobs/filters";
 import { EmptyState } from "../states/EmptyState";
+import { Button } from "../ui/Button";
 import { CreateAlertButton } from "./CreateAlertButton";
 import { JobList } from "./JobList";
 
@@ -30,6 +32,11 @@ export function JobSearchResults({
       message={t("jobs.list.emptyMessage")}
     >
       <CreateAlertButton filter={filter} />
+      <Button
+        variant="text"
+        label={t("jobs.list.createCompany")}
+        onPress={() => router.push("/companies/new")}
+      />
     </EmptyState>
   ) : (
     <EmptyState

@@ -35,10 +35,15 @@ const STATUS_STYLES: Record<RequirementStatus, StatusStyle> = {
   missing: { icon: CircleDashed, color: "secondary", segment: "border" },
 };
 
-type MatchCardProps = { match: CertificationMatch; subject: MatchSubject };
+type MatchCardProps = {
+  match: CertificationMatch;
+  subject: MatchSubject;
+  /** Blocks Add and Update, because `match` may predate a certificate that was just saved. */
+  isRefreshing?: boolean;
+};
 
 /** Each required certificate with its status. Renders nothing for a job that requires none. */
-export function MatchCard({ match, subject }: MatchCardProps): ReactElement | null {
+export function MatchCard({ match, subject, isRefreshing }: MatchCardProps): ReactElement | null {
   const { t } = useTranslation();
   if (match.requirements.length === 0) return null;
 
@@ -67,7 +72,11 @@ export function MatchCard({ match, subject }: MatchCardProps): ReactElement | nu
             leading={<Icon icon={icon} color={color} size={24} />}
             title={formatRequirementName(requirement)}
             subtitle={describeRequirement(requirement, subject)}
-            action={subject === "self" && <RequirementAction requirement={requirement} />}
+            action={
+              subject === "self" && (
+                <RequirementAction requirement={requirement} isLoading={isRefreshing} />
+              )
+            }
           />
         );
       })}

@@ -12,10 +12,13 @@ function openNewCertification(catalogueId: string): void {
   router.push({ pathname: "/profile/certifications/new", params: { catalogueId } });
 }
 
-type RequirementActionProps = { requirement: RequirementMatch };
+type RequirementActionProps = { requirement: RequirementMatch; isLoading?: boolean };
 
 /** Add for a missing certificate, and Update for one that has expired or has no expiry date. */
-export function RequirementAction({ requirement }: RequirementActionProps): ReactElement | null {
+export function RequirementAction({
+  requirement,
+  isLoading,
+}: RequirementActionProps): ReactElement | null {
   const { t } = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
   const { accepted, status, certificationId } = requirement;
@@ -28,6 +31,7 @@ export function RequirementAction({ requirement }: RequirementActionProps): Reac
         size="small"
         label={t("jobs.match.update")}
         accessibilityLabel={t("jobs.match.updateNamed", { name })}
+        isLoading={isLoading}
         onPress={() => router.push(`/profile/certifications/${certificationId}`)}
       />
     );
@@ -42,6 +46,7 @@ export function RequirementAction({ requirement }: RequirementActionProps): Reac
         size="small"
         label={t("common.add")}
         accessibilityLabel={t("jobs.match.addNamed", { name })}
+        isLoading={isLoading}
         onPress={() => (onlyId ? openNewCertification(onlyId) : setIsChoosing(true))}
       />
       <ActionSheet

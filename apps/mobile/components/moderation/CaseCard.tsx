@@ -13,11 +13,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useTimeAgo } from "../../hooks/useAge";
+import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { spacing } from "../../theme/tokens";
 import { joinDetails } from "../../utils/text";
 import { MemberRow } from "../members/MemberRow";
 import { OfflineNotice } from "../states/OfflineNotice";
 import { Badge } from "../ui/Badge";
+import { Banner } from "../ui/Banner";
 import { ListRow } from "../ui/ListRow";
 import { RowGroup } from "../ui/RowGroup";
 import { Column } from "../ui/Stack";
@@ -67,6 +69,8 @@ export function CaseCard({ reportCase }: { reportCase: ReportCase }): ReactEleme
   const { t } = useTranslation();
   const { targetType, status, statusChangedAt, authors, reportCount, reports } = reportCase;
   const age = useTimeAgo(statusChangedAt);
+  const moderatorId = useCurrentUser().id;
+  const isOwnContent = authors.some(({ userId }) => userId === moderatorId);
   const latestCaption = targetType === "message" ? "messageSnapshot" : "snapshot";
   return (
     <RowGroup>
@@ -95,8 +99,14 @@ export function CaseCard({ reportCase }: { reportCase: ReportCase }): ReactEleme
               {t("moderation.reports.earlierReports", { count: reportCount - reports.length })}
             </Text>
           )}
-          <OfflineNotice />
-          <CaseDecisionButtons reportCase={reportCase} />
+          {isOwnContent ? (
+            <Banner message={t("moderation.reports.ownContent")} />
+          ) : (
+            <>
+              <OfflineNotice />
+              <CaseDecisionButtons reportCase={reportCase} />
+            </>
+          )}
         </Column>
       </Column>
     </RowGroup>

@@ -5,10 +5,13 @@ import UserCheck from "lucide-react-native/icons/user-check";
 import UserX from "lucide-react-native/icons/user-x";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { useCurrentUser } from "../../hooks/useCurrentUser";
+import { spacing } from "../../theme/tokens";
 import { ActionMenu } from "../ui/ActionMenu";
-import { type MenuAction } from "../ui/ActionSheet";
+import type { MenuAction } from "../ui/ActionSheet";
+import { Row } from "../ui/Stack";
 import { RestoreMemberSheet, SuspendMemberSheet } from "./SuspensionSheets";
 
 export function CaseMenu({ reportCase }: { reportCase: ReportCase }): ReactElement {
@@ -47,7 +50,7 @@ export function CaseMenu({ reportCase }: { reportCase: ReportCase }): ReactEleme
     .map(createAuthorAction);
   const actions = link ? [createOpenAction(link), ...authorActions] : authorActions;
   return (
-    <>
+    <Row style={styles.menu}>
       {actions.length > 0 && (
         <ActionMenu title={t("moderation.reports.menu")} color="secondary" actions={actions} />
       )}
@@ -63,6 +66,9 @@ export function CaseMenu({ reportCase }: { reportCase: ReportCase }): ReactEleme
           onClose={() => setMemberToRestore(undefined)}
         />
       )}
-    </>
+    </Row>
   );
 }
+
+// Aligns the icon, which is narrower than its touch target, with the end of the row.
+const styles = StyleSheet.create({ menu: { marginRight: -spacing.md } });

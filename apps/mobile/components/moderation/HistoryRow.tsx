@@ -24,6 +24,7 @@ export function HistoryRow({ action }: { action: ModerationAction }): ReactEleme
   const { t } = useTranslation();
   const { kind, moderator, member, targetType, excerpt, reason, createdAt } = action;
   const quotation = excerpt && t("moderation.history.quotation", { text: excerpt });
+  const details = targetType ? joinDetails(member?.name, quotation) : reason;
   return (
     <ListRow
       {...ACTION_STYLES[kind]}
@@ -33,9 +34,11 @@ export function HistoryRow({ action }: { action: ModerationAction }): ReactEleme
         noun: targetType ? t(`moderation.targetNouns.${targetType}`) : "",
       })}
     >
-      <Text variant="caption" numberOfLines={2}>
-        {reason ?? joinDetails(member?.name, quotation)}
-      </Text>
+      {details ? (
+        <Text variant="caption" numberOfLines={2}>
+          {details}
+        </Text>
+      ) : null}
       <Text variant="small" color="secondary">
         {joinDetails(formatDate(createdAt), formatTime(createdAt))}
       </Text>

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useTimeAgo } from "../../hooks/useAge";
 import { MemberRow } from "../members/MemberRow";
+import { MemberRowFooter } from "../network/MemberRowFooter";
 import { Button } from "../ui/Button";
 import { Text } from "../ui/Text";
 import { RestoreMemberSheet } from "./SuspensionSheets";
@@ -27,9 +28,10 @@ export function SuspensionRow({ suspension }: { suspension: Suspension }): React
             onPress={() => setIsConfirming(true)}
           />
         }
-      >
+      />
+      <MemberRowFooter>
         <Text variant="caption">{reason}</Text>
-      </MemberRow>
+      </MemberRowFooter>
       {isConfirming && (
         <RestoreMemberSheet member={member} onClose={() => setIsConfirming(false)} />
       )}

@@ -5,7 +5,7 @@ import { spacing } from "../../theme/tokens";
 
 const AVATAR_SIZE = 48;
 
-/** Content under a `MemberRow`, from the member's name to the end of the row. */
+/** Content under a `MemberRow` or `CompanyRow`, from the name to the end of the row. */
 export function MemberRowFooter({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.footer}>{children}</View>;
 }

@@ -38,7 +38,7 @@ export function MutualConnectionsRow({
         <Text variant="label" weight="semibold">
           {t("network.mutual.count", { count })}
         </Text>
-        <Text variant="caption" color="secondary" numberOfLines={1}>
+        <Text variant="caption" color="secondary" numberOfLines={2}>
           {otherCount > 0
             ? t("network.mutual.namesAndOthers", { names, count: otherCount })
             : names}

@@ -29,9 +29,10 @@ export function PendingOrderCard({
         message={t("plans.order.pendingSummary")}
       />
       <OrderDetails order={order} />
-      {paymentInstructions !== null && (
-        <LabelledValue label={t("plans.order.howToPay")} value={paymentInstructions} />
-      )}
+      <LabelledValue
+        label={t("plans.order.howToPay")}
+        value={paymentInstructions ?? t("plans.order.defaultInstructions")}
+      />
       <Button
         variant="neutral"
         size="small"

@@ -4,29 +4,29 @@ import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useOwnProfileQuery } from "../../hooks/profiles/useOwnProfileQuery";
 import { useSuggestionsQuery } from "../../hooks/search/searchQueries";
 import { EmptyState } from "../states/EmptyState";
 import { ListRow } from "../ui/ListRow";
 import { RowGroup } from "../ui/RowGroup";
 import { SectionHeader } from "../ui/SectionHeader";
 import { PeopleList } from "./PeopleList";
+import { TRAIT_ICONS } from "./traitIcons";
 
 function ConnectionsLink({ requestCount }: { requestCount: number }): ReactElement {
   const { t } = useTranslation();
   const hasRequests = requestCount > 0;
   return (
-    <RowGroup>
-      <ListRow
-        icon={UserRoundPlus}
-        title={t("network.title")}
-        subtitle={
-          hasRequests
-            ? t("search.connections.waiting", { count: requestCount })
-            : t("search.connections.noneWaiting")
-        }
-        onPress={() => router.push(`/connections?tab=${hasRequests ? "requests" : "connections"}`)}
-      />
-    </RowGroup>
+    <ListRow
+      icon={UserRoundPlus}
+      title={t("network.title")}
+      subtitle={
+        hasRequests
+          ? t("search.connections.waiting", { count: requestCount })
+          : t("search.connections.noneWaiting")
+      }
+      onPress={() => router.push(`/connections?tab=${hasRequests ? "requests" : "connections"}`)}
+    />
   );
 }
 
@@ -34,6 +34,7 @@ function ConnectionsLink({ requestCount }: { requestCount: number }): ReactEleme
 export function SuggestionList({ header }: { header: ReactElement }): ReactElement {
   const { t } = useTranslation();
   const query = useSuggestionsQuery();
+  const { data: profile } = useOwnProfileQuery();
   return (
     <PeopleList
       hasCompactStates
@@ -41,7 +42,18 @@ export function SuggestionList({ header }: { header: ReactElement }): ReactEleme
       header={
         <>
           {header}
-          <ConnectionsLink requestCount={query.data?.incomingRequestCount ?? 0} />
+          <RowGroup>
+            <ConnectionsLink requestCount={query.data?.incomingRequestCount ?? 0} />
+            {profile?.experiences.length === 0 && (
+              <ListRow
+                icon={TRAIT_ICONS.employer}
+                tone="cyan"
+                title={t("search.suggestions.addExperience")}
+                subtitle={t("search.suggestions.addExperienceHint")}
+                onPress={() => router.push("/profile/experiences/new")}
+              />
+            )}
+          </RowGroup>
           <SectionHeader title={t("search.suggestions.title")} />
         </>
       }

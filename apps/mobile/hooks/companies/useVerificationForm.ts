@@ -5,14 +5,21 @@ import {
 } from "@crewgrid/api-client";
 import { z } from "zod";
 
+import { t } from "../../i18n";
 import { MAX_NAME_LENGTH, createRequiredTextSchema } from "../../utils/validation";
 import { type ApiForm, useApiForm } from "../useApiForm";
 import { useInvalidateQueries } from "../useInvalidateQueries";
 import { MAX_WEBSITE_LENGTH } from "./useCompanyForm";
 
 const evidenceSchema = z.object({
-  website: createRequiredTextSchema(MAX_WEBSITE_LENGTH),
-  registrationNumber: createRequiredTextSchema(MAX_NAME_LENGTH),
+  website: createRequiredTextSchema(
+    MAX_WEBSITE_LENGTH,
+    t("companies.verification.websiteRequired"),
+  ),
+  registrationNumber: createRequiredTextSchema(
+    MAX_NAME_LENGTH,
+    t("companies.verification.registrationRequired"),
+  ),
 });
 
 export function useVerificationForm(

@@ -82,7 +82,7 @@ const requirementSchema = z
 
 export const jobFormSchema = z
   .object({
-    title: createRequiredTextSchema(MAX_NAME_LENGTH),
+    title: createRequiredTextSchema(MAX_NAME_LENGTH, t("jobs.editor.errors.title")),
     category: categorySchema,
     type: createRequiredChoiceSchema(zJobType),
     experienceLevel: zExperienceLevel.nullable(),

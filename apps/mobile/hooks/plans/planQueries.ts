@@ -16,6 +16,7 @@ import {
 import { useEffect, useEffectEvent } from "react";
 import { z } from "zod";
 
+import { t } from "../../i18n";
 import { emailSchema, MAX_NAME_LENGTH, createRequiredTextSchema } from "../../utils/validation";
 import { useApiClient } from "../useApiClient";
 import { type ApiForm, useApiForm } from "../useApiForm";
@@ -26,9 +27,12 @@ export const MAX_BILLING_ADDRESS_LENGTH = 500;
 
 const orderSchema = z.object({
   termMonths: z.number(),
-  billingName: createRequiredTextSchema(MAX_NAME_LENGTH),
+  billingName: createRequiredTextSchema(MAX_NAME_LENGTH, t("plans.order.billingNameRequired")),
   billingEmail: emailSchema,
-  billingAddress: createRequiredTextSchema(MAX_BILLING_ADDRESS_LENGTH),
+  billingAddress: createRequiredTextSchema(
+    MAX_BILLING_ADDRESS_LENGTH,
+    t("plans.order.billingAddressRequired"),
+  ),
 });
 
 /** Also refreshes the queries that embed the plan, because a moderator changes it at any time. */

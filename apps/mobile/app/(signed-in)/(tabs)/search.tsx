@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CompanySearchResults } from "../../../components/companies/CompanySearchResults";
+import { CreateCompanyRow } from "../../../components/companies/CreateCompanyRow";
 import { JobSearchResults } from "../../../components/jobs/JobSearchResults";
 import { TabScreen } from "../../../components/layout/TabScreen";
 import { ProjectList } from "../../../components/projects/ProjectList";
@@ -9,6 +10,7 @@ import { PeopleSearchResults } from "../../../components/search/PeopleSearchResu
 import { RecentSearches } from "../../../components/search/RecentSearches";
 import { SearchFilterBar } from "../../../components/search/SearchFilterBar";
 import { SuggestionList } from "../../../components/search/SuggestionList";
+import { RowGroup } from "../../../components/ui/RowGroup";
 import { SearchField } from "../../../components/ui/SearchField";
 import { TopTabs } from "../../../components/ui/TopTabs";
 import { hasAnyFilter, SEARCH_SECTIONS } from "../../../hooks/search/useSearchParameters";
@@ -48,6 +50,11 @@ export default function SearchScreen(): ReactElement {
           onSelect={fieldProps.onChangeText}
           onClear={search.clearRecentSearches}
         />
+      )}
+      {section === "companies" && !isSearching && (
+        <RowGroup>
+          <CreateCompanyRow />
+        </RowGroup>
       )}
     </>
   );

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { DetailScreen } from "../../../components/layout/DetailScreen";
 import { HistoryRow } from "../../../components/moderation/HistoryRow";
+import { ModerationEmptyState } from "../../../components/moderation/ModerationEmptyState";
 import { RowsSkeleton } from "../../../components/skeletons/RowsSkeleton";
-import { EmptyState } from "../../../components/states/EmptyState";
 import { PagedList } from "../../../components/states/PagedList";
 import { useModerationActionsQuery } from "../../../hooks/moderation/caseQueries";
 
@@ -21,7 +21,7 @@ export default function ModerationHistoryScreen(): ReactElement {
         renderItem={(action) => <HistoryRow action={action} />}
         skeleton={<RowsSkeleton leading="square" />}
         emptyState={
-          <EmptyState
+          <ModerationEmptyState
             icon={ScrollText}
             title={t("moderation.history.emptyTitle")}
             message={t("moderation.history.emptyMessage")}

@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 
 import { DecisionCard } from "../../../components/companies/DecisionCard";
 import { DetailScreen } from "../../../components/layout/DetailScreen";
+import { ModerationEmptyState } from "../../../components/moderation/ModerationEmptyState";
 import { OrderDetails } from "../../../components/plans/OrderDetails";
 import { CardsSkeleton } from "../../../components/skeletons/CardsSkeleton";
-import { EmptyState } from "../../../components/states/EmptyState";
 import { PagedList } from "../../../components/states/PagedList";
 import { usePlanOrdersQuery } from "../../../hooks/companies/decisionQueries";
 
@@ -25,7 +25,7 @@ export default function PlanOrdersScreen(): ReactElement {
         )}
         skeleton={<CardsSkeleton leading="square" />}
         emptyState={
-          <EmptyState
+          <ModerationEmptyState
             icon={Receipt}
             tone="success"
             title={t("companies.decisions.planOrder.emptyTitle")}

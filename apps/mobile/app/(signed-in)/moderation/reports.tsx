@@ -6,8 +6,8 @@ import { useTranslation } from "react-i18next";
 
 import { DetailScreen } from "../../../components/layout/DetailScreen";
 import { CaseCard } from "../../../components/moderation/CaseCard";
+import { ModerationEmptyState } from "../../../components/moderation/ModerationEmptyState";
 import { CardsSkeleton } from "../../../components/skeletons/CardsSkeleton";
-import { EmptyState } from "../../../components/states/EmptyState";
 import { PagedList } from "../../../components/states/PagedList";
 import { TopTabs } from "../../../components/ui/TopTabs";
 import { useReportCasesQuery } from "../../../hooks/moderation/caseQueries";
@@ -37,7 +37,7 @@ export default function ReportsScreen(): ReactElement {
         renderItem={(reportCase) => <CaseCard key={reportCase.id} reportCase={reportCase} />}
         skeleton={<CardsSkeleton leading="square" />}
         emptyState={
-          <EmptyState
+          <ModerationEmptyState
             icon={ShieldCheck}
             tone="success"
             title={t(`moderation.reports.statuses.${status}.emptyTitle`)}

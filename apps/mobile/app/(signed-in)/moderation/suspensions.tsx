@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DetailScreen } from "../../../components/layout/DetailScreen";
+import { ModerationEmptyState } from "../../../components/moderation/ModerationEmptyState";
 import { SuspensionRow } from "../../../components/moderation/SuspensionRow";
-import { EmptyState } from "../../../components/states/EmptyState";
 import { PagedList } from "../../../components/states/PagedList";
 import { useSuspensionsQuery } from "../../../hooks/moderation/suspensionQueries";
 
@@ -21,7 +21,7 @@ export default function SuspensionsScreen(): ReactElement {
           <SuspensionRow key={suspension.userId} suspension={suspension} />
         )}
         emptyState={
-          <EmptyState
+          <ModerationEmptyState
             icon={UserCheck}
             tone="success"
             title={t("moderation.suspensions.emptyTitle")}

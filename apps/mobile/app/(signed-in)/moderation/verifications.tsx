@@ -3,12 +3,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DecisionCard } from "../../../components/companies/DecisionCard";
+import { VerificationDetails } from "../../../components/companies/VerificationDetails";
 import { DetailScreen } from "../../../components/layout/DetailScreen";
-import { MemberRow } from "../../../components/members/MemberRow";
+import { ModerationEmptyState } from "../../../components/moderation/ModerationEmptyState";
 import { CardsSkeleton } from "../../../components/skeletons/CardsSkeleton";
-import { EmptyState } from "../../../components/states/EmptyState";
 import { PagedList } from "../../../components/states/PagedList";
-import { LabelledValue } from "../../../components/ui/LabelledValue";
 import { useVerificationRequestsQuery } from "../../../hooks/companies/decisionQueries";
 
 export default function VerificationsScreen(): ReactElement {
@@ -21,23 +20,12 @@ export default function VerificationsScreen(): ReactElement {
         getKey={(request) => request.id}
         renderItem={(request) => (
           <DecisionCard key={request.id} kind="verification" request={request}>
-            <LabelledValue label={t("companies.website")} value={request.website} />
-            <LabelledValue
-              label={t("companies.decisions.verification.number")}
-              value={request.registrationNumber}
-            />
-            {request.requester && (
-              <MemberRow
-                member={request.requester}
-                avatarSize={32}
-                subtitle={t("companies.decisions.verification.requester")}
-              />
-            )}
+            <VerificationDetails request={request} />
           </DecisionCard>
         )}
         skeleton={<CardsSkeleton leading="square" />}
         emptyState={
-          <EmptyState
+          <ModerationEmptyState
             icon={BadgeCheck}
             tone="success"
             title={t("companies.decisions.verification.emptyTitle")}

@@ -42,7 +42,9 @@ function RequirementList({ job }: { job: Job }): ReactElement | null {
   );
 }
 
-export function JobDetails({ job }: { job: Job }): ReactElement {
+type JobDetailsProps = { job: Job; isRefreshing: boolean };
+
+export function JobDetails({ job, isRefreshing }: JobDetailsProps): ReactElement {
   const { t } = useTranslation();
   const terms = listJobTerms(job);
   return (
@@ -70,7 +72,7 @@ export function JobDetails({ job }: { job: Job }): ReactElement {
       {job.management ? (
         <RequirementList job={job} />
       ) : (
-        <MatchCard match={job.certificationMatch} subject="self" />
+        <MatchCard match={job.certificationMatch} subject="self" isRefreshing={isRefreshing} />
       )}
       <Card>
         <SectionHeader title={t("jobs.detail.about")} />

@@ -1,32 +1,21 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { spacing } from "../../../theme/tokens";
+import { useIsNarrowWindow } from "../../../theme/useIsNarrowWindow";
 import { IconTile } from "../../ui/IconTile";
 import { Column, Row } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
 import type { JobTerm } from "./jobTerms";
 
-// Window widths in points, at the default text size.
-const MIN_WIDTH_FOR_ICONS = 350;
-const MIN_WIDTH_FOR_TWO_COLUMNS = 260;
-
 export function TermGrid({ terms }: { terms: readonly JobTerm[] }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
-  const termWidth = width / fontScale >= MIN_WIDTH_FOR_TWO_COLUMNS ? "50%" : "100%";
+  const isNarrowWindow = useIsNarrowWindow();
   return (
-    <Row wrap align="flex-start" style={{ rowGap: spacing.md }}>
+    <Row wrap align="flex-start" style={styles.grid}>
       {terms.map(({ icon, label, value }) => (
-        <Row
-          key={label}
-          accessible
-          gap="sm"
-          align="flex-start"
-          style={{ width: termWidth, flexGrow: 1, paddingRight: spacing.xs }}
-        >
-          {hasIcons && <IconTile icon={icon} tone="neutral" size={36} />}
-          <Column fill>
+        <Row key={label} accessible gap="sm" align="flex-start" style={styles.term}>
+          {!isNarrowWindow && <IconTile icon={icon} tone="neutral" size={36} />}
+          <Column style={styles.text}>
             <Text variant="small" color="secondary">
               {label}
             </Text>
@@ -39,3 +28,10 @@ export function TermGrid({ terms }: { terms: readonly JobTerm[] }): ReactElement
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { rowGap: spacing.md },
+  // A term that does not fit in one column takes the whole row.
+  term: { minWidth: "50%", maxWidth: "100%", paddingRight: spacing.sm },
+  text: { flexShrink: 1 },
+});

@@ -13,7 +13,9 @@ import type { JobFieldsProps } from "./JobFields";
 
 export function PayFields({ control }: JobFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const pay = paySchema.safeParse(useWatch({ control, name: "pay" })).data;
+  const values = useWatch({ control, name: "pay" });
+  const pay = paySchema.safeParse(values).data;
+  const hasAmount = values.minAmount !== "" || values.maxAmount !== "";
   return (
     <>
       <Row gap="md" align="flex-start">
@@ -30,12 +32,14 @@ export function PayFields({ control }: JobFieldsProps): ReactElement {
         ))}
       </Row>
       <SelectField
+        isOptional={!hasAmount}
         control={control}
         name="pay.currency"
         label={t("jobs.editor.currency")}
         options={CURRENCY_OPTIONS}
       />
       <ChoiceField
+        isOptional={!hasAmount}
         control={control}
         name="pay.period"
         label={t("jobs.editor.period")}

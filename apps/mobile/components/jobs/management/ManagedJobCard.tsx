@@ -17,7 +17,7 @@ import { Icon } from "../../ui/Icon";
 import { IconButton } from "../../ui/IconButton";
 import { ListRow } from "../../ui/ListRow";
 import { RowGroup } from "../../ui/RowGroup";
-import { Row } from "../../ui/Stack";
+import { Column, Row } from "../../ui/Stack";
 
 function StatusTags({ job }: { job: Job }): ReactElement | null {
   const { t } = useTranslation();
@@ -48,27 +48,28 @@ export function ManagedJobCard({ job, onOpenMenu }: ManagedJobCardProps): ReactE
   const age = useAge(job.publishedAt ?? job.createdAt);
   return (
     <RowGroup>
-      <ListRow
-        title={job.title}
-        subtitle={joinDetails(
-          formatLocation(job.location, job.country),
-          t(`jobs.types.${job.type}`),
-          age,
-        )}
-        numberOfLines={2}
-        onPress={() => router.push(`/jobs/${job.id}`)}
-        action={
-          <IconButton
-            icon={Ellipsis}
-            color="secondary"
-            label={t("jobs.manage.menu", { title: job.title })}
-            onPress={onOpenMenu}
-            style={styles.menuButton}
-          />
-        }
-      >
+      <Column>
+        <ListRow
+          title={job.title}
+          subtitle={joinDetails(
+            formatLocation(job.location, job.country),
+            t(`jobs.types.${job.type}`),
+            age,
+          )}
+          numberOfLines={2}
+          onPress={() => router.push(`/jobs/${job.id}`)}
+          action={
+            <IconButton
+              icon={Ellipsis}
+              color="secondary"
+              label={t("jobs.manage.menu", { title: job.title })}
+              onPress={onOpenMenu}
+              style={styles.menuButton}
+            />
+          }
+        />
         <StatusTags job={job} />
-      </ListRow>
+      </Column>
       {job.status !== "draft" && (
         <ListRow
           hasChevron
@@ -93,6 +94,6 @@ export function ManagedJobCard({ job, onOpenMenu }: ManagedJobCardProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  tags: { gap: 6, marginTop: spacing.sm },
+  tags: { gap: 6, marginTop: -spacing.xs, marginBottom: spacing.md },
   menuButton: { alignSelf: "flex-start", marginTop: spacing.xs, marginRight: -spacing.md },
 });

@@ -79,10 +79,13 @@ export const companies = {
   },
   verification: {
     title: "Verify your company",
+    summaryTitle: "Show that {{name}} is real",
     summary:
       "Fake employers collect CVs, so members look for the verified mark. A moderator checks your website against the company register.",
     registrationNumber: "Registration number",
     registrationHint: "As it appears in your country’s company register.",
+    websiteRequired: "Enter the company’s website.",
+    registrationRequired: "Enter the registration number.",
     submit: "Request verification",
     sent: "Request sent. We’ll tell you when it’s decided.",
     prompt: "Members see “Not verified” on your jobs.",
@@ -104,7 +107,6 @@ export const companies = {
       emptyTitle: "No requests waiting",
       emptyMessage: "You’ll be notified when a company asks to be verified.",
       age: "Requested {{age}}",
-      number: "Registration",
       requester: "Made this request",
       approve: "Verify",
       approveNamed: "Verify {{name}}",
@@ -113,7 +115,6 @@ export const companies = {
         "Check that the registration number, the website and the person who asked all belong to this company. Members will trust it with their CVs.",
       approveConfirm: "Verify company",
       approved: "{{name}} is verified",
-      rejectTitle: "Decline this request",
     },
     planOrder: {
       queueTitle: "Premium orders",
@@ -126,7 +127,6 @@ export const companies = {
       approveMessage: "Its Premium plan starts, or is extended, at once. This can’t be undone.",
       approveConfirm: "Mark as paid",
       approved: "{{name}} is on Premium",
-      rejectTitle: "Decline this order",
     },
   },
 } as const;

@@ -47,6 +47,7 @@ export const jobs = {
   list: {
     emptyTitle: "No open jobs yet",
     emptyMessage: "Create an alert and we’ll tell you when the first one is posted.",
+    createCompany: "Hiring? Create a company page",
     noMatchTitle: "No jobs match",
     noMatchMessage: "Try fewer filters or another word, such as a role or a certificate.",
     showAll: "Show all jobs",
@@ -239,6 +240,7 @@ export const jobs = {
     addAlternativeNamed: "Add an alternative to {{name}}",
     alternative: "or {{name}}",
     errors: {
+      title: "Enter the job title.",
       description: "Describe the role before you publish it.",
       rotation: "Enter both the days on and the days off.",
       amount: "Enter an amount, like 380 or 72,000.",

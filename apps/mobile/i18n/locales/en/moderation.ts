@@ -1,6 +1,7 @@
 export const moderation = {
   title: "Moderation",
   overview: {
+    open: "See all queues",
     queues: "To review",
     records: "Records",
     waiting_zero: "Nothing waiting",
@@ -40,6 +41,7 @@ export const moderation = {
     messageSnapshot: "The rest of the conversation stays private",
     suspended: "Suspended",
     companyAdmin: "Admin of {{name}}",
+    ownContent: "This is your own content, so another moderator must decide.",
     menu: "Report options",
     open: "Open {{noun}}",
     hideTitle: "Hide this {{noun}}?",
@@ -48,7 +50,7 @@ export const moderation = {
     hideConfirm: "Hide {{noun}}",
     decisions: { hide: "Hide", dismiss: "Dismiss", undo: "Undo" },
     decided: {
-      hide: "The {{noun}} is hidden.",
+      hide: "The {{noun}} is hidden",
       dismiss: "Dismissed. The {{noun}} stays visible.",
       undo: "The {{noun}} is visible, and its report is open again.",
     },
@@ -78,19 +80,19 @@ export const moderation = {
     hint: "See why, and restore an account",
     suspendNamed: "Suspend {{name}}",
     suspendMessage:
-      "They are signed out everywhere, and their profile and content are hidden until you restore them. A company and its jobs must be hidden separately.",
+      "They are signed out everywhere, and their profile and content are hidden until you restore them. To hide their company and its jobs too, report its page.",
     reason: "Reason",
     reasonHint: "They see this when they try to sign in.",
     reasonRequired: "Give a reason that they will understand.",
     suspendConfirm: "Suspend member",
-    suspended: "{{name}} is suspended.",
+    suspended: "{{name}} is suspended",
     since: "Suspended {{age}}",
     restore: "Restore",
     restoreNamed: "Restore {{name}}",
     restoreMessage:
       "They can sign in again, and their profile and content come back. Anything that was hidden after a report stays hidden.",
     restoreConfirm: "Restore member",
-    restored: "{{name}} can sign in again.",
+    restored: "{{name}} can sign in again",
     emptyTitle: "Nobody is suspended",
     emptyMessage: "You can suspend a member from the menu of a report on their content.",
   },
@@ -114,6 +116,6 @@ export const moderation = {
     hint: "Bugs, questions and requests",
     version: "Version {{version}}",
     emptyTitle: "No feedback yet",
-    emptyMessage: "What members send from Settings appears here.",
+    emptyMessage: "The bugs, questions and requests that members send appear here.",
   },
 } as const;

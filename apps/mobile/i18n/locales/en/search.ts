@@ -40,6 +40,8 @@ export const search = {
     title: "Suggested",
     emptyTitle: "No suggestions yet",
     emptyMessage: "Add where you’ve worked and studied to find your old crew and classmates.",
+    addExperience: "Find your old crew",
+    addExperienceHint: "Add where you’ve worked",
     completeProfile: "Complete your profile",
   },
   reasons: {

@@ -19,6 +19,7 @@ export default function JobScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const jobQuery = useJobQuery(id);
   const job = getAvailableData(jobQuery);
+  const isRefreshing = jobQuery.isFetching && jobQuery.isFetchedAfterMount;
 
   const unavailableState = (
     <EmptyState
@@ -40,7 +41,7 @@ export default function JobScreen(): ReactElement {
         skeleton={<CardsSkeleton leading="square" />}
         errorState={isUnavailableError(jobQuery.error) ? unavailableState : undefined}
       >
-        {(loadedJob) => <JobDetails job={loadedJob} />}
+        {(loadedJob) => <JobDetails job={loadedJob} isRefreshing={isRefreshing} />}
       </QueryView>
     </DetailScreen>
   );
