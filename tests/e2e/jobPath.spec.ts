@@ -1,10 +1,10 @@
 import { readFileSync } from "node:fs";
 
-import { completeOnboarding, register } from "@crewgrid/api-client";
 import type { Page } from "@playwright/test";
 
-import { createEmailAddress, waitForCode } from "../support/authMail";
+import { waitForCode } from "../support/authMail";
 import { createEmployer, publishJob, waitForApplicationLink } from "../support/hiring";
+import { createUnconfirmedMember } from "../support/newAccounts";
 import { CV_PATH, expect, openApp, test, type TestServer } from "./support";
 import { clickButton, fillTextbox } from "./support/pageActions";
 
@@ -12,22 +12,6 @@ test.use({ serverOptions: {} });
 
 const JOB_TITLE = "SCADA Engineer";
 const COVER_NOTE = "I can start in April.";
-
-async function createUnconfirmedMember(server: TestServer) {
-  const credentials = { email: createEmailAddress(), password: "north sea sunrise" };
-  const { data } = await register({ client: server.createClient(), body: credentials });
-  await completeOnboarding({
-    client: server.createClient(data.accessToken),
-    body: {
-      name: "Katrin Vogel",
-      headline: "Recruiter",
-      country: "DE",
-      memberType: "professional",
-      categories: ["human_resources"],
-    },
-  });
-  return server.signIn(credentials);
-}
 
 /** Publishes four jobs, each of which only one of the four filters excludes. */
 async function publishNearMatches(server: TestServer) {

@@ -38,13 +38,13 @@ async function createJobWithApplicants() {
 }
 
 async function openApplicants() {
-  const hiring = await createJobWithApplicants();
+  const fixture = await createJobWithApplicants();
   const app = await renderApp(server, {
-    member: hiring.admin,
-    path: `/jobs/${hiring.job.id}/applicants`,
+    member: fixture.admin,
+    path: `/jobs/${fixture.job.id}/applicants`,
   });
   await screen.findByText("Luc Fabre");
-  return { ...hiring, app };
+  return { ...fixture, app };
 }
 
 async function filterByEveryCertificate() {
@@ -124,7 +124,7 @@ it("adds a private note under the admin's name", async () => {
   expect(screen.getByText("Call on Monday.")).toBeOnTheScreen();
 });
 
-it("offers to tell the undecided applicants when the job closes", async () => {
+it("offers to notify the undecided applicants when the job closes", async () => {
   const { admin, company, certified } = await createJobWithApplicants();
   await renderApp(server, { member: admin, path: `/companies/${company.id}/console` });
   await pressButton("Manage Wind Turbine Technician");

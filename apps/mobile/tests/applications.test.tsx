@@ -17,8 +17,8 @@ import { fillField, pressButton, pressControl, renderApp, setUpServer } from "./
 const server = setUpServer();
 const COVER_NOTE = "Twelve years on North Sea platforms.";
 
-/** Opens a new job, presses Apply and fills in the form. */
-async function fillApplication() {
+/** Opens a new job as a new member, and presses Apply. */
+async function openApplyForm() {
   const employer = await createEmployer(server);
   const job = await publishJob(employer);
   const app = await renderApp(server, {
@@ -26,10 +26,15 @@ async function fillApplication() {
     path: `/jobs/${job.id}`,
   });
   await pressButton("Apply");
+  return { app, employer, job };
+}
+
+async function fillApplication() {
+  const fixture = await openApplyForm();
   await pressButton("Upload a PDF");
   await screen.findByRole("radio", { name: "cv.pdf", checked: true });
   await fillField("Cover note", COVER_NOTE);
-  return { app, employer, job };
+  return fixture;
 }
 
 describe("applying", () => {
@@ -44,11 +49,16 @@ describe("applying", () => {
     expect(screen.queryByRole("button", { name: "Apply" })).not.toBeOnTheScreen();
   });
 
-  it("says what the company will see, and that it is not verified", async () => {
-    await fillApplication();
+  it("says what the company will see", async () => {
+    await openApplyForm();
 
-    expect(screen.getByText(/your email and phone.*including medical/)).toBeOnTheScreen();
-    expect(screen.getByText("Nordhav Wind isn’t verified")).toBeOnTheScreen();
+    expect(await screen.findByText(/your email and phone.*including medical/)).toBeOnTheScreen();
+  });
+
+  it("warns that the company is not verified", async () => {
+    await openApplyForm();
+
+    expect(await screen.findByText("Nordhav Wind isn’t verified")).toBeOnTheScreen();
   });
 
   it("keeps the CV and the cover note over a restart", async () => {
@@ -149,10 +159,16 @@ describe("an application that the admin of a free company opens from its mail", 
     );
   });
 
-  it("shows the contact details, but offers no status change", async () => {
+  it("shows the contact details", async () => {
     const { applicant } = await openFromMail();
 
     expect(await screen.findByText(applicant.email)).toBeOnTheScreen();
+  });
+
+  it("offers Premium in place of a status change", async () => {
+    await openFromMail();
+
+    expect(await screen.findByText("See Premium")).toBeOnTheScreen();
     expect(screen.queryByText("Change status")).not.toBeOnTheScreen();
   });
 });

@@ -1,9 +1,4 @@
-import {
-  requestConnection,
-  createVerificationRequest,
-  getCompany,
-  updateCompany,
-} from "@crewgrid/api-client";
+import { createVerificationRequest, getCompany, updateCompany } from "@crewgrid/api-client";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import {
@@ -12,6 +7,7 @@ import {
   type Employer,
   publishJob,
 } from "../../../tests/support/hiring";
+import { connectMembers } from "../../../tests/support/network";
 import { fillField, pressButton, pressControl, renderApp, setUpServer } from "./support";
 
 const server = setUpServer();
@@ -86,7 +82,7 @@ describe("a company page", () => {
 });
 
 describe("the console", () => {
-  it("refuses a member who is no admin", async () => {
+  it("refuses a member who is not an admin", async () => {
     const { company } = await createEmployer(server);
 
     await openConsole({ company, admin: await server.createMember() });
@@ -98,8 +94,7 @@ describe("the console", () => {
   async function addConnectionAsAdmin() {
     const employer = await createEmployer(server);
     const colleague = await server.createMember({ name: "Ingrid Haugen" });
-    await requestConnection({ client: colleague.client, body: { addresseeId: employer.admin.id } });
-    await requestConnection({ client: employer.admin.client, body: { addresseeId: colleague.id } });
+    await connectMembers(colleague, employer.admin);
     await openConsole(employer);
     await pressButton("Admins");
     await pressButton("Add an admin");
@@ -125,7 +120,7 @@ describe("the console", () => {
 });
 
 describe("verification", () => {
-  async function createUnverifiedEmployer(name: string) {
+  async function createEmployerWithPendingRequest(name: string) {
     const { admin, company } = await createEmployer(server, name);
     const body = { website: "company.example", registrationNumber: "HRB 14521" };
     await createVerificationRequest({ client: admin.client, path: { id: company.id }, body });
@@ -151,7 +146,7 @@ describe("verification", () => {
   });
 
   it("is granted by a moderator", async () => {
-    const { admin, company } = await createUnverifiedEmployer("Brent Marine");
+    const { admin, company } = await createEmployerWithPendingRequest("Brent Marine");
     await openQueue();
 
     await pressButton("Verify Brent Marine");
@@ -164,7 +159,7 @@ describe("verification", () => {
   });
 
   it("shows the admin why a moderator declined it", async () => {
-    const employer = await createUnverifiedEmployer("Kestrel Drilling");
+    const employer = await createEmployerWithPendingRequest("Kestrel Drilling");
     await openQueue();
     await pressButton("Decline Kestrel Drilling");
     await fillField("Reason", "That number belongs to a bakery.");
@@ -177,7 +172,7 @@ describe("verification", () => {
   });
 
   it("warns before a new name clears it", async () => {
-    await openConsole(await createUnverifiedEmployer("Forth Refining"));
+    await openConsole(await createEmployerWithPendingRequest("Forth Refining"));
     await pressButton("Edit page");
 
     await fillField("Company name", "Forth Energy");

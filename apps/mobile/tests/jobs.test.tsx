@@ -100,7 +100,7 @@ describe("searching", () => {
 });
 
 describe("a job", () => {
-  it("opens from its card before the server answers", async () => {
+  it("opens from its card before the server responds", async () => {
     const { server, job, member } = await setUpJob();
     const app = await renderApp(server, { member, path: "/jobs" });
     app.device.network.holdResponses(`GET /jobs/${job.id}`);

@@ -129,6 +129,17 @@ describe("the reports queue", () => {
     expect(data.hidden).toBe(false);
   });
 
+  it("offers no decision on the moderator's own content", async () => {
+    const server = await startServer();
+    const moderator = await server.createModerator();
+    await reportContent(await server.createMember(), "profile", moderator.id);
+
+    await renderApp(server, { member: moderator, path: QUEUE_PATH });
+
+    expect(await screen.findByText(/another moderator must decide/)).toBeOnTheScreen();
+    expect(screen.queryByText("Dismiss")).not.toBeOnTheScreen();
+  });
+
   it("disables decisions offline", async () => {
     const { openAsModerator } = await startWithReportedPost();
     const { device } = await openAsModerator();

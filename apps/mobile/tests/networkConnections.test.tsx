@@ -13,7 +13,7 @@ async function createPendingRequest() {
   return { requester, addressee, id: await sendRequest(requester, addressee) };
 }
 
-it("opens waiting requests from the Search tab", async () => {
+it("opens pending requests from the Search tab", async () => {
   const { addressee } = await createPendingRequest();
   await renderApp(server, { member: addressee, path: "/search" });
 

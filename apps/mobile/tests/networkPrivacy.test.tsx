@@ -5,7 +5,7 @@ import { pressButton, pressControl, renderApp, setUpServer } from "./support";
 
 const server = setUpServer();
 
-it("closes a blocked member's profile and removes their posts from the feed", async () => {
+it("removes a blocked member's posts from the feed", async () => {
   const [blocker, author] = [await server.createMember(), await server.createMember()];
   await createPost({ client: author.client, body: { text: "Easy money", category: "upstream" } });
   const app = await renderApp(server, { member: blocker });

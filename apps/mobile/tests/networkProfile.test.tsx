@@ -88,7 +88,7 @@ it("removes a connection after a confirmation", async () => {
   expect((await listConnections({ client: pair.member.client })).data.items).toEqual([]);
 });
 
-it("shows Following before the server answers", async () => {
+it("shows Following before the server responds", async () => {
   const pair = await createPair();
   const app = await openProfile(pair);
   app.device.network.holdResponses(`PUT /profiles/${pair.member.id}/follow`);

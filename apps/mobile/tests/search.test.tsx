@@ -1,6 +1,7 @@
 import { createExperience } from "@crewgrid/api-client";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { createEmployer } from "../../../tests/support/hiring";
 import { fillField, pressButton, pressControl, renderApp, setUpServer } from "./support";
 
 const SEARCH_FIELD = "Name, skill, employer or school";
@@ -68,6 +69,17 @@ it("does not show earlier results for text that is typed offline", async () => {
   app.device.network.setOnline(false);
 
   await fillField(SEARCH_FIELD, "pedro");
+
+  expect(await screen.findByText(/isn’t saved on your device/)).toBeOnTheScreen();
+});
+
+it("does not show earlier companies for text that is typed offline", async () => {
+  await createEmployer(server, "Nordhav Wind");
+  const app = await openSearch("/search?tab=companies");
+  await screen.findByText("Nordhav Wind");
+
+  app.device.network.setOnline(false);
+  await fillField("Company name", "brent");
 
   expect(await screen.findByText(/isn’t saved on your device/)).toBeOnTheScreen();
 });

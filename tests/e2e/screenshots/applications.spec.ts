@@ -1,5 +1,5 @@
-import { findOpenJob } from "../../support/hiring";
-import { captureScreen, expect, openApp, setOnline, test } from "../support";
+import { applyForJob, createEmployer, findOpenJob, publishJob } from "../../support/hiring";
+import { captureScreen, expect, holdRequests, openApp, setOnline, test } from "../support";
 import { clickButton } from "../support/pageActions";
 
 test("applying", async ({ page, server }) => {
@@ -11,6 +11,33 @@ test("applying", async ({ page, server }) => {
 
   await setOnline(page, false);
   await captureScreen(page, "applications/apply-offline");
+});
+
+test("first application, to a free company", async ({ page, server }) => {
+  const employer = await createEmployer(server, "Skerry Tidal");
+  const job = await publishJob(employer, { title: "Tidal Array Operator" });
+  const applicant = await server.createMember({ name: "Ailsa Kerr" });
+  await openApp(page, applicant, `/jobs/${job.id}/apply`);
+  await clickButton(page, "Send application");
+  await captureScreen(page, "applications/apply-invalid");
+
+  const { id } = await applyForJob(applicant, job);
+  await page.reload();
+  await expect(page.getByText("You’ve already applied")).toBeVisible();
+  await captureScreen(page, "applications/apply-refused");
+
+  await openApp(page, employer.admin, `/applications/${id}`);
+  await expect(page.getByText(applicant.email)).toBeVisible();
+  await captureScreen(page, "applications/received-free");
+
+  await page.goto(`/jobs/${job.id}`);
+  await clickButton(page, "Job options");
+  await clickButton(page, "Close job");
+  await expect(page.getByText("Close this job?")).toBeVisible();
+  await clickButton(page, "Close job");
+  await expect(page.getByText("Tell the applicants?")).toBeVisible();
+  await expect(page.getByText("Job closed")).toBeHidden();
+  await captureScreen(page, "applications/closure-notice");
 });
 
 test("my applications", async ({ page, server }) => {
@@ -53,12 +80,20 @@ test("applicant review", async ({ page, server }) => {
   await clickButton(page, /^Marta Silva/);
   await expect(page.getByText("Private notes")).toBeVisible();
   await captureScreen(page, "applications/received", ["small", "tall"]);
+
+  await clickButton(page, "Add a note");
+  await captureScreen(page, "applications/note");
 });
 
 test("applicant review without applicants or Premium", async ({ page, server }) => {
   const premiumAdmin = await server.signInToDemo("premium-admin");
   const newJob = await findOpenJob(premiumAdmin, "Marine Coordinator");
+  const releaseRequests = await holdRequests(page, `/jobs/${newJob.id}/applications`);
   await openApp(page, premiumAdmin, `/jobs/${newJob.id}/applicants`);
+  await expect(page.getByRole("heading", { name: newJob.title })).toBeVisible();
+  await captureScreen(page, "applications/applicants-loading");
+
+  await releaseRequests();
   await expect(page.getByText("No applicants yet")).toBeVisible();
   await captureScreen(page, "applications/applicants-empty");
 
@@ -66,5 +101,5 @@ test("applicant review without applicants or Premium", async ({ page, server }) 
   const freeJob = await findOpenJob(freeAdmin, "E&I Technician, FPSO");
   await openApp(page, freeAdmin, `/jobs/${freeJob.id}/applicants`);
   await expect(page.getByText("Applicant review needs Premium")).toBeVisible();
-  await captureScreen(page, "applications/applicants-locked");
+  await captureScreen(page, "applications/applicants-free");
 });

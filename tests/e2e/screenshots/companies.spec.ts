@@ -1,4 +1,5 @@
 import { createEmployer, findOpenJob } from "../../support/hiring";
+import { createUnconfirmedMember } from "../../support/newAccounts";
 import { captureScreen, expect, failRequests, holdRequests, openApp, test } from "../support";
 import { clickButton, fillTextbox } from "../support/pageActions";
 
@@ -17,6 +18,11 @@ test("company pages", async ({ page, server }) => {
   await clickButton(page, /^Lodestar Subsurface/);
   await expect(page.getByText(/^Forty geoscientists/)).toBeVisible();
   await captureScreen(page, "companies/page-free");
+
+  await clickButton(page, "Back");
+  await page.getByRole("searchbox").fill("Atlantis");
+  await expect(page.getByText("No companies found")).toBeVisible();
+  await captureScreen(page, "companies/search-empty");
 });
 
 test("company page states", async ({ page, server }) => {
@@ -53,9 +59,20 @@ test("premium console", async ({ page, server }) => {
   await clickButton(page, "Admins");
   await captureScreen(page, "companies/admins");
 
+  await clickButton(page, "Add an admin");
+  await expect(page.getByRole("dialog").getByText("Callum Reid")).toBeVisible();
+  await captureScreen(page, "companies/connection-picker", ["desktop"]);
+  await clickButton(page, "Close");
+
   await clickButton(page, "Back");
   await clickButton(page, "Edit page");
   await captureScreen(page, "companies/editor", ["tall"]);
+});
+
+test("company form with an unconfirmed address", async ({ page, server }) => {
+  await openApp(page, await createUnconfirmedMember(server, "noor@example.com"), "/companies/new");
+  await expect(page.getByText("Confirm your email first")).toBeVisible();
+  await captureScreen(page, "companies/new-unconfirmed");
 });
 
 test("new company", async ({ page, server }) => {
@@ -71,19 +88,26 @@ test("new company", async ({ page, server }) => {
   await clickButton(page, "Verify");
   await captureScreen(page, "companies/verify");
 
-  await clickButton(page, "Close");
+  await fillTextbox(page, "Website", "abyssal.example");
+  await fillTextbox(page, "Registration number", "509 442 013");
+  await clickButton(page, "Request verification");
   await clickButton(page, "Plan");
   await expect(page.getByText("What Premium adds")).toBeVisible();
+  await expect(page.getByText(/^Request sent/)).toBeHidden();
   await captureScreen(page, "companies/plan-free", ["small"]);
 
   await clickButton(page, "Order Premium");
   await fillTextbox(page, "Billing address", "Rua do Cais 12\n4050-199 Porto");
+  await fillTextbox(page, "Billing email", "accounts@abyssal.example");
   await captureScreen(page, "companies/order");
 
-  await fillTextbox(page, "Billing email", "accounts@abyssal.example");
   await clickButton(page, "Place order");
   await expect(page.getByText("Waiting for payment", { exact: true })).toBeVisible();
+  await expect(page.getByText(/^Order placed/)).toBeHidden();
   await captureScreen(page, "companies/plan-pending");
+
+  await clickButton(page, "Back");
+  await captureScreen(page, "companies/console-pending");
 });
 
 test("moderators' queues", async ({ page, server }) => {

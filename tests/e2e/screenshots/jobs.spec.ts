@@ -10,6 +10,7 @@ import {
   setOnline,
   test,
 } from "../support";
+import { clickButton } from "../support/pageActions";
 
 const TITLE = "Wind Turbine Technician";
 
@@ -50,6 +51,11 @@ test("job", async ({ page, server }) => {
   await openApp(page, member, `/jobs/${(await findOpenJob(member, TITLE)).id}`);
   await expect(page.getByText("Your certificates")).toBeVisible();
   await captureScreen(page, "jobs/detail", ["small", "desktop", "tall"]);
+
+  await clickButton(page, "Job options");
+  await clickButton(page, "Report job");
+  await clickButton(page, "Send report");
+  await captureScreen(page, "jobs/report-invalid", ["small"]);
 
   await page.goto(`/jobs/${member.id}`);
   await expect(page.getByText("This job isn’t available")).toBeVisible();
@@ -113,4 +119,14 @@ test("no saved jobs or alerts", async ({ page, server }) => {
   await page.getByRole("button", { name: "Job alerts" }).click();
   await expect(page.getByText("No job alerts")).toBeVisible();
   await captureScreen(page, "jobs/alerts-empty");
+});
+
+test.describe("without data", () => {
+  test.use({ serverOptions: {} });
+
+  test("no open jobs", async ({ page, server }) => {
+    await openApp(page, await server.createMember(), "/jobs");
+    await expect(page.getByText("No open jobs yet")).toBeVisible();
+    await captureScreen(page, "jobs/empty");
+  });
 });

@@ -70,4 +70,20 @@ test.describe("without data", () => {
     await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
     await captureScreen(page, "moderation/reports-error");
   });
+
+  test("empty moderation lists", async ({ page, server }) => {
+    await openApp(page, await server.createModerator(), "/moderation");
+    for (const [name, buttonName, expectedText] of [
+      ["plan-orders", /^Premium orders/, "No orders waiting"],
+      ["verifications", /^Verification/, "No requests waiting"],
+      ["suspensions", /^Suspended/, "Nobody is suspended"],
+      ["history", /^History/, "No decisions yet"],
+      ["feedback", /^Feedback/, "No feedback yet"],
+    ] as const) {
+      await clickButton(page, buttonName);
+      await expect(page.getByText(expectedText)).toBeVisible();
+      await captureScreen(page, `moderation/${name}-empty`);
+      await page.goBack();
+    }
+  });
 });

@@ -2,7 +2,7 @@ import { searchPeople } from "@crewgrid/api-client";
 import type { Page } from "@playwright/test";
 
 import type { TestMember } from "../../support/TestServer";
-import { captureScreen, expect, failRequests, openApp, test } from "../support";
+import { captureScreen, expect, failRequests, holdRequests, openApp, test } from "../support";
 
 async function openProfile(page: Page, viewer: TestMember, name: string): Promise<void> {
   const { data } = await searchPeople({ client: viewer.client, query: { q: name } });
@@ -12,7 +12,7 @@ async function openProfile(page: Page, viewer: TestMember, name: string): Promis
 
 test("connections", async ({ page, server }) => {
   await openApp(page, await server.signInToDemo("member"), "/connections");
-  await expect(page.getByText("Rory Gallagher")).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Rory Gallagher/ })).toBeVisible();
   await captureScreen(page, "network/received", ["small", "desktop"]);
 
   for (const [role, name, expectedText] of [
@@ -33,7 +33,11 @@ test("empty lists and error", async ({ page, server }) => {
   await expect(page.getByText("No requests waiting")).toBeVisible();
   await captureScreen(page, "network/received-empty");
 
+  const releaseRequests = await holdRequests(page, "/connections");
   await page.getByRole("tab", { name: "Connections" }).click();
+  await captureScreen(page, "network/connections-loading");
+
+  await releaseRequests();
   await expect(page.getByText("Build your crew")).toBeVisible();
   await captureScreen(page, "network/connections-empty");
 
@@ -73,6 +77,7 @@ test("blocking", async ({ page, server }) => {
 
   await unblockButton.click();
   await expect(page.getByText("You haven’t blocked anyone")).toBeVisible();
+  await expect(page.getByText("is no longer blocked")).toBeHidden();
   await captureScreen(page, "network/blocked-empty");
 });
 

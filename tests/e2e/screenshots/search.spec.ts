@@ -15,7 +15,7 @@ test("suggestions and results", async ({ page, server }) => {
 
   await page.getByRole("searchbox").fill("technician");
   await page.getByRole("searchbox").press("Enter");
-  await expect(page.getByText("Ireland")).toBeVisible();
+  await expect(page.getByText("Ireland").first()).toBeVisible();
   await captureScreen(page, "search/results");
 
   await page.getByRole("searchbox").fill("astronaut");
@@ -26,6 +26,17 @@ test("suggestions and results", async ({ page, server }) => {
   await page.getByRole("button", { name: "Clear search" }).click();
   await expect(page.getByText("Recent searches")).toBeVisible();
   await captureScreen(page, "search/recent");
+
+  await page.goto("/search?tab=jobs&q=technician");
+  await expect(page.getByText("E&I Technician, FPSO")).toBeVisible();
+  await captureScreen(page, "search/jobs");
+});
+
+test("suggestions for a new member", async ({ page, server }) => {
+  await openApp(page, await server.createMember(), "/search");
+  await expect(page.getByText("Find your old crew")).toBeVisible();
+  await expect(page.getByText(/^Also in/).first()).toBeVisible();
+  await captureScreen(page, "search/suggested-new-member");
 });
 
 test("filters", async ({ page, server }) => {
@@ -46,7 +57,7 @@ test("people of a school", async ({ page, server }) => {
     await server.signInToDemo("member"),
     "/people?school=Granite%20City%20College",
   );
-  await expect(page.getByText("Noor Al-Sayed")).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Noor Al-Sayed/ })).toBeVisible();
   await captureScreen(page, "search/people");
 
   await page.goto("/people?employer=Atlantis%20Drilling");
