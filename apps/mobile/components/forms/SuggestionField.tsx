@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 
 import { ListRow } from "../ui/ListRow";
@@ -24,11 +24,17 @@ export function SuggestionField<Values extends FieldValues, Output, Entry extend
   suggestions,
   onSelectSuggestion,
   onChangeText,
+  onBlur,
   ...fieldProps
 }: SuggestionFieldProps<Values, Output, Entry>): ReactElement {
-  const { field } = useController({ control: fieldProps.control, name: fieldProps.name });
+  const {
+    field,
+    formState: { submitCount },
+  } = useController({ control: fieldProps.control, name: fieldProps.name });
   // Not tied to focus: in a browser the input blurs before the press on a suggestion arrives.
   const [isListOpen, setIsListOpen] = useState(false);
+
+  useEffect(() => setIsListOpen(false), [submitCount]);
 
   function selectSuggestion(suggestion: Entry): void {
     setIsListOpen(false);
@@ -44,6 +50,11 @@ export function SuggestionField<Values extends FieldValues, Output, Entry extend
         onChangeText={(text) => {
           setIsListOpen(text.trim() !== "");
           onChangeText?.(text);
+        }}
+        onBlur={(event) => {
+          // Suggestions that arrive later would move the field that the member has gone to.
+          if (suggestions.length === 0) setIsListOpen(false);
+          onBlur?.(event);
         }}
       />
       {isListOpen && suggestions.length > 0 && (

@@ -1,4 +1,4 @@
-import { render, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
 import type { ReactElement } from "react";
 import { type Control, useForm, useWatch } from "react-hook-form";
 import { Text } from "react-native";
@@ -107,4 +107,18 @@ it("SuggestionField replaces the typed text with the chosen suggestion", async (
   await pressButton("Brent Marine");
 
   expect(getStoredValue()).toBe("Brent Marine");
+});
+
+it("SuggestionField hides suggestions that arrive after it has lost focus", async () => {
+  await renderField("", (props) => <SuggestionField {...props} suggestions={[]} />);
+  await fillField("Field", "bre");
+  fireEvent(screen.getByLabelText("Field"), "blur");
+
+  screen.rerender(
+    <Form initialValue="">
+      {(props) => <SuggestionField {...props} suggestions={[{ label: "Brent Marine" }]} />}
+    </Form>,
+  );
+
+  expect(screen.queryByText("Brent Marine")).not.toBeOnTheScreen();
 });
