@@ -1,4 +1,5 @@
 import { createPost } from "@crewgrid/api-client";
+import type { Page } from "@playwright/test";
 
 import { expect, failRequests, openApp, test, type TestServer, VIEWPORTS } from "./support";
 import { choosePhotos, clickButton } from "./support/pageActions";
@@ -40,12 +41,28 @@ test("a press on the active tab scrolls the feed to the top", async ({ page, ser
   await expect(newestPost).toBeInViewport();
 });
 
-test("the image viewer moves to the next photo on a swipe", async ({ page, server }) => {
+async function openImageViewer(page: Page, server: TestServer) {
   await openApp(page, await server.createMember({ categories: ["upstream"] }), "/posts/new");
   await choosePhotos(page, "Add photos", 2);
   await clickButton(page, "Post");
+  await expect(page.getByText("Your post is live")).toBeVisible();
   await clickButton(page, "Photo 1 of 2");
   await expect(page.getByRole("dialog").getByText("1 of 2")).toBeVisible();
+}
+
+test("the image viewer allows no text selection, which would cancel swipes", async ({
+  page,
+  server,
+}) => {
+  await openImageViewer(page, server);
+
+  await page.getByRole("dialog").getByText("1 of 2").dblclick();
+
+  expect(await page.evaluate(() => getSelection()?.toString())).toBe("");
+});
+
+test("the image viewer moves to the next photo on a swipe", async ({ page, server }) => {
+  await openImageViewer(page, server);
 
   // The gallery is loaded on demand, so it can miss a swipe made as the viewer opens.
   await expect(async () => {

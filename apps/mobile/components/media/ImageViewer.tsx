@@ -76,7 +76,13 @@ export function ImageViewer({ images, initialIndex = 0, onClose }: ImageViewerPr
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, overflow: "hidden", backgroundColor: darkTheme.colors.imageBackdrop },
+  backdrop: {
+    flex: 1,
+    overflow: "hidden",
+    backgroundColor: darkTheme.colors.imageBackdrop,
+    // A browser treats a swipe that starts on a selection as drag and drop, and cancels it.
+    userSelect: "none",
+  },
   toolbar: {
     position: "absolute",
     top: 0,
