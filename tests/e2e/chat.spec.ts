@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { expect, openApp, PHOTO_PATH, serveWebExport, test } from "./support";
+import { expect, openApp, serveWebExport, test } from "./support";
+import { choosePhotos } from "./support/pageActions";
 
 test.use({ serverOptions: { instanceCount: 2 } });
 
@@ -34,9 +35,7 @@ test("a picked photo is sent and opens in the viewer", async ({ page, server }) 
   const [sender, recipient] = [await server.createMember(), await server.createMember()];
   await openApp(page, sender, `/messages/new?recipientId=${recipient.id}`);
 
-  const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Add a photo" }).click();
-  await (await fileChooser).setFiles(PHOTO_PATH);
+  await choosePhotos(page, "Add a photo");
   await page.getByRole("button", { name: "Send" }).click();
   await page.getByRole("button", { name: /^You, .*: Photo$/ }).click();
 

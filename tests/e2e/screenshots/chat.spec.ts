@@ -7,10 +7,10 @@ import {
   failRequests,
   holdRequests,
   openApp,
-  PHOTO_PATH,
   setOnline,
   test,
 } from "../support";
+import { choosePhotos, clickButton, fillTextbox } from "../support/pageActions";
 
 async function captureWhenVisible(page: Page, text: string | RegExp, name: string): Promise<void> {
   await expect(page.getByText(text).last()).toBeVisible();
@@ -28,8 +28,11 @@ test("conversation list", async ({ page, server }) => {
   await expect(page.getByRole("button", { name: /with Callum Reid/ })).toBeVisible();
   await captureScreen(page, "chat/list", ["small", "desktop"]);
 
-  await page.getByRole("button", { name: "New message" }).click();
+  await clickButton(page, "New message");
   await captureWhenVisible(page, "Your connections", "new");
+
+  await page.getByRole("searchbox").fill("Zebedee");
+  await captureWhenVisible(page, / found$/, "new-no-matches");
 
   await openApp(page, await server.createMember(), "/messages");
   await captureWhenVisible(page, "No conversations yet", "list-empty");
@@ -41,34 +44,44 @@ test("conversation list", async ({ page, server }) => {
 
 test("thread", async ({ page, server }) => {
   await openApp(page, await server.signInToDemo("member"), "/messages");
-  await page.getByRole("button", { name: /with Callum Reid/ }).click();
+  await clickButton(page, /with Callum Reid/);
   await expect(page.getByText("That view beats the flare stack.")).toBeVisible();
   await expect(page.getByText("Reconnecting")).toBeHidden();
   await captureScreen(page, "chat/thread", ["small", "desktop"]);
 
-  await page.getByRole("button", { name: "Message options" }).first().click();
+  await clickButton(page, "Message options");
   await captureWhenVisible(page, "Report message", "message-options");
-  await page.getByRole("button", { name: "Report message" }).click();
+  await clickButton(page, "Report message");
   await captureWhenVisible(page, "Send report", "message-report");
   await page.keyboard.press("Escape");
 
-  const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Add a photo" }).click();
-  await (await fileChooser).setFiles(PHOTO_PATH);
-  await page
-    .getByRole("textbox")
-    .fill("Applied this morning. Here is the view from my office for comparison.");
+  await choosePhotos(page, "Add a photo");
+  await fillTextbox(
+    page,
+    "Message",
+    "Applied this morning. Here is the view from my office for comparison.",
+  );
   await captureWhenVisible(page, "Photo ready to send", "thread-draft");
 
   await setOnline(page, false);
   await captureWhenVisible(page, /back online/, "thread-offline");
+
+  await setOnline(page, true);
+  const restoreUploads = await failRequests(page, "/media");
+  await clickButton(page, "Send");
+  await captureWhenVisible(page, /^Not sent/, "thread-upload-failed");
+
+  await restoreUploads();
+  await holdRequests(page, "/media");
+  await clickButton(page, "Send");
+  await captureWhenVisible(page, "Cancel", "thread-uploading");
 });
 
 test("thread while connecting", async ({ page, server }) => {
   const member = await server.signInToDemo("member");
   await page.routeWebSocket(/\/ws/, (socket) => socket.close());
   await openApp(page, member, "/messages");
-  await page.getByRole("button", { name: /with Graham Petrie/ }).click();
+  await clickButton(page, /with Graham Petrie/);
   await captureWhenVisible(page, /Send me the dates/, "thread-reconnecting");
 
   await holdRequests(page, /^\/conversations\//);
@@ -91,7 +104,7 @@ test("thread with privacy limits", async ({ page, server }) => {
   await captureWhenVisible(page, "No messages yet", "thread-empty");
 
   await updateProfile({ client: recipient.client, body });
-  await page.getByRole("textbox").fill("Are you still looking for a rigger?");
-  await page.getByRole("button", { name: "Send" }).click();
+  await fillTextbox(page, "Message", "Are you still looking for a rigger?");
+  await clickButton(page, "Send");
   await captureWhenVisible(page, /Connect to keep talking/, "thread-failed");
 });

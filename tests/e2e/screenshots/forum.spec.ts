@@ -1,7 +1,16 @@
 import { deleteAccount } from "@crewgrid/api-client";
+import { randomUUID } from "node:crypto";
 
 import { addReply, addThread, hideContent } from "../../support/community";
-import { captureScreen, expect, holdRequests, openApp, setOnline, test } from "../support";
+import {
+  captureScreen,
+  expect,
+  failRequests,
+  holdRequests,
+  openApp,
+  setOnline,
+  test,
+} from "../support";
 import { clickButton, fillTextbox } from "../support/pageActions";
 
 test("forum lists", async ({ page, server }) => {
@@ -17,6 +26,11 @@ test("forum lists", async ({ page, server }) => {
   await page.getByRole("radio", { name: "Latest activity" }).click();
   await expect(page.getByText("Answered").first()).toBeVisible();
   await captureScreen(page, "forum/latest", ["small"]);
+
+  await page.getByRole("searchbox").fill("offshore");
+  await expect(page.getByRole("button", { name: "Category", exact: true })).toBeVisible();
+  await expect(page.getByText(/\d+ repl/).first()).toBeVisible();
+  await captureScreen(page, "forum/search");
 
   await page.getByRole("searchbox").fill("helideck");
   await expect(page.getByText("No matching threads")).toBeVisible();
@@ -38,6 +52,10 @@ test("own thread", async ({ page, server }) => {
   await clickButton(page, /Gas detectors/);
   await expect(page.getByRole("button", { name: "Mark as answer" }).first()).toBeVisible();
   await captureScreen(page, "forum/own-thread");
+
+  await clickButton(page, "Thread options");
+  await clickButton(page, "Delete thread");
+  await captureScreen(page, "forum/delete");
 });
 
 test("thread editor", async ({ page, server }) => {
@@ -66,4 +84,23 @@ test("hidden and anonymous content offline", async ({ page, server }) => {
 
   await setOnline(page, false);
   await captureScreen(page, "forum/thread-hidden-offline");
+});
+
+test.describe("without threads", () => {
+  test.use({ serverOptions: {} });
+
+  test("failed, empty and missing forum content", async ({ page, server }) => {
+    await failRequests(page, "/forum/categories");
+    await openApp(page, await server.createMember(), "/community");
+    await expect(page.getByText("That didn’t load")).toBeVisible();
+    await captureScreen(page, "forum/error");
+
+    await page.goto("/forum/categories/drilling_and_completions");
+    await expect(page.getByText("No threads yet")).toBeVisible();
+    await captureScreen(page, "forum/category-empty", ["small"]);
+
+    await page.goto(`/forum/threads/${randomUUID()}`);
+    await expect(page.getByText("This isn’t available")).toBeVisible();
+    await captureScreen(page, "forum/not-found");
+  });
 });

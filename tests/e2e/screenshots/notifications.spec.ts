@@ -1,4 +1,12 @@
-import { captureScreen, expect, failRequests, openApp, setOnline, test } from "../support";
+import {
+  captureScreen,
+  expect,
+  failRequests,
+  holdRequests,
+  openApp,
+  setOnline,
+  test,
+} from "../support";
 
 for (const account of ["member", "premium-admin", "moderator"] as const) {
   test(`notifications of the ${account}`, async ({ page, server }) => {
@@ -14,7 +22,12 @@ for (const account of ["member", "premium-admin", "moderator"] as const) {
 
 test("notifications without data", async ({ page, server }) => {
   const member = await server.createMember();
+  const releaseNotifications = await holdRequests(page, "/notifications");
   await openApp(page, member, "/notifications");
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await captureScreen(page, "notifications/loading");
+
+  await releaseNotifications();
   await expect(page.getByText("You’re all caught up")).toBeVisible();
   await captureScreen(page, "notifications/empty");
 

@@ -1,10 +1,24 @@
-import { captureScreen, expect, failRequests, openApp, setOnline, test } from "../support";
+import { addProject } from "../../support/community";
+import {
+  captureScreen,
+  expect,
+  failRequests,
+  holdRequests,
+  openApp,
+  setOnline,
+  test,
+} from "../support";
 import { clickButton, fillTextbox } from "../support/pageActions";
 
 const PROJECTS_PATH = "/community?tab=projects";
 
 test("finding and joining a project", async ({ page, server }) => {
+  const releaseProjects = await holdRequests(page, "/projects");
   await openApp(page, await server.signInToDemo("member"), PROJECTS_PATH);
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await captureScreen(page, "projects/loading");
+
+  await releaseProjects();
   await expect(page.getByText("Joined").first()).toBeVisible();
   await captureScreen(page, "projects/list", ["small", "desktop"]);
 
@@ -42,8 +56,10 @@ test("managing a project", async ({ page, server }) => {
   await clickButton(page, "Project options");
   await clickButton(page, "Transfer ownership");
   await expect(page.getByText(/^Choose the new owner/)).toBeVisible();
-  await clickButton(page, /Callum Reid/);
   await captureScreen(page, "projects/transfer");
+
+  await clickButton(page, /Callum Reid/);
+  await captureScreen(page, "projects/transfer-confirmation");
 });
 
 test("linking a post", async ({ page, server }) => {
@@ -70,5 +86,17 @@ test.describe("without projects", () => {
     await clickButton(page, "Retry");
     await expect(page.getByText("No projects yet")).toBeVisible();
     await captureScreen(page, "projects/empty");
+
+    await clickButton(page, "Start a project");
+    await clickButton(page, "Create project");
+    await captureScreen(page, "projects/editor-invalid");
+  });
+
+  test("completed project", async ({ page, server }) => {
+    const owner = await server.createMember({ name: "Owen Bevan" });
+    const project = await addProject(owner, { category: "renewable_energy", status: "completed" });
+    await openApp(page, await server.createMember(), `/projects/${project.id}`);
+    await expect(page.getByText("No posts yet")).toBeVisible();
+    await captureScreen(page, "projects/completed");
   });
 });
