@@ -81,6 +81,7 @@ it("is read-only while its photos upload", async () => {
 
   await waitFor(() => expect(screen.getByLabelText("Post text")).toHaveProp("readOnly", true));
   expect(screen.queryByRole("button", { name: /^Remove Photo/ })).not.toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /^Category/ })).toBeDisabled();
 });
 
 it("refuses an empty post", async () => {

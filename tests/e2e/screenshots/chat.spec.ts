@@ -72,6 +72,7 @@ test("thread", async ({ page, server }) => {
   await captureWhenVisible(page, /^Not sent/, "thread-upload-failed");
 
   await restoreUploads();
+  await expect(page.getByRole("alert").filter({ hasNotText: /^Not sent/ })).toBeHidden();
   await holdRequests(page, "/media");
   await clickButton(page, "Send");
   await captureWhenVisible(page, "Cancel", "thread-uploading");

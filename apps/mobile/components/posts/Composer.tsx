@@ -86,9 +86,9 @@ export function Composer(source: PostSource): ReactElement {
         )
       }
     >
-      <ComposerOptions control={control} />
-      {isPermissionDenied && <PhotoPermissionBanner onOpenSettings={openSettings} />}
       {/* An upload can take minutes, and the request would omit an edit made during it. */}
+      <ComposerOptions control={control} isReadOnly={isSubmitting} />
+      {isPermissionDenied && <PhotoPermissionBanner onOpenSettings={openSettings} />}
       <ComposerText control={control} isReadOnly={isSubmitting} hasPhotos={hasPhotos} />
       {hasPhotos && (
         <ComposerPhotos
