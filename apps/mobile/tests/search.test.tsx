@@ -4,7 +4,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createEmployer } from "../../../tests/support/hiring";
 import { fillField, pressButton, pressControl, renderApp, setUpServer } from "./support";
 
-const SEARCH_FIELD = "Name, skill, employer or school";
+const SEARCH_FIELD = "Name, skill or employer";
 
 const server = setUpServer();
 

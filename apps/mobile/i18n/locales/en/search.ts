@@ -1,7 +1,7 @@
 export const search = {
   sections: { people: "People", jobs: "Jobs", companies: "Companies", projects: "Projects" },
   placeholders: {
-    people: "Name, skill, employer or school",
+    people: "Name, skill or employer",
     jobs: "Role, company or certificate",
     companies: "Company name",
     projects: "Project or topic",
