@@ -37,5 +37,5 @@ CREATE TABLE application_notes (
     created_at timestamptz NOT NULL
 );
 
-CREATE INDEX application_notes_by_application ON application_notes (application_id, created_at);
+CREATE INDEX application_notes_by_application ON application_notes (application_id, created_at, id);
 CREATE INDEX application_notes_by_author ON application_notes (author_id);

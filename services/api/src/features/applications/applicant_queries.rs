@@ -105,28 +105,29 @@ pub async fn list_requirement_names(
 }
 
 /// An applicant who has since become an admin gets no notes on their own application.
-pub async fn load_export_rows(
+pub async fn list_export_rows(
     connection: &mut PgConnection,
     admin_id: Uuid,
-    application_ids: &[Uuid],
-    now: DateTime<Utc>,
+    job_id: Uuid,
 ) -> sqlx::Result<Vec<ExportRow>> {
     sqlx::query_as!(
         ExportRow,
-        r#"SELECT application_view AS "application!: _", email AS "email!", phone, city,
+        r#"SELECT id AS "application_id!", summarize_member(profiles) AS "applicant!: _",
+                  status AS "status!: _", withdrawn_at IS NOT NULL AS "is_withdrawn!",
+                  is_application_shared(withdrawn_at, (
+                      SELECT companies.hidden FROM jobs JOIN companies ON companies.id = company_id
+                      WHERE jobs.id = $2
+                  )) AS "is_shared!",
+                  created_at AS "created_at!", cover_note AS "cover_note!",
+                  (SELECT email FROM users WHERE id = user_id) AS "email!", phone, city,
                   country AS "country!: _", available_from, ARRAY(
                       SELECT text FROM application_notes
-                      WHERE application_id = applications.id AND applications.user_id <> $1
+                      WHERE application_id = application.id AND user_id <> $1
                       ORDER BY created_at, id
                   ) AS "notes!"
-           FROM unnest($2::uuid[]) WITH ORDINALITY AS selected (id)
-           JOIN applications USING (id)
-           JOIN users ON users.id = applications.user_id
-           JOIN profiles USING (user_id), build_application_view($1, applications, $3)
-           ORDER BY ordinality"#,
+           FROM list_job_applications($1, $2) AS application JOIN profiles USING (user_id)"#,
         admin_id,
-        application_ids,
-        now,
+        job_id,
     )
     .fetch_all(connection)
     .await

@@ -95,14 +95,22 @@ pub async fn export_applicants(
     filter: ValidQuery<ApplicantFilter>,
 ) -> ApiResult<HttpResponse> {
     let now = state.clock.now();
-    let connection = &mut *state.pool.acquire().await?;
-    require_job_reviewer(connection, member.id, *id, now).await?;
+    let (admin_id, job_id) = (member.id, *id);
+    let mut connection = state.pool.acquire().await?;
+    require_job_reviewer(&mut connection, admin_id, job_id, now).await?;
+    let requirement_names = queries::list_requirement_names(&mut connection, job_id).await?;
 
-    let requirement_names = queries::list_requirement_names(connection, *id).await?;
-    let matched =
-        queries::list_matched_applications(connection, member.id, *id, &filter, now).await?;
-    let application_ids: Vec<Uuid> = matched.iter().map(|application| application.id).collect();
-    let rows = queries::load_export_rows(connection, member.id, &application_ids, now).await?;
+    // Each future releases its connection when it completes, so exports cannot exhaust the pool
+    // while they wait for a second connection.
+    let (matched, rows) = tokio::try_join!(
+        async move {
+            queries::list_matched_applications(&mut connection, admin_id, job_id, &filter, now)
+                .await
+        },
+        async {
+            queries::list_export_rows(&mut *state.pool.acquire().await?, admin_id, job_id).await
+        },
+    )?;
 
     Ok(HttpResponse::Ok()
         .content_type("text/csv; charset=utf-8")

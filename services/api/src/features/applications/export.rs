@@ -2,12 +2,15 @@
 
 use std::collections::HashMap;
 
-use chrono::NaiveDate;
+use chrono::{DateTime, NaiveDate, Utc};
+use uuid::Uuid;
 
-use super::{
-    applicant_types::MatchedApplication, requirement_set::RequirementSet, types::Application,
+use super::{applicant_types::MatchedApplication, requirement_set::RequirementSet};
+use crate::{
+    config::Config,
+    domain::{CountryCode, MemberSummary},
+    features::jobs::ApplicationStatus,
 };
-use crate::{config::Config, domain::CountryCode, features::jobs::ApplicationStatus};
 
 /// Without it, Excel reads the file in the system's legacy encoding and corrupts accents.
 const BYTE_ORDER_MARK: &str = "\u{FEFF}";
@@ -28,7 +31,13 @@ const APPLICANT_COLUMNS: [&str; 12] = [
 ];
 
 pub struct ExportRow {
-    pub application: Application,
+    pub application_id: Uuid,
+    pub applicant: MemberSummary,
+    pub status: ApplicationStatus,
+    pub is_withdrawn: bool,
+    pub is_shared: bool,
+    pub created_at: DateTime<Utc>,
+    pub cover_note: String,
     pub email: String,
     pub phone: Option<String>,
     pub city: Option<String>,
@@ -37,16 +46,17 @@ pub struct ExportRow {
     pub notes: Vec<String>,
 }
 
-/// Each row has `APPLICANT_COLUMNS`, the held count, and Yes or No for each requirement.
+/// Writes the rows of `matched_applications`, in their order. Each has `APPLICANT_COLUMNS`, the held
+/// count, and Yes or No for each requirement.
 pub fn write_csv(
     config: &Config,
     requirement_names: &[String],
     matched_applications: &[MatchedApplication],
     rows: Vec<ExportRow>,
 ) -> anyhow::Result<Vec<u8>> {
-    let held_requirements_by_id: HashMap<_, _> = matched_applications
-        .iter()
-        .map(|application| (application.id, application.held_requirements))
+    let mut rows_by_id: HashMap<Uuid, ExportRow> = rows
+        .into_iter()
+        .map(|row| (row.application_id, row))
         .collect();
     let mut columns = APPLICANT_COLUMNS.to_vec();
     columns.push("Certificates held");
@@ -58,13 +68,16 @@ pub fn write_csv(
         .quote_style(csv::QuoteStyle::NonNumeric)
         .from_writer(Vec::from(BYTE_ORDER_MARK));
     writer.write_record(&columns)?;
-    for row in rows {
-        let held_requirements = held_requirements_by_id[&row.application.id];
-        let is_shared = row.application.shared;
+    for application in matched_applications {
+        // An application can be deleted between the two queries.
+        let Some(row) = rows_by_id.remove(&application.id) else {
+            continue;
+        };
+        let is_shared = row.is_shared;
         let mut cells = Vec::from(format_applicant_cells(config, row).map(escape_text));
         if is_shared {
             cells.extend(format_match_cells(
-                held_requirements,
+                application.held_requirements,
                 requirement_names.len(),
             ));
         }
@@ -75,27 +88,26 @@ pub fn write_csv(
 }
 
 fn format_applicant_cells(config: &Config, row: ExportRow) -> [String; APPLICANT_COLUMNS.len()] {
-    let application = row.application;
-    let status = format_status(&application).to_owned();
-    let (email, phone) = if application.shared {
-        (row.email, row.phone.unwrap_or_default())
+    let status = format_status(&row).to_owned();
+    let (email, phone, cover_note) = if row.is_shared {
+        (row.email, row.phone.unwrap_or_default(), row.cover_note)
     } else {
-        (String::new(), String::new())
+        Default::default()
     };
     [
-        application.applicant.name,
-        application.applicant.headline,
+        row.applicant.name,
+        row.applicant.headline,
         status,
-        application.created_at.date_naive().to_string(),
+        row.created_at.date_naive().to_string(),
         email,
         phone,
         row.city.unwrap_or_default(),
         row.country.get_english_name().to_owned(),
         row.available_from
             .map_or(String::new(), |day| day.to_string()),
-        application.cover_note,
+        cover_note,
         row.notes.join("\n"),
-        config.build_app_link(&format!("/applications/{}", application.id)),
+        config.build_app_link(&format!("/applications/{}", row.application_id)),
     ]
 }
 
@@ -108,9 +120,9 @@ fn format_match_cells(held_requirements: RequirementSet, requirement_count: usiz
     cells
 }
 
-fn format_status(application: &Application) -> &'static str {
-    match application.status {
-        _ if application.withdrawn_at.is_some() => "Withdrawn",
+fn format_status(row: &ExportRow) -> &'static str {
+    match row.status {
+        _ if row.is_withdrawn => "Withdrawn",
         ApplicationStatus::Submitted => "Submitted",
         ApplicationStatus::Reviewed => "Reviewed",
         ApplicationStatus::Shortlisted => "Shortlisted",
