@@ -14,6 +14,8 @@ CREATE TABLE suspensions (
     created_at timestamptz NOT NULL
 );
 
+CREATE INDEX suspensions_by_time ON suspensions (created_at, user_id);
+
 -- The members who block member_id or are blocked by member_id.
 CREATE FUNCTION list_blocked_member_ids(member_id uuid) RETURNS TABLE (user_id uuid)
 LANGUAGE sql STABLE AS $$
