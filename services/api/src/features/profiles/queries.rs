@@ -63,7 +63,8 @@ pub async fn load_visible_profile(
                following_count AS "following_count!",
                relationship AS "relationship!: Relationship",
                mutual_connections AS "mutual_connections!: MutualConnections"
-           FROM list_visible_profiles($1), describe_network($1, $2, $3) WHERE user_id = $2"#,
+           FROM list_visible_profiles($1) AS member, describe_network($1, member, $3)
+           WHERE user_id = $2"#,
         viewer_id,
         user_id,
         now,

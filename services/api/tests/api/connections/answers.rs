@@ -154,3 +154,16 @@ async fn connections_only_member_can_be_messaged_only_after_accepting() {
         true
     );
 }
+
+#[tokio::test]
+async fn suspended_member_cannot_be_messaged_by_a_moderator() {
+    let app = spawn_app().await;
+    let (moderator, member) = (app.create_moderator().await, app.create_member().await);
+
+    insert_suspension(&app, &member).await;
+
+    assert_eq!(
+        get_relationship(&moderator, &member).await["canMessage"],
+        false
+    );
+}
