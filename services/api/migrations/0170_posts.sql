@@ -94,6 +94,29 @@ BEGIN
 END
 $$;
 
+-- The stored counters are the same for every viewer, so blocked members' rows are subtracted.
+CREATE FUNCTION count_blocked_likes(viewer_id uuid, target_post_id uuid) RETURNS integer
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+    RETURN (
+        SELECT count(*) FROM likes
+        WHERE post_id = target_post_id AND NOT is_suspended(user_id)
+          AND user_id = ANY (ARRAY(SELECT user_id FROM list_blocked_member_ids(viewer_id)))
+    );
+END
+$$;
+
+CREATE FUNCTION count_blocked_comments(viewer_id uuid, target_post_id uuid) RETURNS integer
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+    RETURN (
+        SELECT count(*) FROM comments
+        WHERE post_id = target_post_id AND NOT hidden AND NOT is_suspended(author_id)
+          AND author_id = ANY (ARRAY(SELECT user_id FROM list_blocked_member_ids(viewer_id)))
+    );
+END
+$$;
+
 CREATE TYPE post_view AS (
     id uuid, author_id uuid, author member_summary, text text, image_ids uuid[], images image[],
     category category, project_id uuid, project linked_project, like_count integer,
@@ -114,8 +137,14 @@ RETURNS TABLE (post_id uuid, post_view post_view) LANGUAGE sql STABLE AS $$
         post.category,
         post.project_id,
         find_linked_project(viewer_id, post.project_id),
-        post.like_count,
-        post.comment_count,
+        post.like_count - CASE
+            WHEN post.like_count > 0 AND EXISTS (SELECT FROM list_blocked_member_ids(viewer_id))
+            THEN count_blocked_likes(viewer_id, post.id) ELSE 0
+        END,
+        post.comment_count - CASE
+            WHEN post.comment_count > 0 AND EXISTS (SELECT FROM list_blocked_member_ids(viewer_id))
+            THEN count_blocked_comments(viewer_id, post.id) ELSE 0
+        END,
         -- With EXISTS, the planner may read all of the viewer's likes.
         post.like_count > 0
             AND (SELECT true FROM likes WHERE user_id = viewer_id AND post_id = post.id) IS NOT NULL,

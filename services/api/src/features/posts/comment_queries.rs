@@ -52,6 +52,20 @@ pub async fn get_visible_comment(
     .ok_or_else(|| ApiError::not_found("comment"))
 }
 
+pub async fn is_comment_author(
+    connection: &mut PgConnection,
+    member_id: Uuid,
+    comment_id: Uuid,
+) -> sqlx::Result<bool> {
+    sqlx::query_scalar!(
+        r#"SELECT EXISTS (SELECT FROM comments WHERE id = $2 AND author_id = $1) AS "exists!""#,
+        member_id,
+        comment_id,
+    )
+    .fetch_one(connection)
+    .await
+}
+
 /// Stores nothing if a comment with `comment_id` exists.
 pub async fn insert_comment(
     connection: &mut PgConnection,

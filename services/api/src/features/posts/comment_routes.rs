@@ -104,7 +104,10 @@ pub async fn delete_comment(
     id: web::Path<Uuid>,
 ) -> ApiResult<HttpResponse> {
     let mut connection = state.pool.acquire().await?;
-    require_own_comment(&mut connection, member.id, *id).await?;
+    // An author can also delete their comment from a post that they may no longer see.
+    if !comment_queries::is_comment_author(&mut connection, member.id, *id).await? {
+        require_own_comment(&mut connection, member.id, *id).await?;
+    }
     comment_queries::delete_comment(&mut connection, *id).await?;
     Ok(HttpResponse::NoContent().finish())
 }

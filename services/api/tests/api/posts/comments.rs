@@ -109,3 +109,15 @@ async fn only_the_author_can_change_a_comment() {
         .expect_error(403, "forbidden");
     reader.delete(&path).await.expect_error(403, "forbidden");
 }
+
+#[tokio::test]
+async fn author_can_delete_a_comment_on_a_post_that_is_hidden_from_them() {
+    let (app, post_author, post_id) = spawn_app_with_post().await;
+    let commenter = app.create_member().await;
+    let comment_path = create_comment(&commenter, &post_id, "Well done").await;
+    insert_block(&app, &post_author, &commenter).await;
+
+    commenter.delete(comment_path).await.expect_success();
+
+    assert_eq!(app.count_rows("comments").await, 0);
+}

@@ -1,4 +1,5 @@
 mod comments;
+mod counters;
 mod feed;
 mod likes;
 mod lock_order;
