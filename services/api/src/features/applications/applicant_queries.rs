@@ -104,7 +104,6 @@ pub async fn list_requirement_names(
     .await
 }
 
-/// An applicant who has since become an admin gets no notes on their own application.
 pub async fn list_export_rows(
     connection: &mut PgConnection,
     admin_id: Uuid,
@@ -122,8 +121,7 @@ pub async fn list_export_rows(
                   (SELECT email FROM users WHERE id = user_id) AS "email!", phone, city,
                   country AS "country!: _", available_from, ARRAY(
                       SELECT text FROM application_notes
-                      WHERE application_id = application.id AND user_id <> $1
-                      ORDER BY created_at, id
+                      WHERE application_id = application.id ORDER BY created_at, id
                   ) AS "notes!"
            FROM list_job_applications($1, $2) AS application JOIN profiles USING (user_id)"#,
         admin_id,
