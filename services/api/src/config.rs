@@ -13,7 +13,8 @@ use sqlx::postgres::PgConnectOptions;
 use url::Url;
 
 const MIN_JWT_SECRET_BYTES: usize = 32;
-const DEFAULT_POOL_SIZE: u32 = 8;
+/// More connections lower throughput, because their backends evict each other from the CPU cache.
+const DEFAULT_POOL_SIZE: u32 = 4;
 /// Two instances with this many workers stay below PostgreSQL's default of 100 connections.
 const MAX_DEFAULT_WORKER_COUNT: usize = 4;
 
