@@ -31,7 +31,7 @@ pub async fn list_project_members(
         &mut connection,
         member.id,
         &project,
-        filter.query.trim(),
+        filter.q.trim(),
         after,
         page.get_row_limit(),
     )

@@ -110,5 +110,5 @@ pub struct ProjectMemberFilter {
     #[serde(default)]
     #[validate(length(max = 150))]
     #[param(max_length = 150)]
-    pub query: String,
+    pub q: String,
 }

@@ -149,7 +149,7 @@ async fn member_search_matches_the_start_of_each_word_of_a_name() {
 
     for text in ["MUN", "munoz+so"] {
         let page = owner
-            .get(format!("/projects/{project_id}/members?query={text}"))
+            .get(format!("/projects/{project_id}/members?q={text}"))
             .await
             .expect_success();
 
