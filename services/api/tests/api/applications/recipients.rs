@@ -3,7 +3,11 @@
 use crewgrid_dev::network::block_member;
 
 use super::fixtures::*;
-use crate::{companies::fixtures::add_admin, jobs::fixtures::get_job, support::*};
+use crate::{
+    companies::fixtures::{add_admin, make_admin},
+    jobs::fixtures::get_job,
+    support::*,
+};
 
 /// Returns an applicant who blocked `hiring.admin` before applying, in a company with two admins.
 async fn create_applicant_after_block(hiring: &Hiring) -> TestApplicant {
@@ -80,4 +84,21 @@ async fn notification_still_opens_the_application_after_a_later_block() {
         .await
         .expect_success();
     assert_eq!(application["cvUrl"], applicant.cv_url);
+}
+
+#[tokio::test]
+async fn blocked_member_who_later_becomes_an_admin_cannot_open_the_application() {
+    let hiring = Hiring::create_free().await;
+    let applicant = hiring.create_applicant().await;
+    let blocked = hiring.app.create_member().await;
+    block_member(&applicant.member, &blocked)
+        .await
+        .expect_success();
+
+    make_admin(&hiring.admin, &blocked, &hiring.company_id).await;
+
+    blocked
+        .get(applicant.build_path(""))
+        .await
+        .expect_error(404, "not_found");
 }
