@@ -24,6 +24,13 @@ LANGUAGE sql STABLE AS $$
     END
 $$;
 
+-- A subquery's plan would start for every profile; this one starts on a call.
+CREATE FUNCTION has_block(first_id uuid, second_id uuid) RETURNS boolean LANGUAGE plpgsql STABLE AS $$
+BEGIN
+    RETURN second_id IN (SELECT user_id FROM list_blocked_member_ids(first_id));
+END
+$$;
+
 CREATE TYPE connection_state AS ENUM ('none', 'outgoing', 'incoming', 'connected');
 
 CREATE TYPE relationship AS (
@@ -50,9 +57,10 @@ RETURNS TABLE (related_id uuid, relationship relationship) LANGUAGE sql STABLE A
             SELECT retry_at FROM connection_cooldowns
             WHERE requester_id = viewer_id AND addressee_id = member.user_id AND retry_at > now
         ),
-        -- The visibility rule has checked the blocks. It shows a suspended member to moderators.
+        -- Only a moderator can see a suspended member, or a hidden one with whom they have a block.
         is_allowed_by_privacy(viewer_id, member, pair.status IS NOT DISTINCT FROM 'accepted')
             AND (SELECT true FROM suspensions WHERE user_id = member.user_id) IS NULL
+            AND NOT (member.hidden AND has_block(viewer_id, member.user_id))
     )::relationship
     FROM (SELECT) AS single_row
     LEFT JOIN find_connection(viewer_id, member.user_id) AS pair

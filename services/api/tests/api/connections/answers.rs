@@ -1,3 +1,4 @@
+use crewgrid_api::features::profiles::set_profile_hidden;
 use crewgrid_dev::network::{answer_request, connect_members};
 use serde_json::json;
 
@@ -161,6 +162,23 @@ async fn suspended_member_cannot_be_messaged_by_a_moderator() {
     let (moderator, member) = (app.create_moderator().await, app.create_member().await);
 
     insert_suspension(&app, &member).await;
+
+    assert_eq!(
+        get_relationship(&moderator, &member).await["canMessage"],
+        false
+    );
+}
+
+#[tokio::test]
+async fn hidden_member_cannot_be_messaged_by_a_moderator_whom_they_block() {
+    let app = spawn_app().await;
+    let (moderator, member) = (app.create_moderator().await, app.create_member().await);
+    insert_block(&app, &member, &moderator).await;
+
+    let mut connection = app.state.pool.acquire().await.unwrap();
+    set_profile_hidden(&mut connection, member.id, true)
+        .await
+        .unwrap();
 
     assert_eq!(
         get_relationship(&moderator, &member).await["canMessage"],
