@@ -20,7 +20,7 @@ export function OwnerCandidateList({ projectId, onSelect }: OwnerCandidateListPr
   const { t } = useTranslation();
   const user = useCurrentUser();
   const { q, fieldProps } = useSearchText();
-  const membersQuery = useProjectMembersQuery(projectId, { query: q || undefined });
+  const membersQuery = useProjectMembersQuery(projectId, { q: q || undefined });
   const candidates = membersQuery.data?.items.filter(({ userId }) => userId !== user.id);
   const isOnlyMember = q === "" && candidates?.length === 0;
 

@@ -39,10 +39,10 @@ export function useProjectQuery(id: string): UseQueryResult<Project> {
   return useRecordQuery(getProjectOptions({ client: useApiClient(), path: { id } }), zProject, id);
 }
 
-/** `parameters.query` matches the start of a word in a member's name. */
+/** `parameters.q` matches the start of a word in a member's name. */
 export function useProjectMembersQuery(
   id: string,
-  parameters: { query?: string; limit?: number } = {},
+  parameters: { q?: string; limit?: number } = {},
 ): PagedQuery<ProjectMember> {
   return usePagedQuery(
     listProjectMembersOptions({ client: useApiClient(), path: { id }, query: parameters }),
