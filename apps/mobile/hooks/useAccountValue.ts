@@ -22,7 +22,7 @@ export function useStoredValue<Value>(
   return [storedValue === undefined ? defaultValue : (storedValue as Value), setValue];
 }
 
-/** A small JSON value, such as recent searches, that lasts until the account signs out. */
+/** A rarely written JSON value, such as recent searches, that lasts until the account signs out. */
 export function useAccountValue<Value>(key: string, defaultValue: Value): StoredState<Value> {
   return useStoredValue(useAppContext().stores.accountValues, key, defaultValue);
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useEffect, useEffectEvent, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DetailScreen } from "../../components/layout/DetailScreen";
@@ -9,6 +9,7 @@ import { ImportIntroduction } from "../../components/profile-import/ImportIntrod
 import { ImportReview } from "../../components/profile-import/ImportReview";
 import { QueryView } from "../../components/states/QueryView";
 import { useImportDraft } from "../../hooks/profile-import/useImportDraft";
+import { useIsImporting } from "../../hooks/profile-import/useImportProfileMutation";
 import { useOwnProfileQuery } from "../../hooks/profiles/useOwnProfileQuery";
 import { buildImportPreview } from "../../profile-import/buildImportPreview";
 
@@ -16,6 +17,7 @@ export default function ImportScreen(): ReactElement {
   const { t } = useTranslation();
   const profileQuery = useOwnProfileQuery();
   const { sourceItems, setSourceItems, selection, discardDraft } = useImportDraft();
+  const isImporting = useIsImporting();
   const profile = profileQuery.data;
   // Validation parses every date in the files, so it must not run on each change of selection.
   const preview = useMemo(
@@ -24,6 +26,11 @@ export default function ImportScreen(): ReactElement {
   );
   const selectableEntries = preview?.entries.filter(({ status }) => status !== "existing") ?? [];
   const hasSelectableEntries = selectableEntries.length > 0;
+  const discardEmptyPreview = preview && !hasSelectableEntries ? discardDraft : undefined;
+
+  // The back swipe and the browser's Back button do not call `onBack`.
+  const handleUnmount = useEffectEvent(() => discardEmptyPreview?.());
+  useEffect(() => () => handleUnmount(), []);
 
   const footer = hasSelectableEntries ? (
     <ImportButton
@@ -36,8 +43,10 @@ export default function ImportScreen(): ReactElement {
   return (
     <DetailScreen
       title={t(preview ? "profileImport.preview.title" : "profileImport.title")}
-      onBack={preview && !hasSelectableEntries ? discardDraft : undefined}
-      actions={hasSelectableEntries && <DiscardImportButton onDiscard={discardDraft} />}
+      onBack={discardEmptyPreview}
+      actions={
+        hasSelectableEntries && !isImporting && <DiscardImportButton onDiscard={discardDraft} />
+      }
       footer={profile && footer}
     >
       <QueryView query={profileQuery}>

@@ -1,5 +1,6 @@
 import type { PreviewEntry } from "../../profile-import/buildImportPreview";
 import type { SourceItem } from "../../profile-import/sourceContent";
+import { useAccountValue } from "../useAccountValue";
 import { useDraft } from "../useDraft";
 
 const NO_CHOICES: Record<string, boolean> = {};
@@ -20,7 +21,8 @@ type ImportDraft = {
 
 /** Stores what was read from the files and the member's choices, but not the files themselves. */
 export function useImportDraft(): ImportDraft {
-  const [sourceItems, setSourceItems] = useDraft<SourceItem[] | undefined>(
+  // The items can take 1 MB, so they stay out of the drafts store, which each keystroke rewrites.
+  const [sourceItems, setSourceItems] = useAccountValue<SourceItem[] | undefined>(
     "import:items",
     undefined,
   );
