@@ -34,7 +34,8 @@ function ConnectionsLink({ requestCount }: { requestCount: number }): ReactEleme
 export function SuggestionList({ header }: { header: ReactElement }): ReactElement {
   const { t } = useTranslation();
   const query = useSuggestionsQuery();
-  const { data: profile } = useOwnProfileQuery();
+  // This list remounts whenever the search is cleared, which must not download the profile again.
+  const { data: profile } = useOwnProfileQuery({ staleTime: Infinity });
   return (
     <PeopleList
       hasCompactStates

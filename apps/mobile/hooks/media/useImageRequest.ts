@@ -30,7 +30,9 @@ export function useImageRequest(url: string): ImageRequest {
   useEffect(() => {
     if (!hasFailed) return;
     return queryClient.getQueryCache().subscribe((event) => {
-      if (event.type === "updated" && event.action.type === "success") setFailedUrl(undefined);
+      const isResponse =
+        event.type === "updated" && event.action.type === "success" && !event.action.manual;
+      if (isResponse) setFailedUrl(undefined);
     });
   }, [hasFailed, queryClient]);
 

@@ -2,6 +2,7 @@ import {
   cancelPlanOrder,
   createPlanOrder,
   type CreatePlanOrderRequest,
+  getCompanyConsoleOptions,
   getCompanyPlanOptions,
   type PlanDetails,
   type PlanOrder,
@@ -38,13 +39,17 @@ const orderSchema = z.object({
 /** Also refreshes the queries that embed the plan, because a moderator changes it at any time. */
 export function usePlanQuery(companyId: string): UseQueryResult<PlanDetails> {
   const client = useApiClient();
+  const queryClient = useQueryClient();
   const invalidateQueries = useInvalidateQueries();
   const query = useQuery(getCompanyPlanOptions({ client, path: { id: companyId } }));
   const planExpiresAt = query.data?.company.planExpiresAt;
 
-  const invalidateDependentQueries = useEffectEvent(() =>
-    invalidateQueries("getCompanyConsole", "listMyCompanies", "listManagedJobs", "getJob"),
-  );
+  const invalidateDependentQueries = useEffectEvent(() => {
+    const { queryKey } = getCompanyConsoleOptions({ client, path: { id: companyId } });
+    if (queryClient.getQueryData(queryKey)?.company.planExpiresAt !== planExpiresAt) {
+      invalidateQueries("getCompanyConsole", "listMyCompanies", "listManagedJobs", "getJob");
+    }
+  });
   useEffect(() => {
     if (planExpiresAt) invalidateDependentQueries();
   }, [planExpiresAt]);

@@ -4,6 +4,6 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { useCurrentUser } from "../useCurrentUser";
 import { useProfileQuery } from "./useProfileQuery";
 
-export function useOwnProfileQuery(): UseQueryResult<Profile> {
-  return useProfileQuery(useCurrentUser().id);
+export function useOwnProfileQuery(options?: { staleTime: number }): UseQueryResult<Profile> {
+  return useProfileQuery(useCurrentUser().id, options);
 }

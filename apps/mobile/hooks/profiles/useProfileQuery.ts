@@ -3,7 +3,10 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { useApiClient } from "../useApiClient";
 
-export function useProfileQuery(userId: string): UseQueryResult<Profile> {
+export function useProfileQuery(
+  userId: string,
+  options?: { staleTime: number },
+): UseQueryResult<Profile> {
   const client = useApiClient();
-  return useQuery(getProfileOptions({ client, path: { userId } }));
+  return useQuery({ ...getProfileOptions({ client, path: { userId } }), ...options });
 }
