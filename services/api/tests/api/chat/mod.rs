@@ -55,10 +55,12 @@ async fn open_socket(client: &ApiClient) -> SocketClient {
 }
 
 async fn create_conversation(initiator: &ApiClient, recipient: &SignedInMember) -> String {
-    let response = initiator
-        .post("/conversations", json!({ "recipientId": recipient.id }))
-        .await;
-    response.expect_success().get_str("id").to_owned()
+    create_record(
+        initiator,
+        "/conversations",
+        json!({ "recipientId": recipient.id }),
+    )
+    .await
 }
 
 async fn restrict_messages_to_connections(member: &ApiClient) {

@@ -5,14 +5,9 @@ use crate::support::*;
 
 /// Returns the comment's path.
 pub async fn create_comment(author: &ApiClient, post_id: &str, text: &str) -> String {
-    let comment = author
-        .post(
-            format!("/posts/{post_id}/comments"),
-            json!({ "text": text }),
-        )
-        .await
-        .expect_success();
-    format!("/comments/{}", comment.get_str("id"))
+    let path = format!("/posts/{post_id}/comments");
+    let comment_id = create_record(author, path, json!({ "text": text })).await;
+    format!("/comments/{comment_id}")
 }
 
 pub async fn spawn_app_with_post() -> (TestApp, SignedInMember, String) {

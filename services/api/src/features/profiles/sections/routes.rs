@@ -86,7 +86,7 @@ pub async fn create_entry<Entry: SectionEntry>(
 
     let mut transaction = state.pool.begin().await?;
     let profile = queries::lock_own_profile(&mut transaction, user_id).await?;
-    if let Ok(record) = find_record::<Entry>(&profile, entry_id) {
+    if let Ok(record) = get_record::<Entry>(&profile, entry_id) {
         return Ok(HttpResponse::Created().json(record));
     }
     rules::check_entry_count(Entry::SECTION_NAME, Entry::get_records(&profile).len() + 1)?;
@@ -96,7 +96,7 @@ pub async fn create_entry<Entry: SectionEntry>(
     let updated_profile = queries::load_own_profile(&mut transaction, user_id).await?;
     transaction.commit().await?;
 
-    Ok(HttpResponse::Created().json(find_record::<Entry>(&updated_profile, entry_id)?))
+    Ok(HttpResponse::Created().json(get_record::<Entry>(&updated_profile, entry_id)?))
 }
 
 pub async fn update_entry<Entry: SectionEntry>(
@@ -107,7 +107,7 @@ pub async fn update_entry<Entry: SectionEntry>(
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     let profile = queries::lock_own_profile(&mut transaction, user_id).await?;
-    let stored_entry = Entry::from_record(find_record::<Entry>(&profile, entry_id)?);
+    let stored_entry = Entry::from_record(get_record::<Entry>(&profile, entry_id)?);
     check_entry(&entry, Some(&stored_entry))?;
     entry
         .upsert_row(&mut transaction, entry_id, user_id)
@@ -115,7 +115,7 @@ pub async fn update_entry<Entry: SectionEntry>(
     let updated_profile = queries::load_own_profile(&mut transaction, user_id).await?;
     transaction.commit().await?;
 
-    Ok(HttpResponse::Ok().json(find_record::<Entry>(&updated_profile, entry_id)?))
+    Ok(HttpResponse::Ok().json(get_record::<Entry>(&updated_profile, entry_id)?))
 }
 
 pub async fn delete_entry<Entry: SectionEntry>(
@@ -125,17 +125,14 @@ pub async fn delete_entry<Entry: SectionEntry>(
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     let profile = queries::lock_own_profile(&mut transaction, user_id).await?;
-    find_record::<Entry>(&profile, entry_id)?;
+    get_record::<Entry>(&profile, entry_id)?;
     Entry::delete_row(&mut transaction, entry_id).await?;
     transaction.commit().await?;
 
     Ok(HttpResponse::NoContent().finish())
 }
 
-fn find_record<Entry: SectionEntry>(
-    profile: &Profile,
-    entry_id: Uuid,
-) -> ApiResult<&Entry::Record> {
+fn get_record<Entry: SectionEntry>(profile: &Profile, entry_id: Uuid) -> ApiResult<&Entry::Record> {
     Entry::get_records(profile)
         .iter()
         .find(|record| Entry::get_record_id(record) == entry_id)
