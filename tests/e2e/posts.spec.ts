@@ -1,7 +1,15 @@
 import { createPost } from "@crewgrid/api-client";
 import type { Page } from "@playwright/test";
 
-import { expect, failRequests, openApp, test, type TestServer, VIEWPORTS } from "./support";
+import {
+  expect,
+  failRequests,
+  holdRequests,
+  openApp,
+  test,
+  type TestServer,
+  VIEWPORTS,
+} from "./support";
 import { choosePhotos, clickButton } from "./support/pageActions";
 
 test.use({ serverOptions: {} });
@@ -39,6 +47,21 @@ test("a press on the active tab scrolls the feed to the top", async ({ page, ser
   await page.getByRole("tab", { name: "Home" }).click();
 
   await expect(newestPost).toBeInViewport();
+});
+
+test("a form takes no edits while it submits", async ({ page, server }) => {
+  await openApp(page, await server.createMember({ categories: ["technology"] }), "/posts/new");
+  const textbox = page.getByRole("textbox", { name: "Post text" });
+  await textbox.fill("Spudded today");
+  await choosePhotos(page, "Add photos");
+  await holdRequests(page, "/media");
+  await clickButton(page, "Post");
+  await expect(page.getByText(/^Uploading/)).toBeVisible();
+
+  await textbox.click({ force: true });
+  await page.keyboard.type("edit");
+
+  await expect(textbox).toHaveValue("Spudded today");
 });
 
 async function openImageViewer(page: Page, server: TestServer) {

@@ -44,7 +44,10 @@ export function FormScreen({
     <Screen title={headerProps.title} surface="card">
       <ScreenHeader backButton="close" {...headerProps} />
       <OfflineBar />
-      <FormScrollView footerHeight={footerHeight}>{children}</FormScrollView>
+      {/* An upload can take minutes, and the request would omit an edit made during it. */}
+      <FormScrollView footerHeight={footerHeight} isLocked={isSubmitting}>
+        {children}
+      </FormScrollView>
       <KeyboardStickyView
         offset={{ opened: insets.bottom }}
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}

@@ -1,5 +1,5 @@
-import { createContext, type ReactElement, type ReactNode, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { createContext, type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { spacing } from "../../theme/tokens";
@@ -9,14 +9,22 @@ import { ContentColumn } from "./ContentColumn";
 
 export const ScrollToFieldContext = createContext<((field: View) => void) | null>(null);
 
-type FormScrollViewProps = { footerHeight: number; children: ReactNode };
+type FormScrollViewProps = { footerHeight: number; isLocked?: boolean; children: ReactNode };
 
 /** The fields of a `FormScreen`. It keeps the focused one clear of the keyboard and the footer. */
-export function FormScrollView({ footerHeight, children }: FormScrollViewProps): ReactElement {
+export function FormScrollView({
+  footerHeight,
+  isLocked,
+  children,
+}: FormScrollViewProps): ReactElement {
   const { KeyboardAwareScrollView } = usePlatformViews();
   const isWideWindow = useIsWideWindow();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
+
+  useEffect(() => {
+    if (isLocked) Keyboard.dismiss();
+  }, [isLocked]);
 
   function scrollToField(field: View): void {
     if (!contentRef.current) return;
@@ -36,6 +44,8 @@ export function FormScrollView({ footerHeight, children }: FormScrollViewProps):
           <ContentColumn style={styles.fields}>
             <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
           </ContentColumn>
+          {/* With `pointerEvents="none"`, iOS could not focus the field that the server refuses. */}
+          {isLocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}
         </View>
       </KeyboardAwareScrollView>
     </View>

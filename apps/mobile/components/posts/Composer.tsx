@@ -86,17 +86,10 @@ export function Composer(source: PostSource): ReactElement {
         )
       }
     >
-      {/* An upload can take minutes, and the request would omit an edit made during it. */}
-      <ComposerOptions control={control} isReadOnly={isSubmitting} />
+      <ComposerOptions control={control} />
       {isPermissionDenied && <PhotoPermissionBanner onOpenSettings={openSettings} />}
-      <ComposerText control={control} isReadOnly={isSubmitting} hasPhotos={hasPhotos} />
-      {hasPhotos && (
-        <ComposerPhotos
-          photos={photos.value}
-          isReadOnly={isSubmitting}
-          onChange={photos.onChange}
-        />
-      )}
+      <ComposerText control={control} hasPhotos={hasPhotos} />
+      {hasPhotos && <ComposerPhotos photos={photos.value} onChange={photos.onChange} />}
       <FieldError message={photosState.error?.message} />
     </FormScreen>
   );

@@ -14,10 +14,8 @@ import { Chip } from "../ui/Chip";
 import { OptionSheet } from "../ui/OptionSheet";
 import { Column, Row } from "../ui/Stack";
 
-type ComposerOptionsProps = { control: PostControl; isReadOnly: boolean };
-
 /** The author's avatar beside the post's category and linked project. */
-export function ComposerOptions({ control, isReadOnly }: ComposerOptionsProps): ReactElement {
+export function ComposerOptions({ control }: { control: PostControl }): ReactElement {
   const { t } = useTranslation();
   const { profile } = useCurrentUser();
   const category = useController({ control, name: "category" });
@@ -40,14 +38,9 @@ export function ComposerOptions({ control, isReadOnly }: ComposerOptionsProps): 
             })}
             icon={selectedOption?.icon}
             trailingIcon={ChevronDown}
-            isDisabled={isReadOnly}
             onPress={() => setIsChoosingCategory(true)}
           />
-          <ProjectPicker
-            projectId={projectId.field.value}
-            isDisabled={isReadOnly}
-            onChange={projectId.field.onChange}
-          />
+          <ProjectPicker projectId={projectId.field.value} onChange={projectId.field.onChange} />
         </Row>
       </Row>
       <FieldError message={(category.fieldState.error ?? projectId.fieldState.error)?.message} />

@@ -15,15 +15,10 @@ const PREVIEW_SIZE = { width: 3, height: 2 };
 
 type ComposerPhotosProps = {
   photos: Photo[];
-  isReadOnly: boolean;
   onChange: (photos: Photo[]) => void;
 };
 
-export function ComposerPhotos({
-  photos,
-  isReadOnly,
-  onChange,
-}: ComposerPhotosProps): ReactElement {
+export function ComposerPhotos({ photos, onChange }: ComposerPhotosProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
 
@@ -32,17 +27,15 @@ export function ComposerPhotos({
     return (
       <View style={styles.cell}>
         <PhotoPreview photo={photo} label={label} />
-        {!isReadOnly && (
-          <Touchable
-            aria-label={t("common.removeNamed", { name: label })}
-            onPress={() => onChange(photos.filter((other) => other !== photo))}
-            style={styles.removeButton}
-          >
-            <View style={styles.removeIcon}>
-              <Icon icon={X} size={16} color="onPrimary" />
-            </View>
-          </Touchable>
-        )}
+        <Touchable
+          aria-label={t("common.removeNamed", { name: label })}
+          onPress={() => onChange(photos.filter((other) => other !== photo))}
+          style={styles.removeButton}
+        >
+          <View style={styles.removeIcon}>
+            <Icon icon={X} size={16} color="onPrimary" />
+          </View>
+        </Touchable>
       </View>
     );
   }

@@ -8,9 +8,9 @@ import { FieldError } from "../forms/Field";
 import { Input } from "../ui/Input";
 import { Column } from "../ui/Stack";
 
-type ComposerTextProps = { control: PostControl; isReadOnly: boolean; hasPhotos: boolean };
+type ComposerTextProps = { control: PostControl; hasPhotos: boolean };
 
-export function ComposerText({ control, isReadOnly, hasPhotos }: ComposerTextProps): ReactElement {
+export function ComposerText({ control, hasPhotos }: ComposerTextProps): ReactElement {
   const { t } = useTranslation();
   const {
     field: { ref, value, onChange },
@@ -24,7 +24,6 @@ export function ComposerText({ control, isReadOnly, hasPhotos }: ComposerTextPro
         autoFocus
         multiline
         ref={ref}
-        readOnly={isReadOnly}
         scrollEnabled={false}
         aria-label={t("posts.composer.text")}
         placeholder={t("posts.composer.placeholder")}

@@ -43,13 +43,9 @@ function OwnProjectOptions({ onSelect }: { onSelect: (projectId: string) => void
   );
 }
 
-type LinkedProjectChipProps = { projectId: string; isDisabled: boolean; onRemove: () => void };
+type LinkedProjectChipProps = { projectId: string; onRemove: () => void };
 
-function LinkedProjectChip({
-  projectId,
-  isDisabled,
-  onRemove,
-}: LinkedProjectChipProps): ReactElement {
+function LinkedProjectChip({ projectId, onRemove }: LinkedProjectChipProps): ReactElement {
   const { t } = useTranslation();
   const title = useProjectQuery(projectId).data?.title ?? t("projects.picker.linked");
   return (
@@ -59,7 +55,6 @@ function LinkedProjectChip({
       accessibilityLabel={t("common.removeNamed", { name: title })}
       icon={FolderKanban}
       trailingIcon={X}
-      isDisabled={isDisabled}
       onPress={onRemove}
     />
   );
@@ -67,16 +62,11 @@ function LinkedProjectChip({
 
 type ProjectPickerProps = {
   projectId: string | null;
-  isDisabled: boolean;
   onChange: (projectId: string | null) => void;
 };
 
 /** A chip that links one of the member's projects, or shows the linked one and removes it. */
-export function ProjectPicker({
-  projectId,
-  isDisabled,
-  onChange,
-}: ProjectPickerProps): ReactElement {
+export function ProjectPicker({ projectId, onChange }: ProjectPickerProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -85,22 +75,13 @@ export function ProjectPicker({
     onChange(selectedId);
   }
 
-  if (projectId) {
-    return (
-      <LinkedProjectChip
-        projectId={projectId}
-        isDisabled={isDisabled}
-        onRemove={() => onChange(null)}
-      />
-    );
-  }
+  if (projectId) return <LinkedProjectChip projectId={projectId} onRemove={() => onChange(null)} />;
   return (
     <>
       <Chip
         label={t("projects.detail.title")}
         accessibilityLabel={t("projects.picker.title")}
         icon={FolderKanban}
-        isDisabled={isDisabled}
         onPress={() => setIsOpen(true)}
       />
       <Sheet
