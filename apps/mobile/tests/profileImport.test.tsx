@@ -97,6 +97,15 @@ it("returns to the instructions when the preview is discarded", async () => {
   expect(await screen.findByText("Bring your career with you")).toBeOnTheScreen();
 });
 
+it("offers no discard while the import is being saved", async () => {
+  const app = await openPreview(await server.createMember());
+  app.device.network.holdResponses("POST /me/import");
+
+  await pressButton("Import 6 entries");
+
+  await waitFor(() => expect(screen.queryByLabelText("Discard import")).not.toBeOnTheScreen());
+});
+
 it("disables Import while offline", async () => {
   const app = await openPreview(await server.createMember());
 

@@ -51,3 +51,13 @@ it("repeats a failed download after a query succeeds", async () => {
 
   expect(request.current.status).toBe("requested");
 });
+
+it("does not repeat a failed download after a local write to the cache", () => {
+  const queryClient = renderHook(() => useQueryClient(), { wrapper }).result.current;
+  const request = renderRequest();
+  act(request.current.reportFailure);
+
+  act(() => void queryClient.setQueryData(["feed"], []));
+
+  expect(request.current.status).toBe("failed");
+});
