@@ -121,7 +121,7 @@ it("adds a private note under the admin's name", async () => {
   await pressButton("Save");
 
   expect(await screen.findByText(/^Katrin Vogel · /)).toBeOnTheScreen();
-  expect(screen.getByText("Call on Monday.")).toBeOnTheScreen();
+  expect(await screen.findByText("Call on Monday.")).toBeOnTheScreen();
 });
 
 it("offers to notify the undecided applicants when the job closes", async () => {

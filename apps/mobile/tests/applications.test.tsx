@@ -46,7 +46,9 @@ describe("applying", () => {
     await app.restart(`/jobs/${job.id}`);
 
     expect(await screen.findByText("Applied – submitted")).toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: "Apply" })).not.toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.queryByRole("button", { name: "Apply" })).not.toBeOnTheScreen(),
+    );
   });
 
   it("says what the company will see", async () => {

@@ -1,5 +1,5 @@
 import { createVerificationRequest, getCompany, updateCompany } from "@crewgrid/api-client";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import {
   createEmployer,
@@ -115,7 +115,7 @@ describe("the console", () => {
     await pressButton("Stop being an admin");
 
     await screen.findByText("Create a company page");
-    expect(screen.queryByText("My companies")).not.toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText("My companies")).not.toBeOnTheScreen());
   });
 });
 

@@ -124,7 +124,9 @@ describe("an upload", () => {
 
     await waitFor(() => expect(screen.queryByText(/^Uploading/)).not.toBeOnTheScreen());
     await screen.findByRole("button", { name: "Upload a PDF", disabled: false });
-    expect(screen.queryByRole("radio", { checked: true })).not.toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.queryByRole("radio", { checked: true })).not.toBeOnTheScreen(),
+    );
   });
 });
 

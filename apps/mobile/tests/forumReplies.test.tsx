@@ -103,7 +103,7 @@ describe("the answer", () => {
     await pressButton("Unmark");
     await screen.findByRole("button", { name: "Mark as answer" });
 
-    expect(screen.queryByText("Answer")).not.toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText("Answer")).not.toBeOnTheScreen());
   });
 
   it("cannot be changed by another member", async () => {
@@ -135,6 +135,6 @@ describe("the answer", () => {
     await pressButton("Delete");
     await screen.findByRole("heading", { name: "1 reply" });
 
-    expect(screen.queryByText("Offset the pumps.")).not.toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText("Offset the pumps.")).not.toBeOnTheScreen());
   });
 });

@@ -232,7 +232,7 @@ describe("a job alert", () => {
     await pressButton("turbine");
 
     expect(await screen.findByText(TITLE)).toBeOnTheScreen();
-    expect(screen.queryByText("Planner")).not.toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText("Planner")).not.toBeOnTheScreen());
   });
 
   it("is paused with its switch", async () => {

@@ -179,7 +179,7 @@ describe("a job's menu", () => {
     await pressButton("Create draft");
 
     expect(await screen.findByText("Edit draft")).toBeOnTheScreen();
-    expect(screen.getByDisplayValue("Rostock")).toBeOnTheScreen();
+    expect(await screen.findByDisplayValue("Rostock")).toBeOnTheScreen();
   });
 
   it("deletes a draft after a confirmation", async () => {

@@ -86,7 +86,9 @@ describe("notifications", () => {
     await pressControl("checkbox", "Comments: Email");
 
     await commentUntil(member, async () => (await server.listMail(member.email)).length > 0);
-    expect(screen.getByRole("checkbox", { name: "Comments: Email" })).toBeChecked();
+    await waitFor(() =>
+      expect(screen.getByRole("checkbox", { name: "Comments: Email" })).toBeChecked(),
+    );
   });
 });
 

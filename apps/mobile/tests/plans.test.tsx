@@ -39,7 +39,7 @@ it("shows the amount and the reference of a new order as waiting for payment", a
   await pressButton("Place order");
 
   expect(await screen.findByText("Waiting for payment")).toBeOnTheScreen();
-  expect(screen.getByText("$1,990")).toBeOnTheScreen();
+  expect(await screen.findByText("$1,990")).toBeOnTheScreen();
   expect(screen.getByText(/^CG-\d+$/)).toBeOnTheScreen();
 });
 

@@ -122,7 +122,7 @@ describe("comments", () => {
     await pressButton("Send comment");
     await screen.findByText("Which choke did you use?");
 
-    expect(screen.getByLabelText("Add a comment")).toHaveDisplayValue("");
+    await waitFor(() => expect(screen.getByLabelText("Add a comment")).toHaveDisplayValue(""));
   });
 
   it("lets its author edit a comment", async () => {
@@ -144,7 +144,7 @@ describe("comments", () => {
     await pressButton("Delete");
 
     expect(await screen.findByText("No comments yet")).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "0 comments" })).toBeOnTheScreen();
+    expect(await screen.findByRole("button", { name: "0 comments" })).toBeOnTheScreen();
   });
 });
 

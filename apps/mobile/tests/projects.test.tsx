@@ -40,7 +40,7 @@ it("lets its owner change a project's status", async () => {
   await pressButton("Save");
   await screen.findByRole("button", { name: "Project options" });
 
-  expect(screen.getByText("Completed")).toBeOnTheScreen();
+  expect(await screen.findByText("Completed")).toBeOnTheScreen();
 });
 
 it("removes a deleted project from the list", async () => {
@@ -97,7 +97,7 @@ describe("membership", () => {
     await pressButton("Join project");
 
     expect(await screen.findByText("Marta Silva")).toBeOnTheScreen();
-    expect(screen.getByRole("heading", { name: "2 members" })).toBeOnTheScreen();
+    expect(await screen.findByRole("heading", { name: "2 members" })).toBeOnTheScreen();
   });
 
   it("offers Join again after leaving", async () => {

@@ -46,7 +46,7 @@ it("narrows the results with a filter", async () => {
   await pressControl("radio", "Downstream");
 
   await waitFor(() => expect(screen.queryByText("Sofía Muñoz")).not.toBeOnTheScreen());
-  expect(screen.getByText("Pedro Muñoz")).toBeOnTheScreen();
+  expect(await screen.findByText("Pedro Muñoz")).toBeOnTheScreen();
 });
 
 it("offers to clear the filters when nobody matches them", async () => {
@@ -124,7 +124,7 @@ it("filters by an employer from the member's own profile", async () => {
   await pressButton(/^Equinor/);
 
   await waitFor(() => expect(screen.queryByText("Sofía Muñoz")).not.toBeOnTheScreen());
-  expect(screen.getByText("Henrik Sæther")).toBeOnTheScreen();
+  expect(await screen.findByText("Henrik Sæther")).toBeOnTheScreen();
 });
 
 it("opens the people of an employer from a profile", async () => {
