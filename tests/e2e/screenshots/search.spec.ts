@@ -15,7 +15,8 @@ test("suggestions and results", async ({ page, server }) => {
 
   await page.getByRole("searchbox").fill("technician");
   await page.getByRole("searchbox").press("Enter");
-  await expect(page.getByText("Ireland").first()).toBeVisible();
+  await expect(page.getByText("Suggested", { exact: true })).toBeHidden();
+  await expect(page.getByRole("button", { name: /Technician/ }).first()).toBeVisible();
   await captureScreen(page, "search/results");
 
   await page.getByRole("searchbox").fill("astronaut");
